@@ -1,0 +1,69 @@
+// `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo, once as iOS and once as Android.
+
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/apps', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/test'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/(apps|dev)/[^/]+/dist'],
+};
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const DYNAMIC_IMPORT_PLUGIN = '@babel/plugin-transform-dynamic-import';
+
+const nodeProject = {
+  ...sharedConfig,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  transform: {
+    [SOURCE_PATTERN]: [
+      'babel-jest',
+      {
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs', DYNAMIC_IMPORT_PLUGIN],
+      },
+    ],
+  },
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.tsx'],
+    transform: {
+      [SOURCE_PATTERN]: [
+        'babel-jest',
+        {
+          presets: ['babel-preset-expo'],
+          plugins: [DYNAMIC_IMPORT_PLUGIN],
+          caller: { name: 'metro', bundler: 'metro', platform },
+        },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+};
