@@ -1,0 +1,4 @@
+export * from './device';
+export * from './entities';
+export * from './fields';
+export * from './record';

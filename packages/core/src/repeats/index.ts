@@ -1,0 +1,2 @@
+export * from './next-due-date';
+export * from './occurrences';
