@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema, idSchema, timestampSchema } from '../records';
 
+export const APP_SCHEME = 'fernday';
 export const OAUTH_CLIENT_ID = 'fernday';
 /** The sign-in page: an OAuth authorization endpoint that requires PKCE with S256. */
 export const AUTHORIZE_PATH = '/auth/authorize';

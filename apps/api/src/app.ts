@@ -1,0 +1,75 @@
+import { constants as zlibConstants } from 'node:zlib';
+
+import fastifyCompress from '@fastify/compress';
+import fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { accountRoutes } from './accounts/routes';
+import { MINUTE_MS } from './durations';
+import { healthRoutes } from './health/routes';
+import { createLoggerOptions, type LogOptions } from './logging';
+import { WEB_APP_DIRECTORY } from './paths';
+import { authenticationPlugin } from './plugins/authentication';
+import { cleanupPlugin } from './plugins/cleanup';
+import { errorHandlerPlugin } from './plugins/error-handler';
+import { openApiPlugin } from './plugins/openapi';
+import { requestLimitPlugin } from './plugins/request-limit';
+import { securityHeadersPlugin } from './plugins/security-headers';
+import { webAppPlugin } from './plugins/web-app';
+import type { Services } from './services';
+import { signInRoutes } from './sign-in/routes';
+
+/** The time allowed for receiving a request: a 20 MB upload on a slow mobile connection. */
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+
+export type AppOptions = {
+  log: LogOptions;
+  /** Origins besides `publicUrl` that serve the web app. They get CORS and sign-in redirects. */
+  extraAppOrigins?: string[];
+  /** The comma-separated addresses or subnets of proxies whose `X-Forwarded-For` is trusted. */
+  trustProxy?: string;
+  webAppDirectory?: string;
+};
+
+type ApiOptions = { services: Services; extraAppOrigins: string[] };
+
+/** Every route in this scope requires a session unless its config sets `isPublic`. */
+const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { services, extraAppOrigins }) => {
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await api.register(authenticationPlugin, services);
+  await api.register(requestLimitPlugin, services);
+  await api.register(fastifyCompress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+  });
+  await api.register(openApiPlugin, services);
+
+  await api.register(healthRoutes, services);
+  await api.register(signInRoutes, { services, extraAppOrigins });
+  await api.register(accountRoutes, services);
+};
+
+/** Builds the app on a migrated database. The caller listens, and closes `services` after it. */
+export async function buildApp(services: Services, options: AppOptions): Promise<FastifyInstance> {
+  const { log, trustProxy, extraAppOrigins = [], webAppDirectory = WEB_APP_DIRECTORY } = options;
+  const app = fastify({
+    logger: createLoggerOptions(log),
+    trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default rejects the whole body, so one record with such a key would block a sync.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  await app.register(errorHandlerPlugin);
+  await app.register(securityHeadersPlugin, { extraAppOrigins });
+  await app.register(cleanupPlugin);
+  await app.register(apiPlugin, { services, extraAppOrigins });
+  await app.register(webAppPlugin, { directory: webAppDirectory });
+  return app;
+}

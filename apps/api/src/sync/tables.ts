@@ -1,0 +1,44 @@
+import type { Entity, Payload } from '@fernday/core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { timestampMs } from '../database/columns';
+
+/** The current version of every synced record. */
+export const records = pgTable(
+  'records',
+  {
+    /** Not a foreign key, whose per-row check slows large pushes. See `deleteAccount`. */
+    accountId: uuid().notNull(),
+    entity: text().$type<Entity>().notNull(),
+    entityId: uuid().notNull(),
+    /** Orders the account's changes. It increases in commit order. */
+    seq: bigint({ mode: 'number' }).notNull(),
+    opId: uuid().notNull(),
+    baseOpId: uuid(),
+    /** Null for a record that the server created. */
+    deviceId: uuid(),
+    /** The server time of the last write, from which retention is counted. */
+    receivedAt: timestampMs().notNull(),
+    isDeleted: boolean().notNull(),
+    sizeBytes: integer().notNull(),
+    payload: jsonb().$type<Payload>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.entity, table.entityId] }),
+    index().on(table.accountId, table.seq),
+    index('records_expiring_index')
+      .on(table.receivedAt)
+      .where(sql`${table.isDeleted} or ${table.entity} = 'replacedEdit'`),
+  ],
+);

@@ -1,0 +1,3 @@
+export * from './database';
+export * from './server';
+export * from './sign-in';
