@@ -1,3 +1,4 @@
 export * from './database';
 export * from './server';
 export * from './sign-in';
+export * from './sync-device';

@@ -18,6 +18,7 @@ import { securityHeadersPlugin } from './plugins/security-headers';
 import { webAppPlugin } from './plugins/web-app';
 import type { Services } from './services';
 import { signInRoutes } from './sign-in/routes';
+import { syncRoutes } from './sync/routes';
 
 /** The time allowed for receiving a request: a 20 MB upload on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -50,6 +51,7 @@ const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { services, extraA
   await api.register(healthRoutes, services);
   await api.register(signInRoutes, { services, extraAppOrigins });
   await api.register(accountRoutes, services);
+  await api.register(syncRoutes, services);
 };
 
 /** Builds the app on a migrated database. The caller listens, and closes `services` after it. */

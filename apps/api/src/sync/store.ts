@@ -1,0 +1,185 @@
+// A sync is one read statement and one write statement, with optimistic concurrency control between
+// them. No lock is held across a round trip, and a killed process leaves nothing half written.
+import { SYNC_LIMITS, type SyncRecord } from '@fernday/core';
+import { and, eq, sql } from 'drizzle-orm';
+
+import { accounts } from '../accounts/tables';
+import { ApiError, UnauthorizedError } from '../api-error';
+import type { SyncState } from './cursor';
+import { records } from './tables';
+import type { RecordKey, Version } from './versions';
+import type { Database } from '../database/connection';
+
+const PAGE_BYTES = 4 * 1024 * 1024;
+/** Bounds the memory used by small ops that target large stored records. */
+const MAX_STORED_VERSION_BYTES = 4 * SYNC_LIMITS.requestBytes;
+
+type PageRow = SyncRecord & { seq: number; sizeBytes: number };
+
+/** All fields are read from one PostgreSQL snapshot. */
+export type Snapshot = {
+  state: SyncState;
+  storedVersions: Version[];
+  page: PageRow[];
+  hasMore: boolean;
+};
+
+type Write = {
+  accountId: string;
+  /** The state that `versions` were computed from. */
+  state: SyncState;
+  versions: Version[];
+  recordBytes: number;
+  now: number;
+};
+
+export type SyncStore = {
+  readState(accountId: string): Promise<SyncState>;
+  /** Reads the stored versions of `keys`, and the page of changes that follows `afterSeq`. */
+  readSnapshot(accountId: string, keys: RecordKey[], afterSeq: number): Promise<Snapshot>;
+  /** Returns false, having written nothing, if the account has changed since `write.state`. */
+  writeVersions(write: Write): Promise<boolean>;
+};
+
+const { placeholder } = sql;
+
+const isRequestedAccount = eq(accounts.id, placeholder('accountId'));
+
+const stateColumns = {
+  epoch: accounts.epoch,
+  headSeq: accounts.headSeq,
+  purgedSeq: accounts.purgedSeq,
+  recordBytes: accounts.recordBytes,
+};
+
+/** Null when the versions exceed `MAX_STORED_VERSION_BYTES`. */
+const storedVersionsSubquery = sql<Version[] | null>`(
+  select case when bool_or("isTooLarge") then null
+    else coalesce(json_agg(stored) filter (where not "isTooLarge"), '[]') end
+  from (
+    select found.*, sum("sizeBytes") over () > ${MAX_STORED_VERSION_BYTES} as "isTooLarge"
+    from json_to_recordset(${placeholder('keys')}) as keys (entity text, "entityId" uuid),
+    -- The limit keeps this a primary key lookup per key, whatever the table statistics say.
+    lateral (
+      select entity, entity_id as "entityId", op_id as "opId", base_op_id as "baseOpId",
+        device_id as "deviceId", size_bytes as "sizeBytes", payload
+      from ${records}
+      where account_id = ${placeholder('accountId')}
+        and entity = keys.entity and entity_id = keys."entityId"
+      limit 1
+    ) as found
+  ) as stored
+)`;
+
+const pageSubquery = sql<PageRow[]>`(
+  select coalesce(json_agg(page), '[]')
+  from (
+    select entity, entity_id as "entityId", op_id as "opId", seq, size_bytes as "sizeBytes", payload
+    from (
+      select *, sum(size_bytes) over (order by seq rows unbounded preceding) as end_offset
+      from ${records}
+      where account_id = ${placeholder('accountId')} and seq > ${placeholder('afterSeq')}
+      order by seq
+      limit ${sql.raw(String(SYNC_LIMITS.recordsPerPage))}
+    ) as changes
+    where end_offset - size_bytes < ${PAGE_BYTES}
+    order by seq
+  ) as page
+)`;
+
+/** Selects the columns of `records` in table order, and no rows unless `account` was updated. */
+const incomingRowsQuery = sql`
+  select account.id, entity, "entityId", ${placeholder('headSeq')}::bigint + ordinality,
+    "opId", "baseOpId", "deviceId", ${placeholder('receivedAt')}::timestamptz,
+    payload->>'deletedAt' is not null, "sizeBytes", payload
+  from account, rows from (
+    jsonb_to_recordset(${placeholder('versions')}) as (
+      entity text, "entityId" uuid, "opId" uuid, "baseOpId" uuid, "deviceId" uuid,
+      "sizeBytes" integer, payload jsonb
+    )
+  ) with ordinality`;
+
+const replacedColumns = {
+  seq: sql`excluded.seq`,
+  opId: sql`excluded.op_id`,
+  baseOpId: sql`excluded.base_op_id`,
+  deviceId: sql`excluded.device_id`,
+  receivedAt: sql`excluded.received_at`,
+  isDeleted: sql`excluded.is_deleted`,
+  sizeBytes: sql`excluded.size_bytes`,
+  payload: sql`excluded.payload`,
+};
+
+/** The account can be deleted after its request was authenticated. */
+function requireAccountRow<Row>([row]: Row[]): Row {
+  if (!row) throw new UnauthorizedError();
+  return row;
+}
+
+function isPageFull(page: PageRow[]): boolean {
+  const pageBytes = page.reduce((total, row) => total + row.sizeBytes, 0);
+  return page.length === SYNC_LIMITS.recordsPerPage || pageBytes >= PAGE_BYTES;
+}
+
+export function createSyncStore(database: Database): SyncStore {
+  const selectState = database
+    .select(stateColumns)
+    .from(accounts)
+    .where(isRequestedAccount)
+    .prepare('select_sync_state');
+
+  const selectSnapshot = database
+    .select({ state: stateColumns, storedVersions: storedVersionsSubquery, page: pageSubquery })
+    .from(accounts)
+    .where(isRequestedAccount)
+    .prepare('select_sync_snapshot');
+
+  // This update holds the account's row lock until commit, so sequence order is commit order.
+  const updatedAccount = database.$with('account').as(
+    database
+      .update(accounts)
+      .set({
+        headSeq: sql`${placeholder('nextHeadSeq')}`,
+        recordBytes: sql`${placeholder('recordBytes')}`,
+      })
+      .where(and(isRequestedAccount, eq(accounts.headSeq, placeholder('headSeq'))))
+      .returning({ id: accounts.id }),
+  );
+  const upsertVersions = database
+    .with(updatedAccount)
+    .insert(records)
+    .select(incomingRowsQuery)
+    .onConflictDoUpdate({
+      target: [records.accountId, records.entity, records.entityId],
+      set: replacedColumns,
+    })
+    .prepare('upsert_versions');
+
+  return {
+    async readState(accountId) {
+      return requireAccountRow(await selectState.execute({ accountId }));
+    },
+
+    async readSnapshot(accountId, recordKeys, afterSeq) {
+      const keys = JSON.stringify(recordKeys.map(({ entity, entityId }) => ({ entity, entityId })));
+      const { state, storedVersions, page } = requireAccountRow(
+        await selectSnapshot.execute({ accountId, keys, afterSeq }),
+      );
+      if (!storedVersions) throw new ApiError(413, 'too_large', 'Send fewer changes at a time.');
+      const hasMore = isPageFull(page) && page.at(-1)!.seq < state.headSeq;
+      return { state, storedVersions, page, hasMore };
+    },
+
+    async writeVersions({ accountId, state, versions, recordBytes, now }) {
+      const { rowCount } = await upsertVersions.execute({
+        accountId,
+        headSeq: state.headSeq,
+        nextHeadSeq: state.headSeq + versions.length,
+        recordBytes,
+        receivedAt: new Date(now).toISOString(),
+        versions: JSON.stringify(versions),
+      });
+      return rowCount === versions.length;
+    },
+  };
+}
