@@ -1,0 +1,64 @@
+import { LIMITS } from '../../constants';
+import { type CalendarDate, getMonthDay, setMonthDay } from '../../dates';
+import { parseDateComponents } from '../chrono';
+import { MONTH } from '../grammar';
+import type { ParseContext } from '../types';
+
+export const DAY = '\\d{1,2}(?:st|nd|rd|th)?';
+const DAY_WORD =
+  '(?:(?:twenty-|thirty-)?(?:first|second|third|(?:four|fif|six|seven|eigh|nin)th)' +
+  '|(?:ten|eleven|twelf|[a-z]{3,5}teen|twentie|thirtie)th)';
+const YEAR = '(?:19|2\\d)\\d\\d';
+const MONTH_FIRST_DATE = `${MONTH}\\.? ?(?:the )?(?:${DAY}(?! ?[ap]\\.?m\\b)|${DAY_WORD})`;
+// In "Room 4 May 12" the day is the number after the month.
+const DAY_FIRST_DATE = `(?:the )?(?:${DAY} ?(?:of )?|${DAY_WORD} of )${MONTH}(?! ${DAY}(?:\\s(?! ?[ap]m)|$))`;
+const WORDED_DATE = `(?:${MONTH_FIRST_DATE}|${DAY_FIRST_DATE})(?:,? ${YEAR})?`;
+const NUMERIC_DATE = `${YEAR}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[-/.]\\d\\d?[-/.]${YEAR}|\\d\\d?/\\d\\d?(?:/\\d\\d)?`;
+
+/** The longest gap between two leap days. */
+const MAX_YEARS_AHEAD = 8;
+
+export const CALENDAR_DATE = `(?:${WORDED_DATE}|${NUMERIC_DATE})`;
+
+const dayFirstCache = new Map<string, boolean>();
+
+function isDayFirstLocale(locale: string): boolean {
+  let isDayFirst = dayFirstCache.get(locale);
+  if (isDayFirst === undefined) {
+    const types = new Intl.DateTimeFormat(locale).formatToParts(0).map((part) => part.type);
+    isDayFirst = types.indexOf('day') < types.indexOf('month');
+    dayFirstCache.set(locale, isDayFirst);
+  }
+  return isDayFirst;
+}
+
+/** Returns `day` in the first of `months` that has such a day on or after `earliest`. */
+export function findMonthDay(
+  months: CalendarDate[],
+  day: number,
+  earliest: CalendarDate,
+): CalendarDate | null {
+  for (const month of months) {
+    const date = setMonthDay(month, day);
+    if (getMonthDay(date) === day && date >= earliest) return date;
+  }
+  return null;
+}
+
+/** `phrase` must match `CALENDAR_DATE`. Without a year it means the next such date. */
+export function parseCalendarDate(phrase: string, context: ParseContext): CalendarDate | null {
+  const isDayFirst = /^\d\d?[-/.]/.test(phrase) && isDayFirstLocale(context.locale);
+  const components = parseDateComponents(phrase.replace('the ', ''), isDayFirst);
+  if (!components) return null;
+
+  const { year, month, day } = components;
+  const getMonthStart = (monthYear: number): CalendarDate =>
+    `${monthYear}-${String(month).padStart(2, '0')}-01`;
+  if (year !== null) return findMonthDay([getMonthStart(year)], day, LIMITS.minDate);
+
+  const currentYear = Number(context.now.date.slice(0, 4));
+  const months = Array.from({ length: MAX_YEARS_AHEAD + 1 }, (_, index) =>
+    getMonthStart(currentYear + index),
+  );
+  return findMonthDay(months, day, context.now.date);
+}

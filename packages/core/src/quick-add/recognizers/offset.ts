@@ -1,0 +1,47 @@
+import { LIMITS } from '../../constants';
+import { addDays, type CalendarDate, toMinuteOfDay, toTimeOfDay } from '../../dates';
+import { createPhrasePattern, MINUTES_PER_DAY, parseWeekday, WEEKDAY } from '../grammar';
+import type { Recognizer } from '../types';
+import { addPeriod, parseTimeAmount, PERIOD, TIME_AMOUNT } from './amounts';
+import { findWeekday } from './weekday';
+
+const OFFSET_LEAD = '(?:(?:is )?due |starting )?(?:in|within)(?: about)?';
+
+function getOriginDate(origin: string, today: CalendarDate): CalendarDate {
+  if (origin === 'now' || origin === 'today') return today;
+  return origin === 'tomorrow' ? addDays(today, 1) : findWeekday(today, parseWeekday(origin));
+}
+
+/** "In 3 days", "a week from Friday". */
+export const dateOffsetRecognizer: Recognizer = {
+  field: 'date',
+  pattern: createPhrasePattern(
+    `(?<period>${PERIOD})(?:['’]?s? time| from (?<origin>now|today|tomorrow|${WEEKDAY}))?`,
+    OFFSET_LEAD,
+  ),
+  interpret({ lead, body, groups: { period = '', origin } }, { now }) {
+    const isDimension = /^[23]D$/.test(body);
+    if (isDimension || (lead === '' && !origin)) return null;
+    const dueDate = addPeriod(getOriginDate(origin ?? 'today', now.date), period);
+    return dueDate > LIMITS.maxDate ? null : { values: { dueDate }, ambiguity: 'low' };
+  },
+};
+
+/** "In 2 hours", "20 minutes from now". */
+export const timeOffsetRecognizer: Recognizer = {
+  field: 'time',
+  pattern: createPhrasePattern(`(?<amount>${TIME_AMOUNT})(?<origin> from now)?`, OFFSET_LEAD),
+  interpret({ lead, groups: { amount = '', origin } }, { now }) {
+    const minuteCount = lead !== '' || origin ? parseTimeAmount(amount) : null;
+    if (!minuteCount) return null;
+
+    const dueMinute = toMinuteOfDay(now.time) + minuteCount;
+    return {
+      values: {
+        dueDate: addDays(now.date, Math.floor(dueMinute / MINUTES_PER_DAY)),
+        dueTime: toTimeOfDay(dueMinute % MINUTES_PER_DAY),
+      },
+      ambiguity: 'low',
+    };
+  },
+};

@@ -1,0 +1,63 @@
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  getEndOfMonth,
+  getStartOfMonth,
+  getWeekday,
+} from '../../dates';
+import { createPhrasePattern, DATE_LEAD, RELATIVE_DATE_LEAD } from '../grammar';
+import type { ParseContext, Recognizer } from '../types';
+import { findWeekday, getStartOfNextWeek } from './weekday';
+
+const SUNDAY = 0;
+const FRIDAY = 5;
+const SATURDAY = 6;
+
+function getWeekendDate(today: CalendarDate, isNext: boolean): CalendarDate {
+  const saturday = findWeekday(today, SATURDAY);
+  if (getWeekday(today) === SUNDAY) return isNext ? saturday : today;
+  return isNext ? addDays(saturday, 7) : saturday;
+}
+
+function getPeriodStart(phrase: string, context: ParseContext): CalendarDate {
+  if (phrase.endsWith('week')) return getStartOfNextWeek(context);
+  if (phrase.endsWith('month')) return getStartOfMonth(addMonths(context.now.date, 1));
+  return getWeekendDate(context.now.date, phrase.startsWith('next'));
+}
+
+function getPeriodEnd(phrase: string, context: ParseContext): CalendarDate {
+  const today = context.now.date;
+  const isNext = phrase.includes('next');
+  if (/week|eow/.test(phrase))
+    return findWeekday(isNext ? getStartOfNextWeek(context) : today, FRIDAY);
+  if (/month|eom/.test(phrase)) return getEndOfMonth(addMonths(today, isNext ? 1 : 0));
+  return phrase.endsWith('year') ? `${today.slice(0, 4)}-12-31` : today;
+}
+
+/** "Next week", "next month" and "this weekend" mean the first day of that period. */
+export const periodStartRecognizer: Recognizer = {
+  field: 'date',
+  pattern: createPhrasePattern(
+    'next (?:week|month)|(?:this|next|(?:at|on|over) the) weekend',
+    `${RELATIVE_DATE_LEAD}|sometime|early`,
+  ),
+  interpret: ({ body }, context) => ({
+    values: { dueDate: getPeriodStart(body.toLowerCase(), context) },
+    ambiguity: 'low',
+  }),
+};
+
+/** "By the end of the month", "EOD". A week ends on Friday. */
+export const periodEndRecognizer: Recognizer = {
+  field: 'date',
+  pattern: createPhrasePattern(
+    '(?:the )?(?:end of (?:(?:the |this )?(?:day|week|month|year)|next (?:week|month))' +
+      '|last day of (?:the|this|next) month)|eo[dwm]',
+    `${DATE_LEAD}|at`,
+  ),
+  interpret: ({ body }, context) => ({
+    values: { dueDate: getPeriodEnd(body.toLowerCase(), context) },
+    ambiguity: 'high',
+  }),
+};

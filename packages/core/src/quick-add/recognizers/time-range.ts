@@ -1,0 +1,51 @@
+import { toTimeOfDay } from '../../dates';
+import { parseTimeComponents } from '../chrono';
+import { createPhrasePattern, MINUTES_PER_DAY } from '../grammar';
+import type { PhraseMatch, Recognizer } from '../types';
+import { endsWithWord, NUMBER_LABELS } from '../word-classes';
+import {
+  CLOCK_NUMBER,
+  HALF_DAY_MIN,
+  hasMeridiem,
+  hasTimeZone,
+  inferMeridiem,
+  TWELVE_HOUR_TIME,
+} from './time-formats';
+
+const RANGE_LIMIT = `${TWELVE_HOUR_TIME}|${CLOCK_NUMBER}|noon`;
+const RESCHEDULING_VERB = /\b(?:move|reschedule|change|push|switch)\b/i;
+
+function isTimeRange({ lead, body, groups, textBefore }: PhraseMatch): boolean {
+  const { start = '', end = '', joiner } = groups;
+  if ((joiner === 'and') !== (lead === 'between')) return false;
+  // "Room 4 - 3pm" is a label and a time.
+  if (/^\d+ [-–]/.test(body) && endsWithWord(textBefore, NUMBER_LABELS)) return false;
+  // "Move it from 2pm to 4pm" is a change of time.
+  if (joiner === 'to' && RESCHEDULING_VERB.test(textBefore)) return false;
+  return hasMeridiem(end) || (start.includes(':') && end.includes(':'));
+}
+
+/** "2-3pm", "from 9:30 to 11:00". It sets the duration too. */
+export const timeRangeRecognizer: Recognizer = {
+  field: 'time',
+  pattern: createPhrasePattern(
+    `(?<start>${RANGE_LIMIT})(?: ?[-–] ?| (?<joiner>to|until|till|and) )(?<end>${RANGE_LIMIT})`,
+    'from|between|at|@',
+  ),
+  interpret(match) {
+    if (!isTimeRange(match) || hasTimeZone(match)) return null;
+
+    const { start = '', end = '' } = match.groups;
+    const components = parseTimeComponents(`${start} to ${end}`.replaceAll('noon', '12pm'));
+    if (!components || components.endMinute === null) return null;
+
+    const { startMinute, endMinute } = components;
+    const minute = hasMeridiem(end) ? startMinute : inferMeridiem(startMinute, match);
+    // "11:30-1:00" passes noon, and "22:00-01:00" passes midnight.
+    const passesNoon = !hasMeridiem(end) && parseInt(start, 10) <= 12 && endMinute < startMinute;
+    const impliedDurationMin =
+      (endMinute - startMinute + MINUTES_PER_DAY) % (passesNoon ? HALF_DAY_MIN : MINUTES_PER_DAY);
+    if (minute === null || impliedDurationMin === 0) return null;
+    return { values: { dueTime: toTimeOfDay(minute), impliedDurationMin }, ambiguity: 'low' };
+  },
+};

@@ -1,0 +1,88 @@
+import { toTimeOfDay } from '../../dates';
+import { parseTimeComponents } from '../chrono';
+import {
+  compilePattern,
+  createPhrasePattern,
+  DEADLINE_LEAD,
+  MINUTES_PER_DAY,
+  NUMBER_WORD,
+  parseNumber,
+  WEEKDAY,
+} from '../grammar';
+import type { Ambiguity, PhraseMatch, Recognizer } from '../types';
+import { endsWithWord, NUMBER_LABELS } from '../word-classes';
+import {
+  CLOCK_NUMBER,
+  hasMeridiem,
+  hasTimeZone,
+  inferMeridiem,
+  TWELVE_HOUR_TIME,
+} from './time-formats';
+
+const FRACTION_OFFSETS_MIN: Record<string, number> = {
+  'half past': 30,
+  'quarter past': 15,
+  'quarter to': -15,
+};
+const TIME_LEAD = `(?:is )?(?:due |starting )?at(?: about| around)?|@|around|for|${DEADLINE_LEAD}`;
+const DAY_AFTER = compilePattern(`^ (?:today|tonight|tomorrow|(?:on )?${WEEKDAY})\\b`);
+/** "5p" is a price unless it follows "at". */
+const SHORT_TIME = '(?<=\\bat )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]';
+
+/** Tells a time with no am or pm from a count, a price, a ratio or a verse. */
+function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatch): boolean {
+  const { time = '' } = groups;
+  if (/clock|past/i.test(body) || (lead !== '' && body.length > time.length)) return true;
+  if (body.includes(':')) {
+    return lead !== '' || (/^0|[05]$/.test(body) && !endsWithWord(textBefore, NUMBER_LABELS));
+  }
+  if (body.includes('.')) return /\bat|@/.test(lead) && /(?:00|15|30|45)$/.test(body);
+
+  const hour = parseNumber(time);
+  const hasTimeLead =
+    /\bat|@|due|before/.test(lead) || (lead === 'by' && DAY_AFTER.test(textAfter));
+  return hasTimeLead && hour >= 1 && hour <= 12;
+}
+
+/** Chrono reads neither "5p" nor "ten". */
+function toChronoTime(time: string): string {
+  return hasMeridiem(time)
+    ? time.replace(/[ap]$/, '$&m')
+    : time.replace(/[a-z]+/, (word) => String(parseNumber(word)));
+}
+
+function getAmbiguity(time: string, lead: string): Ambiguity {
+  if (!hasMeridiem(time)) return /^\d\d:/.test(time) ? 'low' : 'high';
+  if (/\d[ap]$/.test(time)) return 'high';
+  if (lead !== '' && lead !== 'for') return 'none';
+  return /\d/.test(time) ? 'low' : 'high';
+}
+
+/** "At 3pm", "14:30", "by noon", "at half past 5". */
+export const timeRecognizer: Recognizer = {
+  field: 'time',
+  pattern: createPhrasePattern(
+    `(?:(?<fraction>${Object.keys(FRACTION_OFFSETS_MIN).join('|')}) |12 (?=noon|mid))?` +
+      `(?<time>${TWELVE_HOUR_TIME}|${SHORT_TIME}|noon|midday|midnight|${CLOCK_NUMBER}|${NUMBER_WORD})` +
+      "(?: o['’]?clock)?(?: in the (?:morning|afternoon|evening)| at night| sharp)?",
+    TIME_LEAD,
+  ),
+  interpret(match) {
+    const { time = '', fraction = '' } = match.groups;
+    if (hasTimeZone(match) || (!hasMeridiem(time) && !isClockNumber(match))) return null;
+
+    const statedMinute = parseTimeComponents(toChronoTime(time))?.startMinute;
+    if (statedMinute === undefined) return null;
+    const minute = hasMeridiem(time) ? statedMinute : inferMeridiem(statedMinute, match);
+    if (minute === null) return null;
+
+    const offsetMin = FRACTION_OFFSETS_MIN[fraction] ?? 0;
+    return {
+      values: {
+        dueTime: toTimeOfDay((minute + offsetMin + MINUTES_PER_DAY) % MINUTES_PER_DAY),
+        isEndOfDay: time === 'midnight' && offsetMin === 0,
+      },
+      ambiguity: getAmbiguity(time, match.lead),
+    };
+  },
+};

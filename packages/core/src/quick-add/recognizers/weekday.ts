@@ -1,0 +1,53 @@
+import {
+  addDays,
+  type CalendarDate,
+  getStartOfWeek,
+  getWeekday,
+  getWeekdayOffset,
+} from '../../dates';
+import { createPhrasePattern, DATE_LEAD, parseWeekday, WEEKDAY } from '../grammar';
+import type { ParseContext, PhraseMatch, Recognizer } from '../types';
+import { endsWithWord, HOLIDAY_QUALIFIERS } from '../word-classes';
+import { DAY_PART_SUFFIX, getDayPartValues } from './day-part';
+
+const TIME_AHEAD = /^\s+(?:(?:at|@)\s*(?:\d|noon)|\d[\d:.-]*\s*[ap]m|\d+:\d)/i;
+
+/** Returns the first `weekday` on or after `date`. */
+export function findWeekday(date: CalendarDate, weekday: number): CalendarDate {
+  return addDays(date, getWeekdayOffset(getWeekday(date), weekday));
+}
+
+export function getStartOfNextWeek({ now, weekStart }: ParseContext): CalendarDate {
+  return addDays(getStartOfWeek(now.date, weekStart), 7);
+}
+
+/** "Sun" and "SAT" are words in their own right, so they need more evidence. */
+function isOrdinaryWord({ lead, body, textAfter }: PhraseMatch): boolean {
+  const isHomograph = body === 'SAT' || body.toLowerCase() === 'sun';
+  return isHomograph && (lead === 'for' || (lead === '' && !TIME_AHEAD.test(textAfter)));
+}
+
+/** "On Wed", "next Friday", "Tuesday next week", "Saturday morning". */
+export const weekdayRecognizer: Recognizer = {
+  field: 'date',
+  pattern: createPhrasePattern(
+    `(?:(?<earlyPart>first thing) (?:on )?)?(?:(?:this coming|this|next week(?: on)?|next) )?(?<name>${WEEKDAY})` +
+      `(?: (?:of )?(?:this|next) week)?${DAY_PART_SUFFIX}`,
+    DATE_LEAD,
+  ),
+  interpret(match, context) {
+    const { name = '', earlyPart, dayPart = earlyPart } = match.groups;
+    const isHoliday = match.lead === '' && endsWithWord(match.textBefore, HOLIDAY_QUALIFIERS);
+    if (isHoliday || isOrdinaryWord(match)) return null;
+
+    const weekday = parseWeekday(name);
+    const date = /next/i.test(match.body)
+      ? { dueDate: findWeekday(getStartOfNextWeek(context), weekday) }
+      : { dueDate: findWeekday(context.now.date, weekday), weekday };
+    const isQualified = match.lead !== '' || /^(?:this|next)/i.test(match.body);
+    return {
+      values: { ...date, ...getDayPartValues(dayPart) },
+      ambiguity: isQualified ? 'low' : 'high',
+    };
+  },
+};

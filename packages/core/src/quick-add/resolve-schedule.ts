@@ -1,0 +1,64 @@
+import { addDays, type CalendarDate, type WallClock } from '../dates';
+import { nextDueDate, type RepeatPattern } from '../repeats';
+import { addPeriod } from './recognizers/amounts';
+import { mergeValues } from './select-phrases';
+import type { Phrase, PhraseValues, QuickAddResult } from './types';
+
+type Schedule = Pick<QuickAddResult, 'dueDate' | 'dueTime' | 'repeat'>;
+
+const LAST_MINUTE = '23:59';
+const START_WORD = /^(?:starting|beginning|from)/;
+
+/** Gives a repeat the day that a separate date phrase names: "June 18 every year". */
+function addNamedDay(repeat: RepeatPattern, { weekday, monthDay }: PhraseValues): RepeatPattern {
+  if (repeat.weekdays || repeat.monthDay || repeat.nthWeekday) return repeat;
+  if (repeat.freq === 'weekly' && weekday !== undefined) return { ...repeat, weekdays: [weekday] };
+  if (repeat.freq === 'monthly' && monthDay !== undefined) return { ...repeat, monthDay };
+  return repeat;
+}
+
+function resolveRepeatEnd(
+  end: PhraseValues['repeatEnd'],
+  firstDate: CalendarDate,
+): Partial<RepeatPattern> {
+  if (!end) return {};
+  if ('count' in end) return { endType: 'count', count: end.count };
+  const endDate = 'date' in end ? end.date : addDays(addPeriod(firstDate, end.period), -1);
+  return { endType: 'onDate', endDate };
+}
+
+function resolveRepeat(repeat: RepeatPattern, values: PhraseValues, now: WallClock): Schedule {
+  const startDate = values.dueDate ?? now.date;
+  // The interval counts from the first matching day, so it plays no part in finding that day.
+  const dueDate =
+    nextDueDate({ ...repeat, interval: 1, startDate }, addDays(startDate, -1)) ?? startDate;
+  return {
+    dueDate,
+    dueTime: values.dueTime ?? values.impliedTime,
+    repeat: { ...repeat, ...resolveRepeatEnd(values.repeatEnd, dueDate) },
+  };
+}
+
+/** Combines the date, time and repeat phrases of one line. */
+export function resolveSchedule(phrases: Phrase[], now: WallClock): Schedule {
+  const values = mergeValues(phrases);
+  if (values.isEndOfDay && (values.dueDate || values.repeat)) values.dueTime = LAST_MINUTE;
+  if (values.repeat) {
+    const hasStartDate = phrases.some(
+      ({ field, lead }) => field === 'date' && START_WORD.test(lead),
+    );
+    const repeat = hasStartDate ? values.repeat : addNamedDay(values.repeat, values);
+    return resolveRepeat(repeat, values, now);
+  }
+
+  const dueTime = values.dueTime ?? values.impliedTime;
+  if (!dueTime) return { dueDate: values.dueDate };
+
+  const dueDate = values.dueDate ?? now.date;
+  if (dueDate !== now.date || dueTime > now.time) return { dueDate, dueTime };
+
+  // The time has already passed today.
+  if (!values.dueDate) return { dueDate: addDays(dueDate, 1), dueTime };
+  if (values.weekday !== undefined) return { dueDate: addDays(dueDate, 7), dueTime };
+  return { dueDate, dueTime: values.dueTime };
+}
