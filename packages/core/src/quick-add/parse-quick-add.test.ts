@@ -11,7 +11,11 @@ const OPTIONS = { now: new Date(2027, 0, 7, 10), locale: 'en-US', weekStart: 1 }
 const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
 
 /** Lines whose correct reading takes knowledge of the world. */
-const KNOWN_MISREADINGS = ['Run 5k in 25 minutes', 'Book Ruby Tuesday for the team'];
+const KNOWN_MISREADINGS = [
+  'Run 5k in 25 minutes',
+  'Book Ruby Tuesday for the team',
+  'Watch Any Given Sunday',
+];
 
 const cases = fs
   .readdirSync(FIXTURE_DIRECTORY)
@@ -67,6 +71,7 @@ describe('calendar boundaries', () => {
     ['2027-01-07T10:00', 'Call Thursday at 9am', '2027-01-14', '09:00'],
     ['2027-01-07T10:00', 'Call today at 9am', '2027-01-07', '09:00'],
     ['2027-01-07T21:00', 'Call tonight', '2027-01-07', undefined],
+    ['2027-01-07T21:00', 'Watch the eclipse tonight at 1am', '2027-01-08', '01:00'],
     ['2027-01-10T10:00', 'Rest this weekend', '2027-01-10', undefined],
   ])('at %s, "%s" is due on %s', (now, text, expectedDate, expectedTime) => {
     const { dueDate, dueTime } = parseQuickAdd(text, { ...OPTIONS, now: new Date(now) });

@@ -1,11 +1,13 @@
 import { addDays, type CalendarDate, type WallClock } from '../dates';
 import { nextDueDate, type RepeatPattern } from '../repeats';
 import { addPeriod } from './recognizers/amounts';
+import { NIGHT_TIME } from './recognizers/day-part';
 import { mergeValues } from './select-phrases';
 import type { Phrase, PhraseValues, QuickAddResult } from './types';
 
 type Schedule = Pick<QuickAddResult, 'dueDate' | 'dueTime' | 'repeat'>;
 
+const NIGHT_END = '05:00';
 const LAST_MINUTE = '23:59';
 const START_WORD = /^(?:starting|beginning|from)/;
 
@@ -24,7 +26,7 @@ function resolveRepeatEnd(
   if (!end) return {};
   if ('count' in end) return { endType: 'count', count: end.count };
   const endDate = 'date' in end ? end.date : addDays(addPeriod(firstDate, end.period), -1);
-  return { endType: 'onDate', endDate };
+  return { endType: 'onDate', endDate: endDate < firstDate ? firstDate : endDate };
 }
 
 function resolveRepeat(repeat: RepeatPattern, values: PhraseValues, now: WallClock): Schedule {
@@ -55,6 +57,10 @@ export function resolveSchedule(phrases: Phrase[], now: WallClock): Schedule {
   if (!dueTime) return { dueDate: values.dueDate };
 
   const dueDate = values.dueDate ?? now.date;
+  // "Friday night at 1am" is on Saturday.
+  if (values.impliedTime === NIGHT_TIME && dueTime < NIGHT_END) {
+    return { dueDate: addDays(dueDate, 1), dueTime };
+  }
   if (dueDate !== now.date || dueTime > now.time) return { dueDate, dueTime };
 
   // The time has already passed today.

@@ -13,17 +13,21 @@ import { endsWithWord, NUMBER_LABELS } from '../word-classes';
 import { CALENDAR_DATE, DAY, findMonthDay, parseCalendarDate } from './date-formats';
 import { DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
-const WEEKDAY_PREFIX = `(?:(?<weekdayName>${WEEKDAY})[.,]? )?`;
+const WEEKDAY_PREFIX = `(?:(?:this |next )?(?<weekdayName>${WEEKDAY})[.,]? )?`;
+const FRACTION = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8|\d?[13579]\/16)$/;
 const SCALING_VERB = /\b(?:reduce|increase|decrease|scale|shrink|shorten|multiply|divide)\b/i;
 
 function matchesWeekday(date: CalendarDate, weekdayName: string | undefined): boolean {
   return !weekdayName || parseWeekday(weekdayName) === getWeekday(date);
 }
 
-/** Detects "24/7", "part 1/2" and "reduce the dose by 1/4". */
+/** Detects "24/7", "part 1/2", "23 1/2" and "reduce the dose by 1/4". */
 function isRatio({ lead, body, textBefore }: PhraseMatch): boolean {
-  if (lead === 'by') return /^\d\/\d$/.test(body) && SCALING_VERB.test(textBefore);
-  return lead === '' && (body === '24/7' || endsWithWord(textBefore, NUMBER_LABELS));
+  if (lead === 'by') return FRACTION.test(body) && SCALING_VERB.test(textBefore);
+  const isMixedNumber = FRACTION.test(body) && /\s\d+\s+$/.test(textBefore);
+  return (
+    lead === '' && (body === '24/7' || isMixedNumber || endsWithWord(textBefore, NUMBER_LABELS))
+  );
 }
 
 /** "Feb 12th", "Monday 3 May 2027", "4/15", "2027-04-15". */
@@ -46,7 +50,7 @@ export const calendarDateRecognizer: Recognizer = {
     if (isPastReference || !matchesWeekday(dueDate, weekdayName)) return UNRESOLVABLE;
     return {
       values: { dueDate, monthDay: getMonthDay(dueDate), ...getDayPartValues(dayPart) },
-      ambiguity: isNumberPair ? 'high' : 'low',
+      ambiguity: FRACTION.test(match.body) ? 'high' : 'low',
     };
   },
 };

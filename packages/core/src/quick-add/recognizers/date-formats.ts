@@ -47,8 +47,10 @@ export function findMonthDay(
 
 /** `phrase` must match `CALENDAR_DATE`. Without a year it means the next such date. */
 export function parseCalendarDate(phrase: string, context: ParseContext): CalendarDate | null {
-  const isDayFirst = /^\d\d?[-/.]/.test(phrase) && isDayFirstLocale(context.locale);
-  const components = parseDateComponents(phrase.replace('the ', ''), isDayFirst);
+  const monthFirstOrder = isDayFirstLocale(context.locale) ? '$2/$1' : '$1/$2';
+  const components = parseDateComponents(
+    phrase.replace('the ', '').replace(/^(\d\d?)[-/.](\d\d?)/, monthFirstOrder),
+  );
   if (!components) return null;
 
   const { year, month, day } = components;

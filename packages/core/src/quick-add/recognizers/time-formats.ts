@@ -25,11 +25,12 @@ export function hasTimeZone({ textAfter }: PhraseMatch): boolean {
  */
 export function inferMeridiem(minuteOfDay: number, match: PhraseMatch): number | null {
   const hour = Math.floor(minuteOfDay / 60);
-  if (hour >= 12 || match.body.startsWith('0')) return minuteOfDay;
+  if (hour > 12 || match.body.startsWith('0')) return minuteOfDay;
 
   const line = `${match.textBefore} ${match.body} ${match.textAfter}`;
   const isMorning = MORNING_CONTEXT.test(line);
   const isEvening = EVENING_CONTEXT.test(line);
+  if (hour === 12) return isEvening ? null : minuteOfDay;
   if (isMorning && isEvening) return null;
   if (isMorning) return minuteOfDay;
   if (isEvening || hour <= 6) return minuteOfDay + HALF_DAY_MIN;

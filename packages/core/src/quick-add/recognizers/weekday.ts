@@ -8,7 +8,7 @@ import {
 import { createPhrasePattern, DATE_LEAD, parseWeekday, WEEKDAY } from '../grammar';
 import type { ParseContext, PhraseMatch, Recognizer } from '../types';
 import { endsWithWord, HOLIDAY_QUALIFIERS } from '../word-classes';
-import { DAY_PART_SUFFIX, getDayPartValues } from './day-part';
+import { DAY_PART_PREFIX, DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
 const TIME_AHEAD = /^\s+(?:(?:at|@)\s*(?:\d|noon)|\d[\d:.-]*\s*[ap]m|\d+:\d)/i;
 
@@ -31,12 +31,12 @@ function isOrdinaryWord({ lead, body, textAfter }: PhraseMatch): boolean {
 export const weekdayRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `(?:(?<earlyPart>first thing) (?:on )?)?(?:(?:this coming|this|next week(?: on)?|next) )?(?<name>${WEEKDAY})` +
+    `${DAY_PART_PREFIX}(?:(?:this coming|this|next week(?: on)?|next) )?(?<name>${WEEKDAY})` +
       `(?: (?:of )?(?:this|next) week)?${DAY_PART_SUFFIX}`,
     DATE_LEAD,
   ),
   interpret(match, context) {
-    const { name = '', earlyPart, dayPart = earlyPart } = match.groups;
+    const { name = '', leadingPart, dayPart = leadingPart } = match.groups;
     const isHoliday = match.lead === '' && endsWithWord(match.textBefore, HOLIDAY_QUALIFIERS);
     if (isHoliday || isOrdinaryWord(match)) return null;
 
