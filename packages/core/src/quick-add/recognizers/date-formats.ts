@@ -1,5 +1,6 @@
 import { LIMITS } from '../../constants';
 import { type CalendarDate, getMonthDay, setMonthDay } from '../../dates';
+import { isDayFirstLocale } from '../../dates/date-order';
 import { parseDateComponents } from '../chrono';
 import { MONTH } from '../grammar';
 import type { ParseContext } from '../types';
@@ -19,18 +20,6 @@ const NUMERIC_DATE = `${YEAR}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[-/.]\\d\\d?[-/.]${YE
 const MAX_YEARS_AHEAD = 8;
 
 export const CALENDAR_DATE = `(?:${WORDED_DATE}|${NUMERIC_DATE})`;
-
-const dayFirstCache = new Map<string, boolean>();
-
-function isDayFirstLocale(locale: string): boolean {
-  let isDayFirst = dayFirstCache.get(locale);
-  if (isDayFirst === undefined) {
-    const types = new Intl.DateTimeFormat(locale).formatToParts(0).map((part) => part.type);
-    isDayFirst = types.indexOf('day') < types.indexOf('month');
-    dayFirstCache.set(locale, isDayFirst);
-  }
-  return isDayFirst;
-}
 
 /** Returns `day` in the first of `months` that has such a day on or after `earliest`. */
 export function findMonthDay(
