@@ -1,6 +1,9 @@
 import os from 'node:os';
 
-import { Client, type QueryResult } from 'pg';
+import { Client, DatabaseError, escapeIdentifier } from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 /** `DATABASE_URL`, or `fernday_dev` on the local server as the operating system's user. */
 export const DEV_DATABASE_URL =
@@ -14,16 +17,27 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-/** Runs a statement in the `postgres` maintenance database. */
-export async function runAdminQuery(text: string, values?: unknown[]): Promise<QueryResult> {
-  const client = new Client({
-    connectionString: getDatabaseUrl('postgres'),
-    connectionTimeoutMillis: 10_000,
-  });
+async function runQuery(connectionString: string, statement: string): Promise<void> {
+  const client = new Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   try {
     await client.connect();
-    return await client.query(text, values);
+    await client.query(statement);
   } finally {
     await client.end();
+  }
+}
+
+/** Runs a statement in the `postgres` maintenance database. */
+export function runAdminQuery(statement: string): Promise<void> {
+  return runQuery(getDatabaseUrl('postgres'), statement);
+}
+
+export async function ensureDevDatabase(): Promise<void> {
+  try {
+    await runQuery(DEV_DATABASE_URL, 'select 1');
+  } catch (error) {
+    if (!(error instanceof DatabaseError && error.code === UNKNOWN_DATABASE_SQLSTATE)) throw error;
+    const name = decodeURI(new URL(DEV_DATABASE_URL).pathname.slice(1));
+    await runAdminQuery(`create database ${escapeIdentifier(name)}`);
   }
 }
