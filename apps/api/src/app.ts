@@ -11,6 +11,7 @@ import { createLoggerOptions, type LogOptions } from './logging';
 import { WEB_APP_DIRECTORY } from './paths';
 import { authenticationPlugin } from './plugins/authentication';
 import { cleanupPlugin } from './plugins/cleanup';
+import { connectionDrainingPlugin } from './plugins/connection-draining';
 import { errorHandlerPlugin } from './plugins/error-handler';
 import { openApiPlugin } from './plugins/openapi';
 import { requestLimitPlugin } from './plugins/request-limit';
@@ -70,6 +71,7 @@ export async function buildApp(services: Services, options: AppOptions): Promise
 
   await app.register(errorHandlerPlugin);
   await app.register(securityHeadersPlugin, { extraAppOrigins });
+  await app.register(connectionDrainingPlugin);
   await app.register(cleanupPlugin);
   await app.register(apiPlugin, { services, extraAppOrigins });
   await app.register(webAppPlugin, { directory: webAppDirectory });

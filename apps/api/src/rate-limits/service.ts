@@ -54,6 +54,18 @@ export async function consumeRateLimit(
   if (count > rule.max) throw new RateLimitError(resetsAt - now);
 }
 
+/** Undoes one `consumeRateLimit`, for an action that failed on the server's side. */
+export async function refundRateLimit(
+  { database }: Services,
+  rule: RateLimitRule,
+  subject: string,
+): Promise<void> {
+  await database
+    .update(rateLimits)
+    .set({ count: sql`${rateLimits.count} - 1` })
+    .where(eq(rateLimits.key, getCounterKey(rule, subject)));
+}
+
 export async function resetRateLimit(
   { database }: Services,
   rule: RateLimitRule,

@@ -5,7 +5,13 @@ import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { generateToken } from '../accounts/tokens';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
-import { consumeRateLimit, type RateLimitRule, resetRateLimit } from '../rate-limits/service';
+import type { MailMessage } from '../mail/mailer';
+import {
+  consumeRateLimit,
+  type RateLimitRule,
+  refundRateLimit,
+  resetRateLimit,
+} from '../rate-limits/service';
 import type { Services } from '../services';
 import { emailCodes } from './tables';
 
@@ -50,28 +56,38 @@ function hashCode(code: string, salt: string): Promise<Buffer> {
   });
 }
 
-/** Earlier codes stay valid, because fetching one from a mail app can close the sign-in page. */
-export async function sendEmailCode(services: Services, requester: Requester): Promise<void> {
-  const { database, mailer, clock } = services;
-  await enforceLimits(services, SEND_LIMITS, requester);
-
-  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
-  const salt = generateToken();
-  await database.insert(emailCodes).values({
-    email: requester.email,
-    salt,
-    codeHash: (await hashCode(code, salt)).toString('base64url'),
-    expiresAt: clock.now() + EMAIL_CODE_LIFETIME_MIN * MINUTE_MS,
-  });
-
-  await mailer.sendMail({
-    to: requester.email,
+function composeCodeMessage(email: string, code: string): MailMessage {
+  return {
+    to: email,
     subject: 'Your Fernday sign-in code',
     text: [
       `Your Fernday sign-in code is ${code}`,
       `It works once and expires in ${EMAIL_CODE_LIFETIME_MIN} minutes. Do not share it with anyone.`,
       'If you did not ask for it, you can ignore this e-mail.',
     ].join('\n\n'),
+  };
+}
+
+/** Earlier codes stay valid, because fetching one from a mail app can close the sign-in page. */
+export async function sendEmailCode(services: Services, requester: Requester): Promise<void> {
+  const { database, mailer, clock } = services;
+  const { email } = requester;
+  await enforceLimits(services, SEND_LIMITS, requester);
+
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  try {
+    await mailer.sendMail(composeCodeMessage(email, code));
+  } catch (error) {
+    for (const rule of SEND_LIMITS.perEmail) await refundRateLimit(services, rule, email);
+    throw error;
+  }
+
+  const salt = generateToken();
+  await database.insert(emailCodes).values({
+    email,
+    salt,
+    codeHash: (await hashCode(code, salt)).toString('base64url'),
+    expiresAt: clock.now() + EMAIL_CODE_LIFETIME_MIN * MINUTE_MS,
   });
 }
 

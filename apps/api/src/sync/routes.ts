@@ -48,7 +48,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
   });
 
   app.cleanup.onPurge(() => purgeExpiredRecords(services));
-  app.addHook('preClose', async () => longPolls.releaseAll());
+  app.addHook('preClose', async () => longPolls.close());
   app.addHook('onClose', async () => {
     await publisher.flushChanges();
     await listener.close();

@@ -38,7 +38,7 @@ async function findNewReplacedEdits(
 }
 
 /** Keeps the last entry for each record. */
-function deduplicateByRecord<Entry extends SyncRecord>(entries: Entry[]): Entry[] {
+function deduplicateByRecord(entries: SyncRecord[]): SyncRecord[] {
   return [...new Map(entries.map((entry) => [formatRecordKey(entry), entry])).values()];
 }
 
@@ -47,13 +47,14 @@ function selectReplyRecords(
   input: SyncInput,
   snapshot: Snapshot,
   merge: MergeResult,
+  replacedEdits: Version[],
 ): SyncRecord[] {
   const sentOpIds = new Set(input.versions.map(({ opId }) => opId));
   const writtenKeys = new Set(merge.writes.map(formatRecordKey));
   const changes = snapshot.page.filter(
     (row) => !sentOpIds.has(row.opId) && !writtenKeys.has(formatRecordKey(row)),
   );
-  return deduplicateByRecord<SyncRecord>([...changes, ...merge.winners]).map(
+  return deduplicateByRecord([...changes, ...merge.winners, ...replacedEdits]).map(
     ({ entity, entityId, opId, payload }) => ({ entity, entityId, opId, payload }),
   );
 }
@@ -106,7 +107,7 @@ async function attemptSync(
     serverTime: now,
     reset: null,
     rejections: [...input.rejections, ...merge.rejections],
-    records: selectReplyRecords(input, snapshot, merge),
+    records: selectReplyRecords(input, snapshot, merge, replacedEdits),
     cursor: formatCursor(state, hasMore ? page.at(-1)!.seq : headSeq),
     hasMore,
   };

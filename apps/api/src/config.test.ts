@@ -1,0 +1,35 @@
+import { parseConfig } from './config';
+
+const environment = {
+  DATABASE_URL: 'postgres://fernday:secret@localhost/fernday',
+  SMTP_URL: 'smtps://user:secret@mail.example.com',
+  MAIL_FROM: 'Fernday <fernday@example.com>',
+  PUBLIC_URL: 'https://tasks.example.com/',
+  PORT: '3000',
+  FILES_DIR: '/var/lib/fernday',
+};
+
+test('PUBLIC_URL is reduced to its origin', () => {
+  expect(parseConfig(environment).PUBLIC_URL).toBe('https://tasks.example.com');
+});
+
+test('by default the API listens on loopback and trusts no proxy', () => {
+  const { HOST, TRUST_PROXY } = parseConfig(environment);
+  expect([HOST, TRUST_PROXY]).toEqual(['localhost', undefined]);
+});
+
+test.each(Object.keys(environment))('an empty %s is named', (name) => {
+  expect(() => parseConfig({ ...environment, [name]: '' })).toThrow(`${name} is not set`);
+});
+
+test.each([
+  ['DATABASE_URL', 'mysql://user:secret@host', 'must be a postgres:// URL'],
+  ['SMTP_URL', 'mail.example.com', 'must be an smtp:// or smtps:// URL'],
+  ['PUBLIC_URL', 'tasks.example.com', 'must be an http:// or https:// URL'],
+  ['PUBLIC_URL', 'https://example.com/tasks', 'must not have a path'],
+  ['PORT', '70000', 'must be a number from 0 to 65535'],
+])('%s=%s is reported without its value', (name, value, problem) => {
+  expect(() => parseConfig({ ...environment, [name]: value })).toThrow(
+    new Error(`Invalid configuration: ${name} ${problem}. See .env.example.`),
+  );
+});
