@@ -52,8 +52,8 @@ CREATE TABLE "records" (
 	"received_at" timestamp with time zone NOT NULL,
 	"is_deleted" boolean NOT NULL,
 	"size_bytes" integer NOT NULL,
-	"payload" jsonb NOT NULL,
-	CONSTRAINT "records_account_id_entity_entity_id_pk" PRIMARY KEY("account_id","entity","entity_id")
+	"payload" json NOT NULL,
+	CONSTRAINT "records_entity_id_entity_account_id_pk" PRIMARY KEY("entity_id","entity","account_id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -13,6 +13,8 @@ import type { Database } from '../database/connection';
 const PAGE_BYTES = 4 * 1024 * 1024;
 /** Bounds the memory used by small ops that target large stored records. */
 const MAX_STORED_VERSION_BYTES = 4 * SYNC_LIMITS.requestBytes;
+/** A larger batch is planned afresh: a plan cached while the table was small scans it per key. */
+const MAX_PREPARED_KEY_COUNT = 10;
 
 type PageRow = SyncRecord & { seq: number; sizeBytes: number };
 
@@ -52,20 +54,25 @@ const stateColumns = {
   recordBytes: accounts.recordBytes,
 };
 
-/** Null when the versions exceed `MAX_STORED_VERSION_BYTES`. */
+/**
+ * Null when the versions exceed `MAX_STORED_VERSION_BYTES`.
+ *
+ * `limit 1` and the non-indexable `is not distinct from` force one primary key lookup per key. The
+ * planner takes a new account to be empty, and would otherwise scan all its records for each key.
+ */
 const storedVersionsSubquery = sql<Version[] | null>`(
   select case when bool_or("isTooLarge") then null
     else coalesce(json_agg(stored) filter (where not "isTooLarge"), '[]') end
   from (
     select found.*, sum("sizeBytes") over () > ${MAX_STORED_VERSION_BYTES} as "isTooLarge"
-    from json_to_recordset(${placeholder('keys')}) as keys (entity text, "entityId" uuid),
-    -- The limit keeps this a primary key lookup per key, whatever the table statistics say.
+    from unnest(${placeholder('entities')}::text[], ${placeholder('entityIds')}::uuid[])
+      as keys (entity, entity_id),
     lateral (
       select entity, entity_id as "entityId", op_id as "opId", base_op_id as "baseOpId",
         device_id as "deviceId", size_bytes as "sizeBytes", payload
       from ${records}
-      where account_id = ${placeholder('accountId')}
-        and entity = keys.entity and entity_id = keys."entityId"
+      where entity_id = keys.entity_id and entity = keys.entity
+        and account_id is not distinct from ${placeholder('accountId')}
       limit 1
     ) as found
   ) as stored
@@ -89,15 +96,20 @@ const pageSubquery = sql<PageRow[]>`(
 
 /** Selects the columns of `records` in table order, and no rows unless `account` was updated. */
 const incomingRowsQuery = sql`
-  select account.id, entity, "entityId", ${placeholder('headSeq')}::bigint + ordinality,
-    "opId", "baseOpId", "deviceId", ${placeholder('receivedAt')}::timestamptz,
-    payload->>'deletedAt' is not null, "sizeBytes", payload
+  select account.id, entity, entity_id, ${placeholder('headSeq')}::bigint + ordinality,
+    op_id, base_op_id, device_id, ${placeholder('receivedAt')}::timestamptz,
+    is_deleted, size_bytes, payload
   from account, rows from (
-    jsonb_to_recordset(${placeholder('versions')}) as (
-      entity text, "entityId" uuid, "opId" uuid, "baseOpId" uuid, "deviceId" uuid,
-      "sizeBytes" integer, payload jsonb
-    )
-  ) with ordinality`;
+    unnest(${placeholder('entities')}::text[]),
+    unnest(${placeholder('entityIds')}::uuid[]),
+    unnest(${placeholder('opIds')}::uuid[]),
+    unnest(${placeholder('baseOpIds')}::uuid[]),
+    unnest(${placeholder('deviceIds')}::uuid[]),
+    unnest(${placeholder('deletedFlags')}::boolean[]),
+    unnest(${placeholder('sizes')}::integer[]),
+    json_array_elements(${placeholder('payloads')})
+  ) with ordinality
+    as incoming (entity, entity_id, op_id, base_op_id, device_id, is_deleted, size_bytes, payload)`;
 
 const replacedColumns = {
   seq: sql`excluded.seq`,
@@ -116,6 +128,13 @@ function requireAccountRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+function getKeyColumns(keys: RecordKey[]): { entities: string[]; entityIds: string[] } {
+  return {
+    entities: keys.map(({ entity }) => entity),
+    entityIds: keys.map(({ entityId }) => entityId),
+  };
+}
+
 function isPageFull(page: PageRow[]): boolean {
   const pageBytes = page.reduce((total, row) => total + row.sizeBytes, 0);
   return page.length === SYNC_LIMITS.recordsPerPage || pageBytes >= PAGE_BYTES;
@@ -128,11 +147,11 @@ export function createSyncStore(database: Database): SyncStore {
     .where(isRequestedAccount)
     .prepare('select_sync_state');
 
-  const selectSnapshot = database
+  const snapshotQuery = database
     .select({ state: stateColumns, storedVersions: storedVersionsSubquery, page: pageSubquery })
     .from(accounts)
-    .where(isRequestedAccount)
-    .prepare('select_sync_snapshot');
+    .where(isRequestedAccount);
+  const preparedSnapshotQuery = snapshotQuery.prepare('select_sync_snapshot');
 
   // This update holds the account's row lock until commit, so sequence order is commit order.
   const updatedAccount = database.$with('account').as(
@@ -160,10 +179,10 @@ export function createSyncStore(database: Database): SyncStore {
       return requireAccountRow(await selectState.execute({ accountId }));
     },
 
-    async readSnapshot(accountId, recordKeys, afterSeq) {
-      const keys = JSON.stringify(recordKeys.map(({ entity, entityId }) => ({ entity, entityId })));
+    async readSnapshot(accountId, keys, afterSeq) {
+      const query = keys.length > MAX_PREPARED_KEY_COUNT ? snapshotQuery : preparedSnapshotQuery;
       const { state, storedVersions, page } = requireAccountRow(
-        await selectSnapshot.execute({ accountId, keys, afterSeq }),
+        await query.execute({ accountId, afterSeq, ...getKeyColumns(keys) }),
       );
       if (!storedVersions) throw new ApiError(413, 'too_large', 'Send fewer changes at a time.');
       const hasMore = isPageFull(page) && page.at(-1)!.seq < state.headSeq;
@@ -177,7 +196,13 @@ export function createSyncStore(database: Database): SyncStore {
         nextHeadSeq: state.headSeq + versions.length,
         recordBytes,
         receivedAt: new Date(now).toISOString(),
-        versions: JSON.stringify(versions),
+        ...getKeyColumns(versions),
+        opIds: versions.map(({ opId }) => opId),
+        baseOpIds: versions.map(({ baseOpId }) => baseOpId),
+        deviceIds: versions.map(({ deviceId }) => deviceId),
+        deletedFlags: versions.map(({ payload }) => payload.deletedAt !== null),
+        sizes: versions.map(({ sizeBytes }) => sizeBytes),
+        payloads: JSON.stringify(versions.map(({ payload }) => payload)),
       });
       return rowCount === versions.length;
     },

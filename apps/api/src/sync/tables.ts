@@ -5,7 +5,7 @@ import {
   boolean,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -32,10 +32,12 @@ export const records = pgTable(
     receivedAt: timestampMs().notNull(),
     isDeleted: boolean().notNull(),
     sizeBytes: integer().notNull(),
-    payload: jsonb().$type<Payload>().notNull(),
+    /** Payloads are written and read whole, which is faster as `json` than as `jsonb`. */
+    payload: json().$type<Payload>().notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.accountId, table.entity, table.entityId] }),
+    // With two indexes that start with `accountId`, the planner confuses them for a new account.
+    primaryKey({ columns: [table.entityId, table.entity, table.accountId] }),
     index().on(table.accountId, table.seq),
     index('records_expiring_index')
       .on(table.receivedAt)

@@ -6,7 +6,10 @@ import { measurePayloadBytes, type Version } from './versions';
 const MAX_PAYLOAD_BYTES = 1024 * 1024;
 /** Unknown fields are kept, and deep nesting in one would overflow the stack. */
 const MAX_PAYLOAD_DEPTH = 16;
+const INVALID_TEXT_PATTERN = /[\0\p{Surrogate}]/u;
 
+/** `parsePayload` checks the payload. */
+const envelopeSchema = syncOpSchema.extend({ payload: z.unknown() });
 const rejectedOpSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
 
 type OpResult = { success: true; version: Version } | { success: false; message: string };
@@ -16,8 +19,15 @@ function exceedsDepth(value: unknown, maxDepth: number): boolean {
   return maxDepth === 0 || Object.values(value).some((child) => exceedsDepth(child, maxDepth - 1));
 }
 
+/** Skips the copy that `sanitizeJson` makes, which almost no payload needs. */
+function needsSanitizing(value: unknown): boolean {
+  if (typeof value === 'string') return INVALID_TEXT_PATTERN.test(value);
+  if (typeof value !== 'object' || value === null) return false;
+  return Object.keys(value).some(needsSanitizing) || Object.values(value).some(needsSanitizing);
+}
+
 function validateOp(input: unknown, deviceId: string): OpResult {
-  const { data: op, error } = syncOpSchema.safeParse(input);
+  const { data: op, error } = envelopeSchema.safeParse(input);
   if (!op) {
     const { path, message } = error.issues[0]!;
     return { success: false, message: `${path.join('.') || 'op'}: ${message}` };
@@ -26,7 +36,8 @@ function validateOp(input: unknown, deviceId: string): OpResult {
     return { success: false, message: `payload: Nested more than ${MAX_PAYLOAD_DEPTH} levels.` };
   }
 
-  const result = parsePayload(op.entity, sanitizeJson(op.payload));
+  const sanitizedPayload = needsSanitizing(op.payload) ? sanitizeJson(op.payload) : op.payload;
+  const result = parsePayload(op.entity, sanitizedPayload);
   if (!result.success) return result;
 
   const { payload } = result;
