@@ -1,4 +1,8 @@
 // `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo, once as iOS and once as Android.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const MOCKS_DIRECTORY = path.join(__dirname, 'test/phone/mocks');
 
 const ES_MODULE_PACKAGES = [
   'react-native',
@@ -7,6 +11,10 @@ const ES_MODULE_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
+  'uuid',
+  'zustand',
+  'ical.js',
+  'fflate',
 ];
 
 const sharedConfig = {
@@ -15,6 +23,8 @@ const sharedConfig = {
     '^@/(.*)$': '<rootDir>/apps/mobile/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
+    // Jest matches chrono-node's "./*/*" export before "./*", and resolves to a missing file.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
   },
   modulePathIgnorePatterns: ['<rootDir>/(apps|dev)/[^/]+/dist'],
 };
@@ -59,7 +69,9 @@ function createPhoneProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+    setupFilesAfterEnv: fs
+      .readdirSync(MOCKS_DIRECTORY)
+      .map((name) => path.join(MOCKS_DIRECTORY, name)),
   };
 }
 

@@ -42,6 +42,8 @@ export const taskFieldsSchema = z.object({
   occurrenceIndex: counterSchema.nullable().default(null),
   /** The total of skipped occurrences before this one. They have no task, but spend `count`. */
   skippedCount: counterSchema.default(0),
+  /** The date that the rule gave this occurrence, set once the occurrence alone is moved. */
+  movedFromDate: dateSchema.nullable().default(null),
   sortOrder: sortOrderSchema,
   createdAt: timestampSchema,
 });

@@ -1,2 +1,3 @@
 export * from './next-due-date';
 export * from './occurrences';
+export * from './rebase-rule';

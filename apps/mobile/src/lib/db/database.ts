@@ -1,0 +1,78 @@
+import type { Clock } from '@fernday/core/dates';
+import { Mutex } from 'async-mutex';
+
+import { runTransaction, type SqliteDriver } from './driver';
+import { migrateDatabase } from './migrate';
+import { createOrm, type Orm } from './orm';
+import type { TableName } from './schema';
+import {
+  createTransaction,
+  type Edit,
+  type Transaction,
+  type TransactionContext,
+  type TransactionLog,
+} from './transaction';
+
+export type Command<T> = (transaction: Transaction) => Promise<T>;
+export type WriteResult<T> = { value: T; edits: Edit[] };
+
+export type DatabaseChange = {
+  tables: ReadonlySet<TableName>;
+  /** True for local changes that need a sync. False for pulled records and device-only data. */
+  hasQueuedOps: boolean;
+};
+
+/** `read` and `write` share one queue: calling either from inside the other deadlocks. */
+export type Database = {
+  clock: Clock;
+  read<T>(query: (orm: Orm) => PromiseLike<T>): Promise<T>;
+  /** The only write path. Runs `command` in one transaction, then notifies subscribers. */
+  write<T>(command: Command<T>): Promise<WriteResult<T>>;
+  /** Returns a function that unsubscribes. */
+  subscribe(listener: (change: DatabaseChange) => void): () => void;
+};
+
+export type DatabaseOptions = Pick<TransactionContext, 'clock' | 'createId'> & {
+  driver: SqliteDriver;
+  /** Asynchronous so that the first screen can read before the schemas have loaded. */
+  loadFieldParser: () => Promise<TransactionContext['parseFields']>;
+};
+
+// `synchronous = FULL` makes a commit survive power loss. Browsers ignore `journal_mode = WAL`.
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA cache_size = -64000;
+  PRAGMA temp_store = MEMORY;`;
+
+export async function openDatabase(options: DatabaseOptions): Promise<Database> {
+  const { driver, clock, createId, loadFieldParser } = options;
+  await driver.runScript(CONNECTION_PRAGMAS);
+  await migrateDatabase(driver);
+
+  const orm = createOrm(driver);
+  // There is one connection, so a read that ran during a transaction would see uncommitted rows.
+  const mutex = new Mutex();
+  const listeners = new Set<(change: DatabaseChange) => void>();
+
+  return {
+    clock,
+    read: (query) => mutex.runExclusive(async () => query(orm)),
+    async write(command) {
+      const log: TransactionLog = { tables: new Set(), edits: [], hasQueuedOps: false };
+      const value = await mutex.runExclusive(async () => {
+        const parseFields = await loadFieldParser();
+        const transaction = createTransaction({ orm, clock, createId, parseFields, log });
+        return runTransaction(driver, () => command(transaction));
+      });
+      const { tables, hasQueuedOps, edits } = log;
+      if (tables.size > 0) listeners.forEach((listener) => listener({ tables, hasQueuedOps }));
+      return { value, edits };
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

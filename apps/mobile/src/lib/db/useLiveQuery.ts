@@ -1,0 +1,36 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use } from 'react';
+
+import { useDatabase } from './DatabaseProvider';
+import type { Orm } from './orm';
+import type { TableName } from './schema';
+
+type LiveQueryOptions<T> = {
+  queryKey: QueryKey;
+  /** The query runs again after each write to one of these. */
+  tables: TableName[];
+  query: (orm: Orm) => PromiseLike<T>;
+  enabled?: boolean;
+  /** Shows the result of the previous `queryKey` until the new one has loaded. */
+  keepsPreviousData?: boolean;
+};
+
+/** False inside a screen that is mounted but covered. Its queries pause until it is visible. */
+export const ScreenVisibilityContext = createContext(true);
+
+export function useLiveQuery<T>(options: LiveQueryOptions<T>): UseQueryResult<T> {
+  const database = useDatabase();
+  return useQuery({
+    queryKey: options.queryKey,
+    queryFn: () => database.read(options.query),
+    meta: { tables: options.tables },
+    enabled: options.enabled,
+    placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: use(ScreenVisibilityContext),
+  });
+}
