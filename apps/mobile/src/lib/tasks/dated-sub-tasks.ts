@@ -1,0 +1,51 @@
+import type { CalendarDate, TimeOfDay } from '@fernday/core/dates';
+import { and, between, eq, isNull, sql } from 'drizzle-orm';
+
+import type { Orm } from '@/lib/db/orm';
+import { subTasks, type TableName, tasks } from '@/lib/db/schema';
+
+import { IS_OPEN } from './conditions';
+
+export type DatedSubTask = {
+  id: string;
+  title: string;
+  dueDate: CalendarDate;
+  dueTime: TimeOfDay | null;
+  taskId: string;
+  taskTitle: string;
+  categoryId: string | null;
+};
+
+export const DATED_SUB_TASK_TABLES: TableName[] = ['task', 'completion', 'subTask'];
+
+/** Lists the open sub-tasks due from `start` to `end` whose open parent is not due the same day. */
+export async function listDatedSubTasks(
+  orm: Orm,
+  start: CalendarDate,
+  end: CalendarDate,
+): Promise<DatedSubTask[]> {
+  // A cross join fixes the join order, so the date index drives the query.
+  return orm
+    .select({
+      id: subTasks.id,
+      title: subTasks.title,
+      dueDate: sql<CalendarDate>`${subTasks.dueDate}`,
+      dueTime: subTasks.dueTime,
+      taskId: tasks.id,
+      taskTitle: tasks.title,
+      categoryId: tasks.categoryId,
+    })
+    .from(subTasks)
+    .crossJoin(tasks)
+    .where(
+      and(
+        between(subTasks.dueDate, start, end),
+        eq(subTasks.done, false),
+        isNull(subTasks.deletedAt),
+        eq(tasks.id, subTasks.taskId),
+        IS_OPEN,
+        sql`${tasks.dueDate} is not ${subTasks.dueDate}`,
+      ),
+    )
+    .orderBy(subTasks.dueDate, sql`${subTasks.dueTime} nulls last`, subTasks.sortOrder);
+}

@@ -1,0 +1,31 @@
+import type { Orm } from '@/lib/db/orm';
+
+import { listTaskSummaries, type TaskSection, type TaskSummary } from './task-summaries';
+
+export type TaskEntry = { sectionKey: string; task: TaskSummary };
+export type PageCursor = { sectionIndex: number; offset: number };
+export type TaskPage = { entries: TaskEntry[]; nextCursor: PageCursor | null };
+
+export const FIRST_PAGE: PageCursor = { sectionIndex: 0, offset: 0 };
+const PAGE_SIZE = 100;
+
+/** Reads one page of the list that `sections` form when concatenated. */
+export async function getTaskPage(
+  orm: Orm,
+  sections: readonly TaskSection[],
+  cursor: PageCursor = FIRST_PAGE,
+): Promise<TaskPage> {
+  const entries: TaskEntry[] = [];
+  for (const [sectionIndex, section] of sections.entries()) {
+    if (sectionIndex < cursor.sectionIndex) continue;
+
+    const offset = sectionIndex === cursor.sectionIndex ? cursor.offset : 0;
+    const limit = PAGE_SIZE - entries.length;
+    const summaries = await listTaskSummaries(orm, section, { limit, offset });
+    entries.push(...summaries.map((task) => ({ sectionKey: section.key, task })));
+    if (summaries.length === limit) {
+      return { entries, nextCursor: { sectionIndex, offset: offset + limit } };
+    }
+  }
+  return { entries, nextCursor: null };
+}
