@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function AttachmentsSection(_: { taskId: string }): ReactNode {
+  return null;
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatTime } from '@/lib/format/dates';
+import { openTask } from '@/lib/navigation/open-task';
+import type { DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
+import { useTaskActions } from '@/lib/tasks/useTaskActions';
+import { spacing } from '@/theme/tokens';
+
+import { MetadataLine } from './MetadataLine';
+import type { MetadataItem } from './task-metadata';
+import { useOptimisticValue } from './useOptimisticValue';
+
+/** An open sub-task on its own day. It opens its parent task. */
+export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
+  const actions = useTaskActions();
+  const [isDone, setIsDone] = useOptimisticValue<boolean>(subTask, false, (value) =>
+    actions.setSubTaskDone(subTask, value),
+  );
+
+  const metadata: MetadataItem[] = [
+    {
+      icon: 'return-down-forward',
+      text: subTask.taskTitle,
+      description: `Sub-task of ${subTask.taskTitle}`,
+    },
+  ];
+  if (subTask.dueTime !== null) {
+    const text = formatTime(subTask.dueTime);
+    metadata.unshift({ icon: 'time-outline', text, description: text });
+  }
+
+  return (
+    <Card testID="task-card" style={styles.card}>
+      <Checkbox label={subTask.title} isChecked={isDone} onChange={setIsDone} />
+      <Touchable
+        label={[subTask.title, ...metadata.map((item) => item.description)].join(', ')}
+        onPress={() => openTask(subTask.taskId)}
+        style={styles.body}
+      >
+        <Text numberOfLines={2}>{subTask.title}</Text>
+        <MetadataLine items={metadata} />
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: 60, flexDirection: 'row', paddingLeft: 2, paddingRight: spacing.md },
+  body: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: spacing.sm },
+});

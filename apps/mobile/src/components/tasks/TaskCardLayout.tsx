@@ -1,0 +1,109 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import { isOverdue } from '@fernday/core/tasks';
+import { type ReactNode, Suspense } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { createDeferredComponent } from '@/deferred/load';
+import { useCategories } from '@/lib/categories/useCategories';
+import { useTags } from '@/lib/tags/useTags';
+import type { TaskSummary } from '@/lib/tasks/task-summaries';
+import { useCurrentTime, useToday } from '@/lib/time/current-time';
+import { createStyles } from '@/theme/create-styles';
+import { radius, spacing } from '@/theme/tokens';
+
+import { MetadataLine } from './MetadataLine';
+import { getTaskMetadata } from './task-metadata';
+
+type Props = {
+  task: TaskSummary;
+  isDone: boolean;
+  impliedDate?: CalendarDate;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** The behavior of the area between `leading` and `trailing`. */
+  bodyProps: Omit<TouchableProps, 'label'>;
+  onPointerDown?: () => void;
+};
+
+const AttachmentThumbnail = createDeferredComponent<{ attachmentId: string }>(
+  (module) => module.AttachmentThumbnail,
+);
+
+/** The appearance of a task in a list. `TaskCard` adds the usual controls. */
+export function TaskCardLayout({
+  task,
+  isDone,
+  impliedDate,
+  leading,
+  trailing,
+  bodyProps,
+  onPointerDown,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const metadata = getTaskMetadata(task, {
+    today: useToday(),
+    isOverdue: useCurrentTime((now) => isOverdue(task, now)),
+    categories: useCategories(),
+    tags: useTags(),
+    impliedDate,
+  });
+  const [notesLine = ''] = task.notesPreview.trim().split('\n');
+
+  return (
+    <Card
+      testID="task-card"
+      onPointerDown={onPointerDown}
+      style={[styles.card, task.urgent && styles.urgent, isDone && styles.done]}
+    >
+      {leading}
+      <Touchable
+        label={[task.title, ...metadata.map((item) => item.description)].join(', ')}
+        style={[styles.body, !leading && styles.bodyWithoutLeading]}
+        {...bodyProps}
+      >
+        <View style={styles.texts}>
+          <Text
+            numberOfLines={2}
+            color={isDone ? 'quiet' : 'text'}
+            style={isDone && styles.doneTitle}
+          >
+            {task.title}
+          </Text>
+          {notesLine !== '' && (
+            <Text variant="caption" color="quiet" numberOfLines={1}>
+              {notesLine}
+            </Text>
+          )}
+          <MetadataLine items={metadata} />
+        </View>
+        {task.imageId !== null && (
+          <Suspense>
+            <AttachmentThumbnail attachmentId={task.imageId} />
+          </Suspense>
+        )}
+      </Touchable>
+      {trailing}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
+  urgent: { backgroundColor: colors.dangerTint },
+  done: { backgroundColor: colors.panel },
+  body: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+  },
+  bodyWithoutLeading: { paddingLeft: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  doneTitle: { textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
+
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { QueryStatus } from '@/components/ui/QueryStatus';
+import type { TaskEntry } from '@/lib/tasks/task-pages';
+import type { TaskEntriesQuery } from '@/lib/tasks/useTaskEntries';
+import { PAGE_GUTTER, spacing } from '@/theme/tokens';
+
+import type { TaskListItem } from './list-items';
+import { SectionHeading } from './SectionHeading';
+import { SubTaskCard } from './SubTaskCard';
+
+type Props = {
+  query: TaskEntriesQuery;
+  items: readonly TaskListItem[];
+  renderTask: (entry: TaskEntry) => ReactNode;
+  emptyState: EmptyStateProps;
+  header?: ReactElement;
+  footer?: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
+};
+
+/** Lets the last row scroll clear of the floating Add button and the home indicator. */
+const BOTTOM_PADDING = 120;
+
+/** A virtualized list that loads the next page of `query` as it scrolls. */
+export function TaskList({
+  query,
+  items,
+  renderTask,
+  emptyState,
+  header,
+  footer,
+  refreshControl,
+}: Props): ReactNode {
+  function renderItem(item: TaskListItem): ReactNode {
+    if (item.type === 'heading') return <SectionHeading title={item.title} />;
+    if (item.type === 'subTask') return <SubTaskCard subTask={item.subTask} />;
+    return renderTask(item);
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={
+        query.isSuccess ? <EmptyState {...emptyState} /> : <QueryStatus query={query} />
+      }
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+      // Otherwise the scroll position follows the first visible task when it moves to Done.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: PAGE_GUTTER, paddingBottom: BOTTOM_PADDING },
+  item: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { type Due, DuePicker } from '@/components/pickers/DuePicker';
+import { Menu } from '@/components/ui/Menu';
+import { Sheet } from '@/components/ui/Sheet';
+import { useTaskActions } from '@/lib/tasks/useTaskActions';
+
+import { closeTaskSheet, type MovableTask, useTaskSheet } from './task-sheets';
+
+const NO_DUE: Due = { dueDate: null, dueTime: null };
+
+export function TaskSheetHost(): ReactNode {
+  const request = useTaskSheet((state) => state.request);
+  if (!request) return null;
+
+  // Both requests share one sheet: iOS cannot present a modal while another is being dismissed.
+  return (
+    <Sheet title={request.kind === 'menu' ? request.title : 'Move to'} onClose={closeTaskSheet}>
+      {request.kind === 'menu' ? (
+        <Menu items={request.items} onSelect={closeTaskSheet} />
+      ) : (
+        <MovePicker tasks={request.tasks} />
+      )}
+    </Sheet>
+  );
+}
+
+function MovePicker({ tasks }: { tasks: readonly MovableTask[] }): ReactNode {
+  const actions = useTaskActions();
+  const singleTask = tasks.length === 1 ? tasks[0] : undefined;
+
+  function moveTasks({ dueDate, dueTime }: Due): void {
+    closeTaskSheet();
+    // Several tasks keep their own times unless the user chose one for all.
+    const target = singleTask || dueTime !== null ? { dueDate, dueTime } : { dueDate };
+    void actions.moveTasks(
+      tasks.map((task) => task.id),
+      target,
+    );
+  }
+
+  return <DuePicker value={singleTask ?? NO_DUE} onChange={moveTasks} />;
+}

@@ -1,0 +1,95 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import type { Category, Tag } from '@fernday/core/records';
+import { compact } from 'es-toolkit';
+
+import { type IconName, toIconName } from '@/components/ui/Icon';
+import { formatDue, formatTime } from '@/lib/format/dates';
+import { formatCount, formatDuration } from '@/lib/format/quantities';
+import type { TaskSummary } from '@/lib/tasks/task-summaries';
+import type { ColorName } from '@/theme/palettes';
+
+import { PRIORITY_DISPLAY } from './priority-display';
+
+/** One entry of the line below a task's title. `description` is its text for screen readers. */
+export type MetadataItem = {
+  icon: IconName;
+  description: string;
+  text?: string;
+  color?: ColorName;
+  labelColor?: string;
+};
+
+export type MetadataContext = {
+  today: CalendarDate;
+  isOverdue: boolean;
+  categories: readonly Category[];
+  tags: readonly Tag[];
+  /** The date that the surrounding list already shows. */
+  impliedDate?: CalendarDate;
+};
+
+function getDueItem(task: TaskSummary, context: MetadataContext): MetadataItem | null {
+  const { dueDate, dueTime } = task;
+  if (dueDate === null) return null;
+
+  const text =
+    dueDate === context.impliedDate
+      ? dueTime && formatTime(dueTime)
+      : formatDue(dueDate, dueTime, context.today);
+  if (!text) return null;
+  return {
+    icon: dueTime === null ? 'calendar-outline' : 'time-outline',
+    text,
+    description: context.isOverdue ? `Overdue, ${text}` : text,
+    color: context.isOverdue ? 'danger' : undefined,
+  };
+}
+
+export function getTaskMetadata(task: TaskSummary, context: MetadataContext): MetadataItem[] {
+  const { durationMin, subTaskCount, doneSubTaskCount, reminderCount, attachmentCount } = task;
+  const priority = PRIORITY_DISPLAY[task.priority];
+  const category = context.categories.find(({ id }) => id === task.categoryId);
+  const tags = context.tags.filter(({ id }) => task.tagIds.includes(id));
+
+  return compact<MetadataItem | false | null | undefined>([
+    task.urgent && { icon: 'flash', text: 'Urgent', description: 'Urgent', color: 'danger' },
+    task.priority !== 'none' && {
+      icon: priority.icon,
+      text: priority.label,
+      description: `${priority.label} priority`,
+      color: priority.color,
+    },
+    getDueItem(task, context),
+    durationMin !== null && {
+      icon: 'hourglass-outline',
+      text: formatDuration(durationMin),
+      description: formatDuration(durationMin),
+    },
+    task.repeatRuleId !== null && { icon: 'repeat', description: 'Repeats' },
+    reminderCount > 0 && {
+      icon: 'notifications-outline',
+      description: formatCount(reminderCount, 'reminder'),
+    },
+    subTaskCount > 0 && {
+      icon: 'list-outline',
+      text: `${doneSubTaskCount}/${subTaskCount}`,
+      description: `${doneSubTaskCount} of ${formatCount(subTaskCount, 'sub-task')} done`,
+    },
+    attachmentCount > 0 && {
+      icon: 'attach',
+      description: formatCount(attachmentCount, 'attachment'),
+    },
+    category && {
+      icon: toIconName(category.icon),
+      text: category.name,
+      description: category.name,
+      labelColor: category.color,
+    },
+    ...tags.map(({ name, color }): MetadataItem => ({
+      icon: 'pricetag',
+      text: name,
+      description: `Tag ${name}`,
+      labelColor: color,
+    })),
+  ]);
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+
+import type { DialogRequest } from '@/lib/feedback/dialog';
+import { createStyles } from '@/theme/create-styles';
+import { radius, shadows, spacing } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { FadeIn } from './FadeIn';
+import { OVERLAY_MODAL_PROPS } from './overlay-modal-props';
+import { Text } from './Text';
+
+export function Dialog({ request }: { request: DialogRequest }): ReactNode {
+  const styles = useStyles();
+  const { title, message, choices, cancelLabel = 'Cancel', close } = request;
+  return (
+    <Modal {...OVERLAY_MODAL_PROPS} aria-label={title} onRequestClose={() => close(null)}>
+      <View onAccessibilityEscape={() => close(null)} style={styles.backdrop}>
+        <FadeIn style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} variant="title">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="quiet">{message}</Text>}
+            <View style={styles.buttons}>
+              {choices.map(({ value, label, variant }) => (
+                <Button key={value} label={label} variant={variant} onPress={() => close(value)} />
+              ))}
+              <Button label={cancelLabel} variant="text" onPress={() => close(null)} />
+            </View>
+          </ScrollView>
+        </FadeIn>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 64,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    borderRadius: radius.xl,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  buttons: { gap: spacing.sm, marginTop: spacing.md },
+}));

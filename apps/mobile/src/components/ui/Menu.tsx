@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import type { IconName } from './Icon';
+import { Row } from './Row';
+import { RowGroup } from './RowGroup';
+
+export type MenuItem = {
+  label: string;
+  icon: IconName;
+  isDestructive?: boolean;
+  onPress: () => void;
+};
+
+type Props = {
+  items: readonly MenuItem[];
+  /** Called before the `onPress` of the chosen item. */
+  onSelect: () => void;
+};
+
+export function Menu({ items, onSelect }: Props): ReactNode {
+  return (
+    <RowGroup>
+      {items.map(({ onPress, ...item }) => (
+        <Row
+          key={item.label}
+          {...item}
+          indicator={null}
+          onPress={() => {
+            onSelect();
+            onPress();
+          }}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+type Props = { title: string; action?: ReactNode; children: ReactNode };
+
+/** A titled group on a page. */
+export function Panel({ title, action, children }: Props): ReactNode {
+  return (
+    <Card surface="panel" style={styles.panel}>
+      <View style={styles.header}>
+        <Text role="heading" aria-level={2} variant="heading" color="accent" style={styles.title}>
+          {title}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: spacing.md, gap: spacing.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // The action keeps its full touch target without making the header taller than the title.
+  action: { marginVertical: -spacing.sm, maxWidth: '100%' },
+});

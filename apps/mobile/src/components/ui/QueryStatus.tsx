@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
+
+import { EmptyState } from './EmptyState';
+
+type Props = { query: { isError: boolean; refetch: () => unknown } };
+
+/** Stands in for content whose query has no data: a spinner, or an error with a retry. */
+export function QueryStatus({ query }: Props): ReactNode {
+  if (!query.isError) return <Spinner />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="This could not be loaded"
+      message="Nothing has been changed or lost."
+      action={{ label: 'Try again', onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+export function Spinner(): ReactNode {
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxl } });

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { ColorName } from '@/theme/palettes';
+import { useTheme } from '@/theme/ThemeProvider';
+import { type TextVariant, textVariants } from '@/theme/tokens';
+import { MAX_FONT_SCALES, useTextStyle } from '@/theme/useTextStyle';
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Caps the user's text size where the layout cannot grow, as in a grid cell. */
+  maxScale?: number;
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  maxScale,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors, fontSizeMultiplier } = useTheme();
+  const variantStyle = useTextStyle(variant);
+  const isCapped = maxScale !== undefined && fontSizeMultiplier > maxScale;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxScale ?? MAX_FONT_SCALES[variant]}
+      style={[
+        variantStyle,
+        { color: colors[color] },
+        isCapped && getScaledSize(variant, maxScale),
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+function getScaledSize(variant: TextVariant, scale: number): TextStyle {
+  const { fontSize, lineHeight } = textVariants[variant];
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}

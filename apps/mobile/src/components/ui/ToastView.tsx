@@ -1,0 +1,101 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, type Toast } from '@/lib/feedback/toast';
+import { createStyles } from '@/theme/create-styles';
+import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
+
+import { FadeIn } from './FadeIn';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Props = { toast: Toast; placement: 'top' | 'bottom' };
+
+const SHORT_TIMEOUT_MS = 4000;
+const LONG_TIMEOUT_MS = 10_000;
+/** Clears the tab bar and the floating Add button. */
+const BOTTOM_OFFSET = 140;
+
+export function ToastView({ toast, placement }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const position =
+    placement === 'top'
+      ? { top: insets.top + spacing.md }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
+
+  useEffect(() => {
+    const timer = setTimeout(
+      hideToast,
+      toast.actions || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.container, position]}>
+      <FadeIn testID="toast" style={[styles.toast, toast.isError && styles.error]}>
+        <View style={styles.content}>
+          <Text variant="detail" color="card" maxScale={2} style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.actions?.map(({ label, onPress }) => (
+            <Touchable
+              key={label}
+              label={label}
+              onPress={() => {
+                hideToast();
+                onPress();
+              }}
+              style={styles.action}
+            >
+              <Text variant="heading" color="card" maxScale={2}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <IconButton
+          icon="close"
+          iconSize={18}
+          color="card"
+          label="Dismiss message"
+          onPress={hideToast}
+        />
+      </FadeIn>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: PAGE_GUTTER,
+    right: PAGE_GUTTER,
+    zIndex: 1000,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.text,
+    boxShadow: shadows.floating,
+  },
+  error: { backgroundColor: colors.danger },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 14 },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
+}));

@@ -1,0 +1,51 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { applyColorScheme } from '@/lib/platform/color-scheme';
+import { type TextScale, useTextScale } from '@/lib/platform/text-scale';
+import { useSettings } from '@/lib/settings/settings';
+
+import { type Colors, getColors } from './palettes';
+
+export type Theme = TextScale & { colors: Colors; isDark: boolean };
+
+const ThemeContext = createContext<Theme>({
+  colors: getColors('fern', 'light'),
+  isDark: false,
+  fontScale: 1,
+  fontSizeMultiplier: 1,
+});
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const mode = useSettings((settings) => settings.theme);
+  const accent = useSettings((settings) => settings.accent);
+  const systemScheme = useColorScheme();
+  const { fontScale, fontSizeMultiplier } = useTextScale();
+  const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
+
+  const theme = useMemo(
+    () => ({
+      colors: getColors(accent, isDark ? 'dark' : 'light'),
+      isDark,
+      fontScale,
+      fontSizeMultiplier,
+    }),
+    [accent, isDark, fontScale, fontSizeMultiplier],
+  );
+
+  useEffect(() => applyColorScheme(mode), [mode]);
+  useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme.colors.page]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
