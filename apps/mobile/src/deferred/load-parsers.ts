@@ -1,0 +1,5 @@
+export type ParsersModule = typeof import('./parsers');
+
+export function loadParsers(): Promise<ParsersModule> {
+  return import('./parsers');
+}

@@ -1,0 +1,35 @@
+import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, Suspense, useEffect, useMemo } from 'react';
+
+import { FeedbackHost } from '@/components/ui/FeedbackHost';
+import { createDeferredComponent } from '@/deferred/load';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { renderScreenLayout } from './ScreenBoundary';
+
+const Runtime = createDeferredComponent<object>((module) => module.Runtime);
+
+export function RootNavigator(): ReactNode {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, isDark],
+  );
+
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <NavigationThemeProvider value={navigationTheme}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <FeedbackHost toastPlacement="bottom" />
+      <Suspense>
+        <Runtime />
+      </Suspense>
+    </NavigationThemeProvider>
+  );
+}

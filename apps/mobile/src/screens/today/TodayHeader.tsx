@@ -1,0 +1,87 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import { router } from 'expo-router';
+import { memo, type ReactNode, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { HeaderCard } from '@/components/ui/HeaderCard';
+import { ProgressRing } from '@/components/ui/ProgressRing';
+import { Text } from '@/components/ui/Text';
+import { createDeferredComponent } from '@/deferred/load';
+import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { useLiveQuery } from '@/lib/db/useLiveQuery';
+import { formatDate } from '@/lib/format/dates';
+import { formatCount } from '@/lib/format/quantities';
+import { moveOverdueToToday } from '@/lib/tasks/reschedule-tasks';
+import { getTodayProgress, type TodayProgress } from '@/lib/today/queries';
+import { PAGE_GUTTER, spacing } from '@/theme/tokens';
+
+const TodayNotices = createDeferredComponent<object>((module) => module.TodayNotices);
+
+const NO_PROGRESS: TodayProgress = { doneCount: 0, totalCount: 0, earlierOpenCount: 0 };
+
+export const TodayHeader = memo(function TodayHeader({
+  today,
+}: {
+  today: CalendarDate;
+}): ReactNode {
+  const { runCommand } = useCommandRunner();
+  const { data: progress = NO_PROGRESS } = useLiveQuery({
+    queryKey: ['todayProgress', today],
+    tables: ['task', 'completion'],
+    query: (orm) => getTodayProgress(orm, today),
+  });
+  const { doneCount, totalCount, earlierOpenCount } = progress;
+  const hasOpenTasks = earlierOpenCount > 0 || doneCount < totalCount;
+
+  function moveAllToToday(): void {
+    void runCommand(moveOverdueToToday, (taskCount) => ({
+      message: `${formatCount(taskCount, 'task')} moved to Today`,
+    }));
+  }
+
+  const accessory = (
+    <View style={styles.progress}>
+      <ProgressRing label="Today’s progress" doneCount={doneCount} totalCount={totalCount} />
+      {earlierOpenCount > 0 && (
+        <Text variant="label" color="danger">
+          {earlierOpenCount} overdue
+        </Text>
+      )}
+    </View>
+  );
+
+  return (
+    <View style={styles.header}>
+      <HeaderCard title="Today" subtitle={formatDate(today, 'long')} accessory={accessory}>
+        {hasOpenTasks && (
+          <View style={styles.actions}>
+            <ChipGroup>
+              <Chip
+                icon="time-outline"
+                label="Plan my day"
+                onPress={() => router.navigate('/plan')}
+              />
+              {earlierOpenCount > 0 && (
+                <Chip
+                  icon="arrow-redo-outline"
+                  label="Move all to today"
+                  onPress={moveAllToToday}
+                />
+              )}
+            </ChipGroup>
+          </View>
+        )}
+      </HeaderCard>
+      <Suspense>
+        <TodayNotices />
+      </Suspense>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: PAGE_GUTTER },
+  progress: { alignItems: 'center', gap: spacing.xs },
+  actions: { marginVertical: -spacing.xs },
+});

@@ -1,0 +1,83 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
+
+import { getTask } from '@/lib/tasks/queries';
+import { openTestDatabase } from '@test/device/test-database';
+import { renderApp } from '@test/phone/render-app';
+
+async function renderToday(draft = {}) {
+  const database = await openTestDatabase();
+  const taskId = await database.addTask({ title: 'Buy milk', dueDate: '2027-01-07', ...draft });
+  await renderApp(database);
+  await screen.findByText('Buy milk');
+  return { database, readTask: () => database.read((orm) => getTask(orm, taskId)) };
+}
+
+function runAccessibilityAction(actionName) {
+  fireEvent(screen.getByRole('button', { name: 'Buy milk' }), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+function pickDate(label, date) {
+  if (Platform.OS === 'ios')
+    return fireEvent(screen.getByLabelText(label), 'valueChange', {}, date);
+  fireEvent.press(screen.getByLabelText(label));
+  act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+}
+
+test('an empty day shows the empty state', async () => {
+  await renderApp(await openTestDatabase());
+  expect(await screen.findByText('Nothing planned today')).toBeOnTheScreen();
+});
+
+test('a tick fills the ring with haptic feedback', async () => {
+  await renderToday();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Buy milk' }));
+
+  expect(await screen.findByText('1/1')).toBeOnTheScreen();
+  expect(impactAsync).toHaveBeenCalled();
+});
+
+test('a failed write shows a message and clears the tick', async () => {
+  const { database } = await renderToday();
+  await database.read(() => database.driver.runScript('PRAGMA query_only = ON'));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Buy milk' }));
+
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+});
+
+test('a screen reader action postpones the task', async () => {
+  const { readTask } = await renderToday();
+
+  runAccessibilityAction('Postpone to tomorrow');
+
+  await screen.findByText('Nothing planned today');
+  expect((await readTask()).dueDate).toBe('2027-01-08');
+});
+
+test('the native date picker moves the task', async () => {
+  const { readTask } = await renderToday();
+  runAccessibilityAction('Move to…');
+  await screen.findByText('Set date');
+
+  pickDate('Date', new Date('2027-01-20T12:00:00Z'));
+  fireEvent.press(screen.getByText('Set date'));
+
+  await screen.findByText('Nothing planned today');
+  expect((await readTask()).dueDate).toBe('2027-01-20');
+});
+
+test('a late tick offers Skip missed, which advances the series to today', async () => {
+  await renderToday({ dueDate: '2027-01-03', repeat: { freq: 'daily', interval: 1 } });
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Buy milk' }));
+  fireEvent.press(await screen.findByText('Skip missed'));
+
+  expect(await screen.findByText('Skipped to Today')).toBeOnTheScreen();
+});

@@ -1,0 +1,78 @@
+import { partition } from 'es-toolkit';
+import { type ReactNode, Suspense, useMemo } from 'react';
+
+import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
+import { AddTaskButton } from '@/components/tasks/AddTaskButton';
+import {
+  createSubTaskItems,
+  createTaskItems,
+  type TaskListItem,
+} from '@/components/tasks/list-items';
+import { TaskCard } from '@/components/tasks/TaskCard';
+import { TaskList } from '@/components/tasks/TaskList';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { createDeferredComponent } from '@/deferred/load';
+import { useLiveQuery } from '@/lib/db/useLiveQuery';
+import { openQuickAdd } from '@/lib/quick-add/quick-add-request';
+import {
+  DATED_SUB_TASK_TABLES,
+  type DatedSubTask,
+  listDatedSubTasks,
+} from '@/lib/tasks/dated-sub-tasks';
+import type { TaskEntry } from '@/lib/tasks/task-pages';
+import { useTaskEntries } from '@/lib/tasks/useTaskEntries';
+import { useCurrentTime } from '@/lib/time/current-time';
+import { getTodaySections } from '@/lib/today/queries';
+
+import { TodayHeader } from './TodayHeader';
+
+const TodaySuggestions = createDeferredComponent<object>((module) => module.TodaySuggestions);
+
+const SECTION_TITLES: Record<string, string> = { overdue: 'Overdue', today: 'To do', done: 'Done' };
+
+const EMPTY_STATE: EmptyStateProps = {
+  icon: 'leaf-outline',
+  title: 'Nothing planned today',
+  message: 'Tasks due today show up here. Those without a date wait in your Inbox, under Lists.',
+  action: { label: 'Add', icon: 'add', onPress: () => openQuickAdd() },
+};
+
+export function TodayScreen(): ReactNode {
+  const now = useCurrentTime();
+  const today = now.date;
+  const query = useTaskEntries(['today', today, now.time], getTodaySections(now));
+  const { data: subTasks } = useLiveQuery({
+    queryKey: ['datedSubTasks', today],
+    tables: DATED_SUB_TASK_TABLES,
+    query: (orm) => listDatedSubTasks(orm, today, today),
+  });
+  const items = useMemo(() => createItems(query.data, subTasks), [query.data, subTasks]);
+  const refreshControl = useSyncRefreshControl();
+  const isEmpty = query.isSuccess && items.length === 0;
+
+  return (
+    <Screen>
+      <TaskList
+        query={query}
+        items={items}
+        renderTask={({ task }) => <TaskCard task={task} impliedDate={today} />}
+        header={<TodayHeader today={today} />}
+        footer={<Suspense>{isEmpty && <TodaySuggestions />}</Suspense>}
+        emptyState={EMPTY_STATE}
+        refreshControl={refreshControl}
+      />
+      <AddTaskButton />
+    </Screen>
+  );
+}
+
+function createItems(entries: TaskEntry[] = [], subTasks: DatedSubTask[] = []): TaskListItem[] {
+  const [doneEntries, openEntries] = partition(entries, (entry) => entry.sectionKey === 'done');
+  const getHeading = (entry: TaskEntry): string | undefined => SECTION_TITLES[entry.sectionKey];
+  return [
+    ...createTaskItems(openEntries, getHeading),
+    ...createSubTaskItems(subTasks),
+    ...createTaskItems(doneEntries, getHeading),
+  ];
+}
