@@ -1,0 +1,73 @@
+import { reminderFieldsSchema } from '@fernday/core/records';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField } from '@/components/ui/TextField';
+import { formatReminderOffset } from '@/lib/format/reminder';
+
+type Props = { value: number | null; onChange: (offsetMin: number) => void };
+
+const PRESETS_MIN = [0, 5, 10, 30, 60, 1440];
+
+/** Each value is the unit's length in minutes. */
+const UNITS = [
+  { label: 'Minutes', value: 1 },
+  { label: 'Hours', value: 60 },
+  { label: 'Days', value: 1440 },
+];
+
+/** The value is the number of minutes before the due time. */
+export function OffsetPicker({ value, onChange }: Props): ReactNode {
+  const [isCustom, setIsCustom] = useState(value !== null && !PRESETS_MIN.includes(value));
+  return (
+    <>
+      <ChipGroup>
+        {PRESETS_MIN.map((offsetMin) => (
+          <Chip
+            key={offsetMin}
+            role="radio"
+            label={formatReminderOffset(offsetMin)}
+            isSelected={!isCustom && offsetMin === value}
+            onPress={() => onChange(offsetMin)}
+          />
+        ))}
+        <Chip role="radio" label="Custom" isSelected={isCustom} onPress={() => setIsCustom(true)} />
+      </ChipGroup>
+      {isCustom && <CustomOffsetForm value={value} onChange={onChange} />}
+    </>
+  );
+}
+
+function getLargestUnitMin(offsetMin: number): number {
+  return UNITS.findLast((unit) => offsetMin % unit.value === 0)?.value ?? 1;
+}
+
+function CustomOffsetForm({ value, onChange }: Props): ReactNode {
+  const [unitMin, setUnitMin] = useState(value ? getLargestUnitMin(value) : 1);
+  const [amountText, setAmountText] = useState(value ? String(value / unitMin) : '');
+  const [error, setError] = useState<string>();
+
+  function submitOffset(): void {
+    const offsetMin = Number(amountText) * unitMin;
+    if (!/^\d+$/.test(amountText.trim())) setError('Enter a whole number.');
+    else if (reminderFieldsSchema.shape.offsetMin.safeParse(offsetMin).success) onChange(offsetMin);
+    else setError('Choose 7 days or less.');
+  }
+
+  return (
+    <>
+      <TextField
+        label="How long before"
+        inputMode="numeric"
+        value={amountText}
+        error={error}
+        onChangeText={setAmountText}
+        onSubmitEditing={submitOffset}
+      />
+      <SegmentedControl label="Unit" options={UNITS} value={unitMin} onChange={setUnitMin} />
+      <Button label="Set reminder" onPress={submitOffset} />
+    </>
+  );
+}
