@@ -7,7 +7,11 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="description" content="A private, offline-first task planner." />
+    <meta name="theme-color" />
     <title>Fernday</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
+    <script src="/launch-theme.js"></script>
     <style>
       html {
         color-scheme: light dark;

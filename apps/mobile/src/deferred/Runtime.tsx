@@ -7,6 +7,7 @@ import { useBackupRuntime } from '@/lib/backup/useBackupRuntime';
 import { useReminderRuntime } from '@/lib/reminders/useReminderRuntime';
 import { useSyncRuntime } from '@/lib/sync/useSyncRuntime';
 import { QuickAddHost } from '@/screens/quick-add/QuickAddHost';
+import { KeyboardShortcuts } from '@/screens/shell/KeyboardShortcuts';
 import { useWidgetRuntime } from '@/widgets/useWidgetRuntime';
 
 /** The background work and the sheets that belong to no screen. Mounted once, after first paint. */
@@ -20,6 +21,7 @@ export function Runtime(): ReactNode {
     <View testID="runtime">
       <QuickAddHost />
       <TaskSheetHost />
+      <KeyboardShortcuts />
     </View>
   );
 }

@@ -1,9 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { applyColorScheme } from '@/lib/platform/color-scheme';
+import { applySystemTheme } from '@/lib/platform/color-scheme';
 import { type TextScale, useTextScale } from '@/lib/platform/text-scale';
 import { useSettings } from '@/lib/settings/settings';
 
@@ -35,8 +34,13 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
     [accent, isDark, fontScale, fontSizeMultiplier],
   );
 
-  useEffect(() => applyColorScheme(mode), [mode]);
-  useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme.colors.page]);
+  useEffect(() => {
+    const pageColors = {
+      light: getColors(accent, 'light').page,
+      dark: getColors(accent, 'dark').page,
+    };
+    applySystemTheme({ mode, isDark, pageColors });
+  }, [mode, isDark, accent]);
 
   return (
     <ThemeContext value={theme}>

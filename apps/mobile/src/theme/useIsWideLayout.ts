@@ -1,7 +1,14 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions } from 'react-native';
+import { create } from 'zustand';
 
 const WIDE_LAYOUT_MIN_WIDTH = 900;
 
-export function useIsWideLayout(): boolean {
-  return useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+function isWindowWide(): boolean {
+  return Dimensions.get('window').width >= WIDE_LAYOUT_MIN_WIDTH;
 }
+
+/** True when the window has room for the sidebar and the detail pane. */
+export const useIsWideLayout = create<boolean>((setState) => {
+  Dimensions.addEventListener('change', () => setState(isWindowWide()));
+  return isWindowWide();
+});

@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { Backend } from '@/lib/api/backend';
 import type { PushChannel } from '@/lib/api/push-channel';
 import type { Database } from '@/lib/db/database';
+import type { HardwareKeyboard } from '@/lib/platform/browser-keyboard';
 
 import type { PhoneServices } from './phone-services';
 
@@ -15,6 +16,7 @@ export type Services = Partial<PhoneServices> & {
   /** Resolves with the same backend on every call. Absent in a build that has no server address. */
   getBackend?: () => Promise<Backend>;
   pushChannel?: PushChannel;
+  keyboard?: HardwareKeyboard;
 };
 
 export const ServicesContext = createContext<Services | null>(null);
