@@ -27,6 +27,9 @@ export type ReminderDraft = OptionalId & Omit<FieldsInput<'reminder'>, 'taskId'>
 export type TaskDraft = OptionalId &
   Pick<FieldsInput<'task'>, (typeof CONTENT_FIELDS)[number] | 'dueDate' | 'dueTime'> & {
     createdAt?: number;
+    sortOrder?: number;
+    /** The series of a repeating task. It defaults to an id derived from the task's. */
+    seriesId?: string;
     repeat?: RepeatPattern | null;
     subTasks?: SubTaskDraft[];
     reminders?: ReminderDraft[];
@@ -58,11 +61,11 @@ export async function createTasks(
       ...pick(draft, CONTENT_FIELDS),
       ...createSchedule(dueDate, draft.dueTime),
       id: taskId,
-      sortOrder: createSortOrder(now, draftIndex),
+      sortOrder: draft.sortOrder ?? createSortOrder(now, draftIndex),
       createdAt: draft.createdAt ?? now,
     };
     if (draft.repeat && dueDate) {
-      task.seriesId = deriveSeriesId(taskId);
+      task.seriesId = draft.seriesId ?? deriveSeriesId(taskId);
       task.repeatRuleId = deriveRepeatRuleId(task.seriesId);
       task.occurrenceIndex = 0;
       rules.push({
