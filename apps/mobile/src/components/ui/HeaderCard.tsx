@@ -10,23 +10,28 @@ import { Text } from './Text';
 type Props = {
   title: string;
   subtitle?: string;
+  /** Leaves more room for the content on a phone. */
+  isCompact?: boolean;
   /** Drawn beside the title. */
   accessory?: ReactNode;
   /** Drawn below the title. */
   children?: ReactNode;
 };
 
-/** The card at the top of each tab. */
-export function HeaderCard({ title, subtitle, accessory, children }: Props): ReactNode {
+export function HeaderCard({ title, subtitle, isCompact, accessory, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <Card surface="panel" style={styles.card}>
+    <Card surface="panel" style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.row}>
-        <View style={styles.titles}>
-          <Text role="heading" aria-level={1} variant="display">
+        <View style={[styles.titles, isCompact && styles.compactTitles]}>
+          <Text role="heading" aria-level={1} variant={isCompact ? 'title' : 'display'}>
             {title}
           </Text>
-          {subtitle !== undefined && <Text color="quiet">{subtitle}</Text>}
+          {subtitle !== undefined && (
+            <Text variant={isCompact ? 'detail' : 'body'} color="quiet">
+              {subtitle}
+            </Text>
+          )}
         </View>
         {accessory}
       </View>
@@ -37,6 +42,8 @@ export function HeaderCard({ title, subtitle, accessory, children }: Props): Rea
 
 const useStyles = createStyles(({ fontScale }) => ({
   card: { padding: spacing.lg, gap: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  compactCard: { padding: spacing.md, gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * fontScale, gap: 2 },
+  compactTitles: { flexBasis: 110 * fontScale },
 }));

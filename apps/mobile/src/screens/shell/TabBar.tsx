@@ -18,6 +18,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
         const isSelected = routeName === selectedName;
         const color = isSelected ? 'accent' : 'quiet';
+        // A tab keeps its search parameters, such as the calendar's date.
+        const params = state.routes.find((route) => route.name === routeName)?.params;
         return (
           <Touchable
             key={routeName}
@@ -27,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             // Five labels cannot grow with the text size, so iOS enlarges one on a long press.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => navigation.navigate(routeName, params)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
