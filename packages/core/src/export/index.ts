@@ -1,0 +1,2 @@
+export * from './export-mail';
+export * from './tasks-csv';
