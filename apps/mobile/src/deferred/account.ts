@@ -1,5 +1,1 @@
-import type { Backend } from '@/lib/api/backend';
-
-export function createHttpBackend(serverUrl: string): Backend {
-  return { serverUrl };
-}
+export { createHttpBackend } from '@/lib/api/backend';

@@ -1,1 +1,16 @@
-export type Backend = { serverUrl: string };
+import { type AccountBackend, createAccountBackend } from './accounts';
+import { createHttpClient } from './http-client';
+import { createSyncBackend, type SyncBackend } from './sync';
+
+/** Every method rejects with a `BackendError`. */
+export type Backend = { serverUrl: string } & AccountBackend & SyncBackend;
+
+export function createHttpBackend(serverUrl: string): Backend {
+  const baseUrl = serverUrl.replace(/\/+$/, '');
+  const client = createHttpClient(baseUrl);
+  return {
+    serverUrl: baseUrl,
+    ...createAccountBackend(client),
+    ...createSyncBackend(client),
+  };
+}
