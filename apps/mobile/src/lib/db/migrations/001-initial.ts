@@ -57,6 +57,7 @@ CREATE TABLE completions (${ENVELOPE_COLUMNS},
   completed_at INTEGER,
   completed_on TEXT
 );
+CREATE INDEX completions_deleted ON completions (deleted_at) WHERE deleted_at IS NOT NULL;
 
 -- Each task holds a copy of its completion, so that one index can cover both.
 CREATE TRIGGER completion_inserted AFTER INSERT ON completions
@@ -92,6 +93,7 @@ CREATE TABLE sub_tasks (${ENVELOPE_COLUMNS},
   title TEXT NOT NULL,
   search_text TEXT NOT NULL
 );
+CREATE INDEX sub_tasks_deleted ON sub_tasks (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX sub_tasks_task ON sub_tasks (task_id);
 CREATE INDEX sub_tasks_due ON sub_tasks (due_date) WHERE due_date IS NOT NULL;
 
@@ -105,6 +107,7 @@ CREATE TABLE attachments (${ENVELOPE_COLUMNS},
   created_at INTEGER NOT NULL,
   text TEXT
 );
+CREATE INDEX attachments_deleted ON attachments (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX attachments_task ON attachments (task_id);
 
 CREATE TABLE categories (${ENVELOPE_COLUMNS},
@@ -143,6 +146,7 @@ CREATE TABLE reminders (${ENVELOPE_COLUMNS},
   ring_again INTEGER NOT NULL,
   snoozed_until INTEGER
 );
+CREATE INDEX reminders_deleted ON reminders (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX reminders_task ON reminders (task_id);
 CREATE INDEX reminders_fixed ON reminders (fire_at) WHERE fire_at IS NOT NULL;
 CREATE INDEX reminders_snoozed ON reminders (snoozed_until) WHERE snoozed_until IS NOT NULL;
@@ -183,6 +187,19 @@ CREATE TABLE unreadable_records (
   payload TEXT NOT NULL,
   PRIMARY KEY (entity, entity_id)
 );
+
+CREATE TABLE unconfirmed_records (
+  entity TEXT NOT NULL,
+  entity_id TEXT NOT NULL,
+  PRIMARY KEY (entity, entity_id)
+) WITHOUT ROWID;
+
+CREATE TABLE purged_tasks (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+
+CREATE TABLE revived_tasks (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+CREATE TRIGGER task_tombstone_replaced AFTER UPDATE OF op_id ON tasks
+  WHEN OLD.deleted_at IS NOT NULL AND NEW.op_id <> OLD.op_id
+  BEGIN INSERT INTO revived_tasks (id) VALUES (NEW.id) ON CONFLICT DO NOTHING; END;
 
 CREATE TABLE attachment_files (
   attachment_id TEXT PRIMARY KEY NOT NULL,
