@@ -89,7 +89,7 @@ export function DuePicker({ value, onChange }: PickerProps<Due>): ReactNode {
   );
 }
 
-function getDatePresets(
+export function getDatePresets(
   today: CalendarDate,
   weekStart: number,
 ): { label: string; date: CalendarDate }[] {

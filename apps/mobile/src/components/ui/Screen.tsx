@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -36,7 +36,10 @@ export function Screen({ isFullWidth, children }: Props): ReactNode {
 }
 
 /** The scrolling body of a screen, with the page gutter and a gap between children. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   return (
     <ScrollView

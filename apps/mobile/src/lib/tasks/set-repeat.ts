@@ -13,7 +13,7 @@ import { reconcileSuccessors } from './reconcile-successors';
 
 const DATE_FIELDS = ['freq', 'interval', 'weekdays', 'monthDay', 'nthWeekday'] as const;
 
-function hasSameDates(first: RepeatPattern, second: RepeatPattern): boolean {
+export function hasSameDates(first: RepeatPattern, second: RepeatPattern): boolean {
   return DATE_FIELDS.every((key) => isEqual(first[key] ?? null, second[key] ?? null));
 }
 
