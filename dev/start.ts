@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-import { API_URL, APP_PORT } from './api/addresses';
+import { APP_PORT } from './api/addresses';
 
 const { result } = concurrently(
   [
@@ -18,7 +18,6 @@ const { result } = concurrently(
       cwd: path.join(__dirname, 'mobile'),
       prefixColor: 'blue',
       env: {
-        EXPO_PUBLIC_API_URL: API_URL,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         // Stops the Expo CLI from downloading React Native DevTools.

@@ -1,4 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { once } from 'node:events';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import type { TestServer } from './server';
 
@@ -18,9 +19,10 @@ export async function startLongPoll(
   server: TestServer,
   device: { waitForChanges(): Promise<boolean> },
 ): Promise<{ result: Promise<boolean> }> {
-  const firstLineIndex = server.logLines.length;
   const result = device.waitForChanges();
-  await waitUntil(() => server.logLines.slice(firstLineIndex).join().includes('/sync/changes'));
+  await once(server.app.server, 'request');
+  // Lets the request take a pooled connection, which it gives back once it is waiting.
+  await setImmediate();
   const pool = server.services.database.$client;
   await waitUntil(() => pool.idleCount === pool.totalCount);
   return { result };

@@ -25,10 +25,12 @@ function convertToApiError(error: FastifyError): ApiError {
   return new ApiError(500, 'internal', 'Something went wrong on the server. Try again later.');
 }
 
-/** Logs a server-side failure and sets the status and headers. The caller sends the body. */
+/** Logs the failure and sets the status and headers. The caller sends the body. */
 export function prepareErrorReply(error: FastifyError, reply: FastifyReply): ApiError {
   const apiError = convertToApiError(error);
-  if (apiError.statusCode >= 500) reply.log.error({ err: error }, apiError.code);
+  if (apiError.statusCode >= 500)
+    reply.log.error({ req: reply.request, err: error }, apiError.code);
+  else reply.log.warn({ req: reply.request }, apiError.code);
   if (apiError instanceof RateLimitError) {
     reply.header('retry-after', Math.ceil(apiError.retryAfterMs / SECOND_MS));
   }

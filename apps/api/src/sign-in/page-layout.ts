@@ -1,4 +1,7 @@
+import { FONT_FACE_RULES } from './fonts';
+
 const STYLES = `
+  ${FONT_FACE_RULES}
   :root {
     color-scheme: light dark;
     --page: #E9ECE7; --card: #FFFFFF; --accent: #2C5745; --on-accent: #FFFFFF;
@@ -13,7 +16,7 @@ const STYLES = `
   * { box-sizing: border-box; margin: 0; }
   body {
     display: grid; place-items: center; min-height: 100dvh; padding: 24px;
-    background: var(--page); color: var(--text); font: 1rem/1.5 system-ui, sans-serif;
+    background: var(--page); color: var(--text); font: 1rem/1.5 Figtree, system-ui, sans-serif;
   }
   main { width: 100%; max-width: 24rem; text-align: center; overflow-wrap: anywhere; }
   svg { width: 88px; height: 88px; border-radius: 20px; }

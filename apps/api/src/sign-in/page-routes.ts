@@ -19,7 +19,7 @@ const FORM_LIMIT_BYTES = 4096;
 const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
 const formSchema = z.object({
-  intent: z.enum(['send-code', 'enter-code', 'verify-code', 'change-email']),
+  intent: z.enum(['send-code', 'resend-code', 'enter-code', 'verify-code', 'change-email']),
   email: z.string(),
   code: z.string().default(''),
 });
@@ -64,7 +64,8 @@ export const pageRoutes: FastifyPluginAsyncZod<PageOptions> = async (
       return sendPage(reply, renderInvalidLinkPage());
     }
     const form = formSchema.safeParse(request.body).data;
-    const renderPage = form?.intent === 'verify-code' ? renderCodePage : renderEmailPage;
+    const isCodeForm = form?.intent === 'verify-code' || form?.intent === 'resend-code';
+    const renderPage = isCodeForm ? renderCodePage : renderEmailPage;
     return sendPage(reply, renderPage({ ...form, errorMessage: message }));
   });
 
@@ -94,9 +95,9 @@ export const pageRoutes: FastifyPluginAsyncZod<PageOptions> = async (
 
       if (body.intent === 'change-email') return sendPage(reply, renderEmailPage({ email }));
       if (body.intent === 'enter-code') return sendPage(reply, renderCodePage({ email }));
-      if (body.intent === 'send-code') {
+      if (body.intent === 'send-code' || body.intent === 'resend-code') {
         await sendEmailCode(services, requester);
-        return sendPage(reply, renderCodePage({ email }));
+        return sendPage(reply, renderCodePage({ email, isResent: body.intent === 'resend-code' }));
       }
 
       if (!(await redeemEmailCode(services, requester, parseCode(body.code)))) {

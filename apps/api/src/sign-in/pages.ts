@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MIN } from './email-codes';
 import { renderLayout } from './page-layout';
 
-type FormState = { email?: string; code?: string; errorMessage?: string };
+type FormState = { email?: string; code?: string; isResent?: boolean; errorMessage?: string };
 
 type Field = {
   name: string;
@@ -43,7 +43,12 @@ export function renderEmailPage({ email = '', errorMessage }: FormState): string
     <p class="note">There is no password. If you are new here, your first code creates your account.</p>`);
 }
 
-export function renderCodePage({ email = '', code = '', errorMessage }: FormState): string {
+export function renderCodePage({
+  email = '',
+  code = '',
+  isResent,
+  errorMessage,
+}: FormState): string {
   const codeField = renderField({
     name: 'code',
     label: 'Code',
@@ -52,7 +57,7 @@ export function renderCodePage({ email = '', code = '', errorMessage }: FormStat
     errorMessage,
   });
   return renderLayout(`
-    <h1>Check your inbox</h1>
+    <h1>${isResent ? 'New code sent' : 'Check your inbox'}</h1>
     <p id="instructions">
       Enter the ${EMAIL_CODE_LENGTH}-digit code sent to <strong>${escapeHtml(email)}</strong>.
       It works for ${EMAIL_CODE_LIFETIME_MIN} minutes.
@@ -61,7 +66,7 @@ export function renderCodePage({ email = '', code = '', errorMessage }: FormStat
       <input type="hidden" name="email" value="${escapeHtml(email)}">
       ${codeField}
       <button name="intent" value="verify-code" class="primary">Sign in</button>
-      <button name="intent" value="send-code">Send a new code</button>
+      <button name="intent" value="resend-code">Send a new code</button>
       <button name="intent" value="change-email">Use a different address</button>
     </form>`);
 }

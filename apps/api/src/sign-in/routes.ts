@@ -11,6 +11,7 @@ import { createSession } from '../accounts/sessions';
 import type { Services } from '../services';
 import { purgeExpiredAuthorizationCodes, redeemAuthorizationCode } from './authorization-codes';
 import { purgeExpiredEmailCodes } from './email-codes';
+import { fontRoutes } from './fonts';
 import { pageRoutes } from './page-routes';
 
 type SignInOptions = { services: Services; extraAppOrigins: string[] };
@@ -27,6 +28,7 @@ export const signInRoutes: FastifyPluginAsyncZod<SignInOptions> = async (
     ...[services.publicUrl, ...extraAppOrigins].map((origin) => `${origin}/${REDIRECT_PATH}`),
   ];
   await app.register(pageRoutes, { services, redirectUris });
+  await app.register(fontRoutes);
 
   app.post(
     '/auth/session',

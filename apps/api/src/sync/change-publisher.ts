@@ -6,7 +6,7 @@ import type { Database } from '../database/connection';
 /** Each payload is `<accountId>:<headSeq>`. */
 export const CHANGES_CHANNEL = 'fernday_changes';
 
-const BATCH_DELAY_MS = 10;
+const BATCH_DELAY_MS = 25;
 
 export type ChangePublisher = {
   publishChange(accountId: string, headSeq: number): void;

@@ -27,6 +27,9 @@ const requestSchema = syncRequestSchema.extend({
   ops: z.array(uncheckedOpSchema).max(SYNC_LIMITS.opsPerRequest),
 });
 
+/** These routes carry nearly all traffic: they log failures only, and send no page headers. */
+const highTrafficOptions = { logLevel: 'warn', helmet: false } as const;
+
 function assertSupportedProtocol(protocolVersion: number): void {
   if (protocolVersion === SYNC_PROTOCOL_VERSION) return;
   const outdatedPart = protocolVersion < SYNC_PROTOCOL_VERSION ? 'this app' : 'the server';
@@ -57,6 +60,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
   app.post(
     '/sync',
     {
+      ...highTrafficOptions,
       bodyLimit: SYNC_LIMITS.requestBytes,
       schema: {
         summary: 'Push changes and pull one page of changes',
@@ -82,6 +86,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
   app.get(
     '/sync/changes',
     {
+      ...highTrafficOptions,
       schema: {
         summary: 'Wait for a change after a cursor',
         querystring: changesQuerySchema,
