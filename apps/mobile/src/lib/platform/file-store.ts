@@ -23,7 +23,10 @@ export const fileStore: FileStore = {
     return { sizeBytes: source.size, mimeType: source.type };
   },
   copySource: async (sourceUri, path) => new File(sourceUri).copy(getFile(path)),
-  deleteSource: async (sourceUri) => deleteIfExists(new File(sourceUri)),
+  async deleteSource(sourceUri) {
+    // A file outside the cache could be the user's original.
+    if (sourceUri.startsWith(Paths.cache.uri)) deleteIfExists(new File(sourceUri));
+  },
   async writeFile(path, bytes) {
     const file = getFile(path);
     file.create({ overwrite: true });
