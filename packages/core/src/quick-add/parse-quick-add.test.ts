@@ -30,6 +30,15 @@ describe('model-labelled lines', () => {
 
 describe('options', () => {
   test.each([
+    ['Call at 9am', '2027-01-20'],
+    ['Call every Friday', '2027-01-22'],
+    ['Call tomorrow', '2027-01-08'],
+    ['Call', undefined],
+  ])('with a default date, "%s" is due on %s', (text, expected) => {
+    expect(parseQuickAdd(text, { ...OPTIONS, defaultDate: '2027-01-20' }).dueDate).toBe(expected);
+  });
+
+  test.each([
     ['en-US', '2027-03-04'],
     ['en-GB', '2027-04-03'],
     ['de-DE', '2027-04-03'],

@@ -6,7 +6,7 @@ import { filterPhrases } from './filter-phrases';
 import { findPhrases, hasOverlap } from './find-phrases';
 import { resolveSchedule } from './resolve-schedule';
 import { mergeValues, selectPhrases } from './select-phrases';
-import type { Phrase, QuickAddAnalysis, QuickAddOptions, QuickAddResult, TextRange } from './types';
+import type { ParseContext, Phrase, QuickAddAnalysis, QuickAddOptions, QuickAddResult, TextRange } from './types';
 
 /** Five times the longest title. Longer text is returned unparsed, which bounds the run time. */
 const MAX_TEXT_LENGTH = 1000;
@@ -24,10 +24,10 @@ function collectTags(phrases: Phrase[]): string[] | undefined {
   return tags.length > 0 ? tags : undefined;
 }
 
-function buildResult(text: string, phrases: Phrase[], now: WallClock): QuickAddResult {
+function buildResult(text: string, phrases: Phrase[], context: ParseContext): QuickAddResult {
   const values = mergeValues(phrases);
   const fields: Omit<QuickAddResult, 'title'> = {
-    ...resolveSchedule(phrases, now),
+    ...resolveSchedule(phrases, context),
     durationMin: values.durationMin ?? values.impliedDurationMin,
     priority: values.priority,
     urgent: values.urgent,
@@ -56,7 +56,7 @@ export function analyzeQuickAdd(
     ),
   );
   return {
-    result: buildResult(text, phrases, context.now),
+    result: buildResult(text, phrases, context),
     spans: phrases.map(({ field, start, end }) => ({ field, start, end })),
   };
 }

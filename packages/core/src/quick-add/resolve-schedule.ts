@@ -3,7 +3,7 @@ import { nextDueDate, type RepeatPattern } from '../repeats';
 import { addPeriod } from './recognizers/amounts';
 import { NIGHT_TIME } from './recognizers/day-part';
 import { mergeValues } from './select-phrases';
-import type { Phrase, PhraseValues, QuickAddResult } from './types';
+import type { ParseContext, Phrase, PhraseValues, QuickAddResult } from './types';
 
 type Schedule = Pick<QuickAddResult, 'dueDate' | 'dueTime' | 'repeat'>;
 
@@ -42,8 +42,9 @@ function resolveRepeat(repeat: RepeatPattern, values: PhraseValues, now: WallClo
 }
 
 /** Combines the date, time and repeat phrases of one line. */
-export function resolveSchedule(phrases: Phrase[], now: WallClock): Schedule {
+export function resolveSchedule(phrases: Phrase[], { now, defaultDate }: ParseContext): Schedule {
   const values = mergeValues(phrases);
+  if (values.dueTime || values.repeat) values.dueDate ??= defaultDate;
   if (values.isEndOfDay && (values.dueDate || values.repeat)) values.dueTime = LAST_MINUTE;
   if (values.repeat) {
     const hasStartDate = phrases.some(

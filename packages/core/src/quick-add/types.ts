@@ -10,6 +10,8 @@ export type QuickAddOptions = {
   weekStart: number;
   /** The IANA time zone in which `now` is read. Defaults to the zone of the process. */
   timeZone?: string;
+  /** The date of a time or a repeat that states none. Defaults to the next possible date. */
+  defaultDate?: CalendarDate;
 };
 
 /** A field that the text does not state is absent. */
@@ -44,7 +46,7 @@ export type QuickAddSpan = TextRange & { field: QuickAddField };
 /** `spans` are the ranges that were moved out of the title, in text order. */
 export type QuickAddAnalysis = { result: QuickAddResult; spans: QuickAddSpan[] };
 
-export type ParseContext = { now: WallClock; locale: string; weekStart: number };
+export type ParseContext = Omit<QuickAddOptions, 'now'> & { now: WallClock };
 
 export type PhraseValues = Omit<QuickAddResult, 'title' | 'tags'> & {
   tag?: string;
