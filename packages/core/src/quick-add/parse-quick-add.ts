@@ -6,7 +6,14 @@ import { filterPhrases } from './filter-phrases';
 import { findPhrases, hasOverlap } from './find-phrases';
 import { resolveSchedule } from './resolve-schedule';
 import { mergeValues, selectPhrases } from './select-phrases';
-import type { ParseContext, Phrase, QuickAddAnalysis, QuickAddOptions, QuickAddResult, TextRange } from './types';
+import type {
+  ParseContext,
+  Phrase,
+  QuickAddAnalysis,
+  QuickAddOptions,
+  QuickAddResult,
+  TextRange,
+} from './types';
 
 /** Five times the longest title. Longer text is returned unparsed, which bounds the run time. */
 const MAX_TEXT_LENGTH = 1000;

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
+
+import { QuickAddSheet } from './QuickAddSheet';
+
 export function QuickAddHost(): ReactNode {
-  return null;
+  const defaults = useQuickAddRequest((request) => request.defaults);
+  return defaults && <QuickAddSheet defaults={defaults} />;
 }
