@@ -1,7 +1,8 @@
 import type { TextRange } from './types';
 
 const LEADING_SEPARATOR = /^[,.;:–—-](?:\s+|$)/;
-const TRAILING_SEPARATOR = /(?:[,;:]|\s[–—-])$/;
+const TRAILING_SEPARATOR = /(?:[,:]|\s[–—-])$/;
+const ATTACHED_PUNCTUATION = /^(?:[,.!?)]+|[;:])(?:\s|$)/;
 
 /** Joins the text on both sides of a removed phrase, without the punctuation that set it off. */
 function joinFragments(left: string, right: string): string {
@@ -11,8 +12,9 @@ function joinFragments(left: string, right: string): string {
   const content = right.replace(LEADING_SEPARATOR, '');
   if (content === '') return left;
   if (left === '' || left.endsWith('(')) return left + content;
+  if (right.startsWith(')')) return left.replace(TRAILING_SEPARATOR, '') + right;
   if (TRAILING_SEPARATOR.test(left)) return `${left} ${content}`;
-  return /^[,.;:!?)]+(?:\s|$)/.test(right) ? left + right : `${left} ${right}`;
+  return ATTACHED_PUNCTUATION.test(right) ? left + right : `${left} ${right}`;
 }
 
 /** Returns `text` without `ranges`, which must be in text order and must not overlap. */

@@ -111,6 +111,14 @@ describe('text that stays as typed', () => {
   });
 });
 
+test.each([
+  ['Escape &amp; tomorrow', 'Escape &amp;'],
+  ['Call Mum tomorrow :)', 'Call Mum :)'],
+  ['Pay Jo (cash, tomorrow)', 'Pay Jo (cash)'],
+])('the title of "%s" keeps its own punctuation', (text, expected) => {
+  expect(parseQuickAdd(text, OPTIONS).title).toBe(expected);
+});
+
 describe('analyzeQuickAdd', () => {
   const text = 'Dentist on Friday at 3pm #Health';
 
