@@ -1,3 +1,4 @@
-// One chunk for both parsers, because they share chrono-node. See `loadDeferredModule`.
+// One chunk, because these modules share chrono-node and papaparse. See `loadDeferredModule`.
+export * from '@fernday/core/export';
 export * from '@fernday/core/import';
 export * from '@fernday/core/quick-add';
