@@ -19,6 +19,27 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"account_id" uuid NOT NULL,
+	"attachment_id" uuid NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "files_account_id_attachment_id_pk" PRIMARY KEY("account_id","attachment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "backups" (
+	"account_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"cursor" text NOT NULL,
+	"task_count" integer NOT NULL,
+	"content_hash" text NOT NULL,
+	"attachment_ids" uuid[] NOT NULL,
+	"archive" "bytea" NOT NULL,
+	CONSTRAINT "backups_account_id_day_pk" PRIMARY KEY("account_id","day")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -57,6 +78,7 @@ CREATE TABLE "records" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "backups" ADD CONSTRAINT "backups_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "email_codes_email_index" ON "email_codes" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "records_account_id_seq_index" ON "records" USING btree ("account_id","seq");--> statement-breakpoint

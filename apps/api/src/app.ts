@@ -5,7 +5,10 @@ import fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify'
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { accountRoutes } from './accounts/routes';
+import { attachmentRoutes } from './attachments/routes';
+import { backupRoutes } from './backups/routes';
 import { MINUTE_MS } from './durations';
+import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './health/routes';
 import { createLoggerOptions, type LogOptions } from './logging';
 import { WEB_APP_DIRECTORY } from './paths';
@@ -53,6 +56,9 @@ const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { services, extraA
   await api.register(signInRoutes, { services, extraAppOrigins });
   await api.register(accountRoutes, services);
   await api.register(syncRoutes, services);
+  await api.register(attachmentRoutes, services);
+  await api.register(backupRoutes, services);
+  await api.register(exportRoutes, services);
 };
 
 /** Builds the app on a migrated database. The caller listens, and closes `services` after it. */

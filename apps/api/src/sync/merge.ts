@@ -22,7 +22,7 @@ type MergeInput = {
 export type MergeResult = {
   /** The versions to store, at most one per record. */
   writes: Version[];
-  /** The final version of each record for which an incoming version lost. */
+  /** The final version of each record for which an incoming version lost or was ahead. */
   winners: Version[];
   replacedEdits: Version[];
   rejections: SyncRejection[];
@@ -73,6 +73,8 @@ export function mergeVersions(input: MergeInput): MergeResult {
 
     if (isClockAhead(incoming, current, now)) {
       rejections.push({ opId, code: 'clock_ahead', message: CLOCK_AHEAD_MESSAGE });
+      // The client needs the stored version to choose an `updatedAt` that is newer than it.
+      if (current) losingKeys.add(key);
       continue;
     }
 

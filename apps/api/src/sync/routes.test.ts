@@ -150,6 +150,15 @@ describe('clock skew', () => {
     expect(await tablet.pullAll()).toEqual([]);
   });
 
+  test('the rejection comes with the stored version', async () => {
+    const original = createTaskOp();
+    await phone.sync([original]);
+    const { records } = await phone.sync([
+      createEditOp(original, { updatedAt: Date.now() + DAY_MS }),
+    ]);
+    expect(getOpIds(records)).toEqual([original.id]);
+  });
+
   test('a record stays editable after the server clock moves back', async () => {
     const original = createTaskOp();
     await phone.sync([original]);

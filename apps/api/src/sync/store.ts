@@ -10,7 +10,7 @@ import { records } from './tables';
 import type { RecordKey, Version } from './versions';
 import type { Database } from '../database/connection';
 
-const PAGE_BYTES = 4 * 1024 * 1024;
+const PAGE_BYTES = 2 * 1024 * 1024;
 /** Bounds the memory used by small ops that target large stored records. */
 const MAX_STORED_VERSION_BYTES = 4 * SYNC_LIMITS.requestBytes;
 /** A larger batch is planned afresh: a plan cached while the table was small scans it per key. */

@@ -8,7 +8,7 @@ export const SYNC_LIMITS = {
   opsPerRequest: 5000,
   /** Measured after decompression. */
   requestBytes: 8 * 1024 * 1024,
-  recordsPerPage: 5000,
+  recordsPerPage: 2000,
   /** How far `updatedAt` may exceed both the server time and the stored `updatedAt`. */
   clockSkewMs: 5 * 60_000,
   longPollTimeoutMs: 25_000,
@@ -40,7 +40,7 @@ export type SyncRecord = z.output<typeof syncRecordSchema>;
 
 export const syncRejectionSchema = z.object({
   opId: z.string(),
-  /** After `clock_ahead` the client corrects `updatedAt` and sends the record again. */
+  /** With `clock_ahead`, `records` has the stored version. The client corrects `updatedAt`. */
   code: z.enum(['invalid', 'clock_ahead', 'quota_exceeded']),
   message: z.string(),
 });
