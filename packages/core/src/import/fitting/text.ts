@@ -15,11 +15,6 @@ function shortenText(text: string, maxLength: number): string {
   return isWithinLength(text, maxLength) ? text : `${truncateText(text, maxLength - 1).trimEnd()}…`;
 }
 
-/** The key under which two category or tag names are the same name. */
-export function getNameKey(name: string): string {
-  return name.normalize('NFC').toLowerCase();
-}
-
 export function fitTitle(task: SourceTask): string {
   const fullTitle = toSingleLine(task.title);
   if (!fullTitle) {
@@ -49,7 +44,8 @@ export function fitTags(task: SourceTask): string[] {
   const namesByKey = new Map<string, string>();
   for (const tag of task.tags) {
     const name = fitName(task, 'Tag', tag, LIMITS.tagNameLength);
-    if (name && !namesByKey.has(getNameKey(name))) namesByKey.set(getNameKey(name), name);
+    const key = name.toLowerCase();
+    if (name && !namesByKey.has(key)) namesByKey.set(key, name);
   }
   const names = [...namesByKey.values()];
   addDetail(task, 'More tags', names.slice(LIMITS.tagsPerTask).join(', '), 'tooManyTags');
