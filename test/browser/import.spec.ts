@@ -3,8 +3,12 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, expectNoAccessibilityViolations, getTaskCard, openApp, test } from './support';
 import { chooseImportFile } from './support/import';
 
-const PROJECT = 'TYPE,CONTENT,PRIORITY,INDENT,DATE\ntask,Water plants @outside,1,1,every day\ntask,Order seeds,4,1,irgendwann';
-const BACKUP = { name: 'backup.zip', buffer: Buffer.from(zipSync({ 'Garden [7].csv': strToU8(PROJECT) })) };
+const PROJECT =
+  'TYPE,CONTENT,PRIORITY,INDENT,DATE\ntask,Water plants @outside,1,1,every day\ntask,Order seeds,4,1,irgendwann';
+const BACKUP = {
+  name: 'backup.zip',
+  buffer: Buffer.from(zipSync({ 'Garden [7].csv': strToU8(PROJECT) })),
+};
 
 async function importBackup(page) {
   await chooseImportFile(page, BACKUP);
@@ -29,7 +33,9 @@ test('Settings leads to the export steps of each app', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Google Tasks' }).click();
 
-  await expect(page.getByRole('dialog', { name: 'Google Tasks' })).toContainText('takeout.google.com');
+  await expect(page.getByRole('dialog', { name: 'Google Tasks' })).toContainText(
+    'takeout.google.com',
+  );
   await expectNoAccessibilityViolations(page);
 });
 
@@ -44,7 +50,10 @@ test('the preview names the file, line and reason of an adjustment', async ({ pa
 
 test('an ambiguous date must be answered before the import', async ({ page }) => {
   await openApp(page, { url: '/import' });
-  await chooseImportFile(page, { name: 'sheet.csv', buffer: Buffer.from('Task;Due\nRenew passport;01/07/2027') });
+  await chooseImportFile(page, {
+    name: 'sheet.csv',
+    buffer: Buffer.from('Task;Due\nRenew passport;01/07/2027'),
+  });
   await expect(page.getByRole('button', { name: 'Answer the date question first' })).toBeDisabled();
   await expectNoAccessibilityViolations(page);
 
@@ -79,7 +88,10 @@ test('an import can be undone after a restart', async ({ page }) => {
 
 test('cancelling a large import adds nothing', async ({ page }) => {
   await openApp(page, { url: '/import' });
-  await chooseImportFile(page, { name: 'large.csv', buffer: Buffer.from(`title,due\n${'Sweep,2027-01-07\n'.repeat(30_000)}`) });
+  await chooseImportFile(page, {
+    name: 'large.csv',
+    buffer: Buffer.from(`title,due\n${'Sweep,2027-01-07\n'.repeat(30_000)}`),
+  });
   await page.getByRole('button', { name: 'Import 30,000 tasks' }).click();
 
   await page.getByRole('button', { name: 'Cancel' }).click();

@@ -18,6 +18,7 @@ export const REASONS = {
   missingParent: 'Its parent task is missing, so it is a task of its own.',
   deepSubTask: 'It was nested more deeply, so it is now a sub-task of the top task.',
   subTaskDetails: 'A sub-task cannot hold all its details, so they are in its task’s notes.',
+  attachedFiles: 'Its attached files cannot be imported.',
   projectComment: 'It is a comment on the project, so it is a task of its own.',
   relativeDate: 'Its date is not a full date, so it was worked out from today.',
   unreadableDate: 'A date could not be read, so it is in the notes.',

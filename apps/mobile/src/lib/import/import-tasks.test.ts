@@ -13,8 +13,15 @@ import { getLastImport, undoLastImport } from './last-import';
 import { shouldOfferImport } from './offer';
 import { previewImport } from './preview';
 
-const PROJECT = ['TYPE,CONTENT,PRIORITY,INDENT,DATE', 'task,Water plants @outside,1,1,every day', 'task,Fill the can,4,2,'];
-const LONG_LIST = ['title,category', ...Array.from({ length: 1500 }, (_, index) => `Task ${index},Work`)];
+const PROJECT = [
+  'TYPE,CONTENT,PRIORITY,INDENT,DATE',
+  'task,Water plants @outside,1,1,every day',
+  'task,Fill the can,4,2,',
+];
+const LONG_LIST = [
+  'title,category',
+  ...Array.from({ length: 1500 }, (_, index) => `Task ${index},Work`),
+];
 
 let database: TestDatabase;
 
@@ -29,7 +36,9 @@ async function previewLines(lines) {
 }
 
 function writePreview(preview, onProgress?) {
-  return database.runCommand((transaction) => importTasks(transaction, { ...preview, reminderTone: 'bell', onProgress }));
+  return database.runCommand((transaction) =>
+    importTasks(transaction, { ...preview, reminderTone: 'bell', onProgress }),
+  );
 }
 
 async function importLines(lines, onProgress?) {
@@ -42,7 +51,9 @@ function listRecords(entity) {
 }
 
 async function completeOpenTasks() {
-  const ids = (await listRecords('task')).filter((task) => task.status === 'open').map((task) => task.id);
+  const ids = (await listRecords('task'))
+    .filter((task) => task.status === 'open')
+    .map((task) => task.id);
   await database.runCommand((transaction) => completeTasks(transaction, ids));
   return ids;
 }
@@ -50,15 +61,31 @@ async function completeOpenTasks() {
 test('the preview counts the contents and writes nothing', async () => {
   const { counts } = await previewLines(PROJECT);
 
-  expect(counts).toEqual({ done: 0, subTasks: 1, repeating: 1, categories: 1, tags: 1, existing: 0 });
+  expect(counts).toEqual({
+    done: 0,
+    subTasks: 1,
+    repeating: 1,
+    categories: 1,
+    tags: 1,
+    existing: 0,
+  });
   expect(await listRecords('task')).toEqual([]);
 });
 
 test('stores a task with its category, tag, rule and sub-task', async () => {
   await importLines(PROJECT);
 
-  const [[task], [category], [tag], [rule], [subTask]] = await Promise.all(['task', 'category', 'tag', 'repeatRule', 'subTask'].map(listRecords));
-  expect(task).toMatchObject({ title: 'Water plants', priority: 'high', dueDate: '2027-01-07', categoryId: category.id, tagIds: [tag.id], repeatRuleId: rule.id });
+  const [[task], [category], [tag], [rule], [subTask]] = await Promise.all(
+    ['task', 'category', 'tag', 'repeatRule', 'subTask'].map(listRecords),
+  );
+  expect(task).toMatchObject({
+    title: 'Water plants',
+    priority: 'high',
+    dueDate: '2027-01-07',
+    categoryId: category.id,
+    tagIds: [tag.id],
+    repeatRuleId: rule.id,
+  });
   expect(subTask).toMatchObject({ title: 'Fill the can', taskId: task.id });
 });
 
@@ -77,17 +104,29 @@ test('stores the end of long notes as a note attachment', async () => {
 test('keeps the order of the file across batches', async () => {
   await importLines(LONG_LIST);
 
-  const rows = await database.read((orm) => orm.select().from(tasks).where(IS_LIVE).orderBy(...MANUAL_ORDER));
+  const rows = await database.read((orm) =>
+    orm
+      .select()
+      .from(tasks)
+      .where(IS_LIVE)
+      .orderBy(...MANUAL_ORDER),
+  );
   expect(rows.map((row) => `${row.title},Work`)).toEqual(LONG_LIST.slice(1));
 });
 
 test('matches existing categories and tags by name, ignoring case', async () => {
-  const categoryIds = await database.runCommand((transaction) => findOrCreateCategories(transaction, ['GARDEN']));
-  const tagIds = await database.runCommand((transaction) => findOrCreateTags(transaction, ['Outside']));
+  const categoryIds = await database.runCommand((transaction) =>
+    findOrCreateCategories(transaction, ['GARDEN']),
+  );
+  const tagIds = await database.runCommand((transaction) =>
+    findOrCreateTags(transaction, ['Outside']),
+  );
 
   await importLines(PROJECT);
 
-  expect(await listRecords('task')).toMatchObject([{ categoryId: categoryIds.get('GARDEN'), tagIds: [tagIds.get('Outside')] }]);
+  expect(await listRecords('task')).toMatchObject([
+    { categoryId: categoryIds.get('GARDEN'), tagIds: [tagIds.get('Outside')] },
+  ]);
 });
 
 test('an import that stops partway adds nothing', async () => {
@@ -118,7 +157,9 @@ describe('a second run', () => {
     const preview = await previewLines(PROJECT);
     await writePreview(preview);
     const [{ id }] = await listRecords('task');
-    await database.runCommand((transaction) => transaction.updateRecords('task', [{ id, title: 'Water ferns' }]));
+    await database.runCommand((transaction) =>
+      transaction.updateRecords('task', [{ id, title: 'Water ferns' }]),
+    );
 
     expect(await writePreview(preview)).toBe(0);
     expect(await listRecords('task')).toMatchObject([{ title: 'Water ferns' }]);
@@ -141,7 +182,11 @@ describe('a second run', () => {
   test("of Fernday's own CSV skips the tasks that it was exported from", async () => {
     await database.addTask({ title: 'Pay rent', dueDate: '2027-02-01' });
 
-    const { newTasks } = await previewLines(['title,due,priority,category,status,notes', 'Pay rent,2027-02-01,none,,open,', 'Pay rent,2027-03-01,none,,open,']);
+    const { newTasks } = await previewLines([
+      'title,due,priority,category,status,notes',
+      'Pay rent,2027-02-01,none,,open,',
+      'Pay rent,2027-03-01,none,,open,',
+    ]);
 
     expect(newTasks).toMatchObject([{ task: { dueDate: '2027-03-01' } }]);
   });
@@ -167,7 +212,11 @@ describe('undo', () => {
     await database.runCommand(undoLastImport);
 
     const records = await Promise.all(['task', 'category', 'tag'].map(listRecords));
-    expect(records.flat()).toMatchObject([{ title: 'Mow' }, { name: 'Garden' }, { name: 'outside' }]);
+    expect(records.flat()).toMatchObject([
+      { title: 'Mow' },
+      { name: 'Garden' },
+      { name: 'outside' },
+    ]);
   });
 
   test('keeps an empty category that existed before', async () => {
@@ -191,13 +240,19 @@ describe('undo', () => {
       const [task, ...otherTasks] = await listRecords('task');
       const subTasks = (await listRecords('subTask')).filter(({ taskId }) => taskId === task.id);
 
-      expect({ task, otherTasks, subTasks }).toMatchObject({ task: { status: 'open' }, otherTasks: [], subTasks: [{ title: 'Fill the can' }] });
+      expect({ task, otherTasks, subTasks }).toMatchObject({
+        task: { status: 'open' },
+        otherTasks: [],
+        subTasks: [{ title: 'Fill the can' }],
+      });
     });
 
     test('gives a series that repeats', async () => {
       await completeOpenTasks();
 
-      expect((await listRecords('task')).filter((task) => task.status === 'open')).toMatchObject([{ dueDate: '2027-01-08' }]);
+      expect((await listRecords('task')).filter((task) => task.status === 'open')).toMatchObject([
+        { dueDate: '2027-01-08' },
+      ]);
     });
   });
 });

@@ -24,14 +24,20 @@ export type ImportRequest = {
 
 type Labels = { categoryIds: NameIndex; tagIds: NameIndex; createdIds: string[] };
 
-export function listLabelNames(plannedTasks: readonly PlannedTask[]): { categoryNames: string[]; tagNames: string[] } {
+export function listLabelNames(plannedTasks: readonly PlannedTask[]): {
+  categoryNames: string[];
+  tagNames: string[];
+} {
   return {
     categoryNames: uniq(plannedTasks.flatMap(({ task }) => task.category ?? [])),
     tagNames: uniq(plannedTasks.flatMap(({ task }) => task.tags)),
   };
 }
 
-async function resolveLabels(transaction: Transaction, plannedTasks: readonly PlannedTask[]): Promise<Labels> {
+async function resolveLabels(
+  transaction: Transaction,
+  plannedTasks: readonly PlannedTask[],
+): Promise<Labels> {
   const { orm } = transaction;
   const existingLabels = [...(await listCategories(orm)), ...(await listTags(orm))];
   const { categoryNames, tagNames } = listLabelNames(plannedTasks);
@@ -52,12 +58,22 @@ function createDraft({ id, task }: PlannedTask, labels: Labels, tone: Tone): Tas
     categoryId: (category && labels.categoryIds.get(category)) ?? null,
     tagIds: tags.flatMap((name) => labels.tagIds.get(name) ?? []),
     completion: status === 'done' ? { completedAt, completedOn } : null,
-    subTasks: task.subTasks.map((subTask, index) => ({ ...subTask, id: deriveId(id, `subTask/${index}`) })),
-    reminders: task.reminders.map((reminder, index) => ({ ...reminder, id: deriveId(id, `reminder/${index}`), tone })),
+    subTasks: task.subTasks.map((subTask, index) => ({
+      ...subTask,
+      id: deriveId(id, `subTask/${index}`),
+    })),
+    reminders: task.reminders.map((reminder, index) => ({
+      ...reminder,
+      id: deriveId(id, `reminder/${index}`),
+      tone,
+    })),
   };
 }
 
-function createNoteAttachments({ id, task }: PlannedTask, now: number): RecordInput<'attachment'>[] {
+function createNoteAttachments(
+  { id, task }: PlannedTask,
+  now: number,
+): RecordInput<'attachment'>[] {
   return task.overflowNotes.map((text, index) => ({
     id: deriveId(id, `note/${index}`),
     taskId: id,
@@ -69,7 +85,10 @@ function createNoteAttachments({ id, task }: PlannedTask, now: number): RecordIn
 }
 
 /** Adds the tasks with their categories, tags and children. Returns the number of tasks added. */
-export async function importTasks(transaction: Transaction, request: ImportRequest): Promise<number> {
+export async function importTasks(
+  transaction: Transaction,
+  request: ImportRequest,
+): Promise<number> {
   const { fileName, newTasks, reminderTone, onProgress } = request;
   const { orm, now } = transaction;
   const labels = await resolveLabels(transaction, newTasks);
@@ -91,7 +110,10 @@ export async function importTasks(transaction: Transaction, request: ImportReque
 
     await transaction.deleteRecords('completion', deletedIds);
     taskIds.push(...(await createTasks(transaction, drafts)));
-    await transaction.putRecords('attachment', batch.flatMap((planned) => createNoteAttachments(planned, now)));
+    await transaction.putRecords(
+      'attachment',
+      batch.flatMap((planned) => createNoteAttachments(planned, now)),
+    );
     onProgress?.((batchIndex + 1) / batches.length);
   }
 

@@ -24,10 +24,18 @@ export function getLastImport(orm: Orm): Promise<ImportSummary | null> {
   return lastImportSummary.read(orm);
 }
 
-export async function recordImport(transaction: Transaction, fileName: string, ids: ImportedIds): Promise<void> {
+export async function recordImport(
+  transaction: Transaction,
+  fileName: string,
+  ids: ImportedIds,
+): Promise<void> {
   const taskCount = ids.taskIds.length;
   if (taskCount === 0) return;
-  await lastImportSummary.write(transaction, { fileName, taskCount, importedOn: transaction.today });
+  await lastImportSummary.write(transaction, {
+    fileName,
+    taskCount,
+    importedOn: transaction.today,
+  });
   await lastImportIds.write(transaction, ids);
 }
 
@@ -51,7 +59,10 @@ async function listUnusedLabelIds(orm: Orm, labelIds: string[]): Promise<string[
 export async function undoLastImport(transaction: Transaction): Promise<void> {
   const { orm } = transaction;
   const { taskIds, labelIds } = await lastImportIds.read(orm);
-  const seriesIds = orm.select({ id: tasks.seriesId }).from(tasks).where(isAnyOf(tasks.id, taskIds));
+  const seriesIds = orm
+    .select({ id: tasks.seriesId })
+    .from(tasks)
+    .where(isAnyOf(tasks.id, taskIds));
   const occurrences = await orm
     .select({ id: tasks.id, repeatRuleId: tasks.repeatRuleId })
     .from(tasks)

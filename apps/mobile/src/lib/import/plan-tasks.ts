@@ -13,7 +13,10 @@ import type { Pause } from './pause';
 /** `id` derives from the task's source key, so each import of one task, on any device, agrees. */
 export type PlannedTask = { id: string; task: ImportedTask };
 
-type Content = Pick<ImportedTask, 'title' | 'notes' | 'dueDate' | 'dueTime' | 'status' | 'category'>;
+type Content = Pick<
+  ImportedTask,
+  'title' | 'notes' | 'dueDate' | 'dueTime' | 'status' | 'category'
+>;
 
 export const IMPORT_BATCH_SIZE = 1000;
 const ID_SCOPE = 'import';
@@ -24,9 +27,15 @@ const IS_PRESENT = sql`${IS_LIVE} or exists (
 )`.mapWith(Boolean);
 
 /** Maps the id of each stored task to whether it, or another occurrence of its series, is live. */
-export async function readPresence(orm: Orm, batch: readonly PlannedTask[]): Promise<Map<string, boolean>> {
+export async function readPresence(
+  orm: Orm,
+  batch: readonly PlannedTask[],
+): Promise<Map<string, boolean>> {
   const ids = batch.map(({ id }) => id);
-  const rows = await orm.select({ id: tasks.id, isPresent: IS_PRESENT }).from(tasks).where(isAnyOf(tasks.id, ids));
+  const rows = await orm
+    .select({ id: tasks.id, isPresent: IS_PRESENT })
+    .from(tasks)
+    .where(isAnyOf(tasks.id, ids));
   return new Map(rows.map(({ id, isPresent }) => [id, isPresent]));
 }
 
@@ -35,7 +44,11 @@ function getContentKey({ title, notes, dueDate, dueTime, status, category }: Con
 }
 
 /** Fernday's own CSV has no ids, so its rows are matched, one to one, to equal stored tasks. */
-async function excludeEqualTasks(orm: Orm, candidates: PlannedTask[], matchedIds: ReadonlySet<string>): Promise<PlannedTask[]> {
+async function excludeEqualTasks(
+  orm: Orm,
+  candidates: PlannedTask[],
+  matchedIds: ReadonlySet<string>,
+): Promise<PlannedTask[]> {
   const titles = candidates.map(({ task }) => task.title);
   const { id, title, notes, dueDate, dueTime, status } = tasks;
   const rows = await orm
@@ -59,7 +72,11 @@ async function excludeEqualTasks(orm: Orm, candidates: PlannedTask[], matchedIds
 }
 
 /** Returns the tasks of `result` that the database does not hold yet, each with its id. */
-export async function planTasks(database: Database, result: ImportResult, pause: Pause): Promise<PlannedTask[]> {
+export async function planTasks(
+  database: Database,
+  result: ImportResult,
+  pause: Pause,
+): Promise<PlannedTask[]> {
   const newTasks: PlannedTask[] = [];
   const matchedIds = new Set<string>();
   for (const importedTasks of chunk(result.tasks, IMPORT_BATCH_SIZE)) {

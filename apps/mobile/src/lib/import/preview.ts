@@ -1,13 +1,18 @@
 import { getWallClock } from '@fernday/core/dates';
-import type { AmbiguousDate, ImportFormat, ImportNotice, ImportOptions } from '@fernday/core/import';
+import type {
+  AmbiguousDate,
+  ImportFormat,
+  ImportNotice,
+  ImportOptions,
+} from '@fernday/core/import';
 import { groupBy, sumBy } from 'es-toolkit';
 
 import { loadParsers } from '@/deferred/load-parsers';
 import type { Database } from '@/lib/db/database';
 import type { PickedDocument } from '@/lib/platform/pick-document.types';
 
-import type { Pause } from './pause';
 import { listLabelNames } from './import-tasks';
+import type { Pause } from './pause';
 import { type PlannedTask, planTasks } from './plan-tasks';
 
 export type ImportFile = Pick<PickedDocument, 'name' | 'sizeBytes' | 'readBytes'>;
@@ -18,7 +23,14 @@ export type ImportPreview = {
   fileName: string;
   format: ImportFormat;
   newTasks: PlannedTask[];
-  counts: { done: number; subTasks: number; repeating: number; categories: number; tags: number; existing: number };
+  counts: {
+    done: number;
+    subTasks: number;
+    repeating: number;
+    categories: number;
+    tags: number;
+    existing: number;
+  };
   noticeGroups: Record<ImportNotice['outcome'], NoticeGroup[]>;
   ambiguousDate: AmbiguousDate | null;
 };
@@ -59,7 +71,12 @@ export async function previewImport(
 ): Promise<PreviewOutcome> {
   const { assertImportSize, ImportError, readImportFile } = await loadParsers();
   const { clock } = database;
-  const readOptions = { ...options, fileName: file.name, today: getWallClock(clock).date, timeZone: clock.getTimeZone() };
+  const readOptions = {
+    ...options,
+    fileName: file.name,
+    today: getWallClock(clock).date,
+    timeZone: clock.getTimeZone(),
+  };
   try {
     assertImportSize(file.sizeBytes);
     const result = await readImportFile(await file.readBytes(), readOptions, pause);
@@ -69,7 +86,10 @@ export async function previewImport(
       format: result.format,
       newTasks,
       counts: countContents(newTasks, result.tasks.length),
-      noticeGroups: { skipped: groupNotices(result.notices, 'skipped'), adjusted: groupNotices(result.notices, 'adjusted') },
+      noticeGroups: {
+        skipped: groupNotices(result.notices, 'skipped'),
+        adjusted: groupNotices(result.notices, 'adjusted'),
+      },
       ambiguousDate: result.ambiguousDate,
     };
     return { preview };

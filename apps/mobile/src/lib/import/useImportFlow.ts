@@ -2,9 +2,9 @@ import type { DateOrder } from '@fernday/core/import';
 import { useRef, useState } from 'react';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';
-import { announceMessage } from '@/lib/platform/announce';
 import { showToast } from '@/lib/feedback/toast';
 import { formatCount } from '@/lib/format/quantities';
+import { announceMessage } from '@/lib/platform/announce';
 import { getDeviceLocale } from '@/lib/platform/locale';
 import { pickDocument } from '@/lib/platform/pick-document';
 import { useSettings } from '@/lib/settings/settings';
@@ -14,7 +14,12 @@ import { assertNotAborted, createPause } from './pause';
 import { type ImportFile, type ImportPreview, previewImport } from './preview';
 
 /** `dateOrder` is the user's answer to `preview.ambiguousDate`. */
-export type PreviewState = { step: 'preview'; file: ImportFile; preview: ImportPreview; dateOrder?: DateOrder };
+export type PreviewState = {
+  step: 'preview';
+  file: ImportFile;
+  preview: ImportPreview;
+  dateOrder?: DateOrder;
+};
 
 type FlowState =
   | { step: 'start'; refusal?: string }
@@ -33,8 +38,10 @@ export type ImportFlow = {
   resetFlow(): void;
 };
 
-const READ_FAILED_MESSAGE = 'The file could not be opened. If it is in cloud storage, download it to this device, then try again.';
-const WRITE_FAILED_MESSAGE = 'Nothing was imported. Check that this device has free space, then try again.';
+const READ_FAILED_MESSAGE =
+  'The file could not be opened. If it is in cloud storage, download it to this device, then try again.';
+const WRITE_FAILED_MESSAGE =
+  'Nothing was imported. Check that this device has free space, then try again.';
 
 export function useImportFlow(): ImportFlow {
   const database = useDatabase();
@@ -60,7 +67,9 @@ export function useImportFlow(): ImportFlow {
     const signal = createSignal();
     setState({ step: 'reading', fileName: file.name });
     const options = { locale: getDeviceLocale(), dateOrder };
-    const outcome = await previewImport(database, file, options, createPause(signal)).catch(() => ({ refusal: READ_FAILED_MESSAGE }));
+    const outcome = await previewImport(database, file, options, createPause(signal)).catch(() => ({
+      refusal: READ_FAILED_MESSAGE,
+    }));
     if (signal.aborted) return resetFlow();
     if ('refusal' in outcome) return showRefusal(outcome.refusal);
 
@@ -95,5 +104,12 @@ export function useImportFlow(): ImportFlow {
     }
   }
 
-  return { state, chooseFile, readFile, confirmImport, abortWork: () => controllerRef.current?.abort(), resetFlow };
+  return {
+    state,
+    chooseFile,
+    readFile,
+    confirmImport,
+    abortWork: () => controllerRef.current?.abort(),
+    resetFlow,
+  };
 }

@@ -23,7 +23,13 @@ export function DateOrderQuestion({ date, answer, onAnswer }: Props): ReactNode 
       </Text>
       <RowGroup role="radiogroup" aria-label={question}>
         {CHOICES.map(({ order, description }) => (
-          <ChoiceRow key={order} label={formatDate(date[order], 'shortWithYear')} value={description} isSelected={order === answer} onPress={() => onAnswer(order)} />
+          <ChoiceRow
+            key={order}
+            label={formatDate(date[order], 'shortWithYear')}
+            value={description}
+            isSelected={order === answer}
+            onPress={() => onAnswer(order)}
+          />
         ))}
       </RowGroup>
     </Panel>

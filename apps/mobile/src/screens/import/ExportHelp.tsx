@@ -16,7 +16,12 @@ export function ExportHelp(): ReactNode {
     <Panel title="How to get your file">
       <RowGroup>
         {Object.values(IMPORT_SOURCES).map((source) => (
-          <Row key={source.name} label={source.name} description={source.examples} onPress={() => setOpenSource(source)} />
+          <Row
+            key={source.name}
+            label={source.name}
+            description={source.examples}
+            onPress={() => setOpenSource(source)}
+          />
         ))}
       </RowGroup>
       {openSource && (

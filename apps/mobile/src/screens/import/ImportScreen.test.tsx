@@ -7,12 +7,17 @@ import { renderApp } from '@test/phone/render-app';
 const mockFile = { size: 0, bytes: jest.fn() };
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ ...jest.requireActual('expo-file-system'), File: jest.fn(() => mockFile) }));
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  File: jest.fn(() => mockFile),
+}));
 
 async function chooseFile(text, sizeBytes = text.length) {
   mockFile.size = sizeBytes;
   mockFile.bytes.mockReset().mockResolvedValue(new Uint8Array(Buffer.from(text, 'latin1')));
-  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'tasks.csv', uri: 'file:///cache/tasks.csv' }] });
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ name: 'tasks.csv', uri: 'file:///cache/tasks.csv' }],
+  });
   const database = await openTestDatabase();
   await renderApp(database, '/import');
   fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }));

@@ -34,7 +34,11 @@ function CurrentStep(): ReactNode {
     case 'reading':
       return (
         <ScreenScrollView>
-          <EmptyState icon="document-text-outline" title="Reading your file" message={state.fileName} />
+          <EmptyState
+            icon="document-text-outline"
+            title="Reading your file"
+            message={state.fileName}
+          />
           <Spinner />
           {cancelButton}
         </ScreenScrollView>
@@ -44,7 +48,11 @@ function CurrentStep(): ReactNode {
     case 'writing':
       return (
         <ScreenScrollView>
-          <EmptyState icon="enter-outline" title={`Importing ${formatCount(state.taskCount, 'task')}`} message="Keep Fernday open. If the import is interrupted, nothing is added." />
+          <EmptyState
+            icon="enter-outline"
+            title={`Importing ${formatCount(state.taskCount, 'task')}`}
+            message="Keep Fernday open. If the import is interrupted, nothing is added."
+          />
           <ProgressBar label="Import progress" fraction={state.fraction} />
           {cancelButton}
         </ScreenScrollView>
@@ -52,9 +60,15 @@ function CurrentStep(): ReactNode {
     case 'done':
       return (
         <ScreenScrollView>
-          <EmptyState icon="checkmark-done-outline" title={`${formatCount(state.taskCount, 'task')} imported`} message="Take a look around. You can come back here to undo the import later." />
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={`${formatCount(state.taskCount, 'task')} imported`}
+            message="Take a look around. You can come back here to undo the import later."
+          />
           <Button label="Go to Lists" onPress={() => router.dismissTo('/lists')} />
-          {state.taskCount > 0 && <UndoImportButton taskCount={state.taskCount} onUndone={flow.resetFlow} />}
+          {state.taskCount > 0 && (
+            <UndoImportButton taskCount={state.taskCount} onUndone={flow.resetFlow} />
+          )}
         </ScreenScrollView>
       );
   }

@@ -29,7 +29,10 @@ export function NoticePanel({ title, groups, fileName }: Props): ReactNode {
 
 function formatNotice(notice: ImportNotice, pickedFileName: string): string {
   const archiveEntry = notice.fileName !== pickedFileName && notice.fileName;
-  return compact([archiveEntry, notice.line && `Line ${notice.line}`, notice.title]).join(' · ') || 'Untitled';
+  return (
+    compact([archiveEntry, notice.line && `Line ${notice.line}`, notice.title]).join(' · ') ||
+    'Untitled'
+  );
 }
 
 function NoticeCard({ group, fileName }: { group: NoticeGroup; fileName: string }): ReactNode {

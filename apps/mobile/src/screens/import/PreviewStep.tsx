@@ -26,7 +26,13 @@ export function PreviewStep({ state, flow }: Props): ReactNode {
     <>
       <ScreenScrollView>
         <PreviewSummary preview={preview} />
-        {ambiguousDate && <DateOrderQuestion date={ambiguousDate} answer={dateOrder} onAnswer={(order) => void flow.readFile(file, order)} />}
+        {ambiguousDate && (
+          <DateOrderQuestion
+            date={ambiguousDate}
+            answer={dateOrder}
+            onAnswer={(order) => void flow.readFile(file, order)}
+          />
+        )}
         <NoticePanel title="Skipped" groups={noticeGroups.skipped} fileName={fileName} />
         {hasNewTasks && (
           <Panel title={newTasks.length > SAMPLE_TASK_COUNT ? 'The first few' : 'Tasks'}>
@@ -38,12 +44,20 @@ export function PreviewStep({ state, flow }: Props): ReactNode {
           </Panel>
         )}
         <NoticePanel title="Adjusted to fit" groups={noticeGroups.adjusted} fileName={fileName} />
-        <Button variant="secondary" label="Choose another file" onPress={() => void flow.chooseFile()} />
+        <Button
+          variant="secondary"
+          label="Choose another file"
+          onPress={() => void flow.chooseFile()}
+        />
       </ScreenScrollView>
       {hasNewTasks && (
         <ActionBar>
           <Button
-            label={needsAnswer ? 'Answer the date question first' : `Import ${formatCount(newTasks.length, 'task')}`}
+            label={
+              needsAnswer
+                ? 'Answer the date question first'
+                : `Import ${formatCount(newTasks.length, 'task')}`
+            }
             disabled={needsAnswer}
             onPress={() => void flow.confirmImport(state)}
           />

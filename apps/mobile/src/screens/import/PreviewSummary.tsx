@@ -10,7 +10,12 @@ import { spacing } from '@/theme/tokens';
 
 import { IMPORT_SOURCES } from './sources';
 
-type Figure = { name: keyof ImportPreview['counts']; icon: IconName; singular: string; plural?: string };
+type Figure = {
+  name: keyof ImportPreview['counts'];
+  icon: IconName;
+  singular: string;
+  plural?: string;
+};
 
 const FIGURES: Figure[] = [
   { name: 'done', icon: 'checkmark-circle-outline', singular: 'done', plural: 'done' },
@@ -43,13 +48,17 @@ export function PreviewSummary({ preview }: { preview: ImportPreview }): ReactNo
           {figures.map(({ name, icon, singular, plural }) => (
             <View key={name} style={styles.figure}>
               <Icon name={icon} size={18} />
-              <Text variant="detail" style={styles.figureText}>{formatCount(counts[name], singular, plural)}</Text>
+              <Text variant="detail" style={styles.figureText}>
+                {formatCount(counts[name], singular, plural)}
+              </Text>
             </View>
           ))}
         </View>
       )}
       {counts.existing > 0 && (
-        <Text variant="detail">{formatCount(counts.existing, 'task')} that you already have will not be added again.</Text>
+        <Text variant="detail">
+          {formatCount(counts.existing, 'task')} that you already have will not be added again.
+        </Text>
       )}
     </Card>
   );

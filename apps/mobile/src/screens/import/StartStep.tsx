@@ -21,10 +21,18 @@ type Props = { refusal?: string; onChooseFile: () => void };
 export function StartStep({ refusal, onChooseFile }: Props): ReactNode {
   return (
     <ScreenScrollView>
-      {refusal !== undefined && <Banner tone="danger" icon="alert-circle-outline" title="That file cannot be imported" message={refusal} />}
+      {refusal !== undefined && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title="That file cannot be imported"
+          message={refusal}
+        />
+      )}
       <Panel title="Bring your tasks with you">
         <Text variant="detail" color="quiet">
-          Choose a file exported from another app. It is read on this device, and you see a preview before anything is added.
+          Choose a file exported from another app. It is read on this device, and you see a preview
+          before anything is added.
         </Text>
         <Button icon="document-outline" label="Choose a file" onPress={onChooseFile} />
       </Panel>
@@ -36,14 +44,22 @@ export function StartStep({ refusal, onChooseFile }: Props): ReactNode {
 
 function LastImportPanel(): ReactNode {
   const today = useToday();
-  const { data: summary } = useLiveQuery({ queryKey: ['lastImport'], tables: ['deviceState'], query: getLastImport });
+  const { data: summary } = useLiveQuery({
+    queryKey: ['lastImport'],
+    tables: ['deviceState'],
+    query: getLastImport,
+  });
   if (!summary) return null;
 
   const { fileName, taskCount, importedOn } = summary;
   return (
     <Panel title="Last import">
       <RowGroup>
-        <Row icon="document-text-outline" label={fileName} description={`${formatCount(taskCount, 'task')} · ${formatRelativeDate(importedOn, today)}`} />
+        <Row
+          icon="document-text-outline"
+          label={fileName}
+          description={`${formatCount(taskCount, 'task')} · ${formatRelativeDate(importedOn, today)}`}
+        />
       </RowGroup>
       <UndoImportButton taskCount={taskCount} />
     </Panel>

@@ -16,8 +16,11 @@ export function UndoImportButton({ taskCount, onUndone }: Props): ReactNode {
   async function confirmUndo(): Promise<void> {
     const choice = await showDialog({
       title: 'Undo this import?',
-      message: 'Everything that it added moves to the Trash, with any changes you have made since. You can import the file again.',
-      choices: [{ value: 'undo', label: `Remove ${formatCount(taskCount, 'task')}`, variant: 'danger' }],
+      message:
+        'Everything that it added moves to the Trash, with any changes you have made since. You can import the file again.',
+      choices: [
+        { value: 'undo', label: `Remove ${formatCount(taskCount, 'task')}`, variant: 'danger' },
+      ],
     });
     if (!choice) return;
 
@@ -29,5 +32,13 @@ export function UndoImportButton({ taskCount, onUndone }: Props): ReactNode {
     onUndone?.();
   }
 
-  return <Button variant="secondary" icon="arrow-undo-outline" label="Undo import" isBusy={isBusy} onPress={() => void confirmUndo()} />;
+  return (
+    <Button
+      variant="secondary"
+      icon="arrow-undo-outline"
+      label="Undo import"
+      isBusy={isBusy}
+      onPress={() => void confirmUndo()}
+    />
+  );
 }

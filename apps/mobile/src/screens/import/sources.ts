@@ -1,20 +1,30 @@
 import type { ImportFormat } from '@fernday/core/import';
 
-export type ImportSource = { name: string; examples?: string; exportSteps: string[]; caveat?: string };
+export type ImportSource = {
+  name: string;
+  examples?: string;
+  exportSteps: string[];
+  caveat?: string;
+};
 
 export const IMPORT_SOURCES: Record<ImportFormat, ImportSource> = {
   todoist: {
     name: 'Todoist',
     exportSteps: [
       'Open Todoist in a browser.',
-      'For every project, open Settings, then Backups, and download the newest ZIP file.',
-      'For one project, open its menu and choose Export as CSV.',
+      'Open Settings, then Backups.',
+      'Download the newest ZIP file. There is no need to unpack it.',
     ],
-    caveat: 'Todoist leaves completed tasks out of these files.',
+    caveat:
+      'If you have no backups, choose Export as CSV in each project’s menu. Todoist leaves completed tasks out of both.',
   },
   tickTick: {
     name: 'TickTick',
-    exportSteps: ['Open TickTick in a browser.', 'Open Settings, then Account.', 'Choose Generate Backup to download a CSV file.'],
+    exportSteps: [
+      'Open TickTick in a browser.',
+      'Open Settings, then Account.',
+      'Choose Generate Backup to download a CSV file.',
+    ],
   },
   googleTasks: {
     name: 'Google Tasks',
@@ -26,7 +36,11 @@ export const IMPORT_SOURCES: Record<ImportFormat, ImportSource> = {
   },
   tasksOrg: {
     name: 'Tasks.org',
-    exportSteps: ['In Tasks.org, open Settings, then Backups.', 'Choose Backup now.', 'Find the newest JSON file in its backup folder.'],
+    exportSteps: [
+      'In Tasks.org, open Settings, then Backups.',
+      'Choose Backup now.',
+      'Find the newest JSON file in its backup folder.',
+    ],
   },
   outlook: {
     name: 'Outlook',
@@ -41,7 +55,10 @@ export const IMPORT_SOURCES: Record<ImportFormat, ImportSource> = {
   iCalendar: {
     name: 'iCalendar',
     examples: 'Nextcloud, Thunderbird and others',
-    exportSteps: ['Open the menu of the list or calendar that holds your tasks.', 'Choose Export or Download, and save it as an ICS file.'],
+    exportSteps: [
+      'Open the menu of the list or calendar that holds your tasks.',
+      'Choose Export or Download, and save it as an ICS file.',
+    ],
   },
   spreadsheet: {
     name: 'Spreadsheet',

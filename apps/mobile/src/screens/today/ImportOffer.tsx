@@ -8,7 +8,11 @@ import { dismissImportOffer, shouldOfferImport } from '@/lib/import/offer';
 
 export function ImportOffer(): ReactNode {
   const { runCommand } = useCommandRunner();
-  const { data: isOffered } = useLiveQuery({ queryKey: ['importOffer'], tables: ['task', 'deviceState'], query: shouldOfferImport });
+  const { data: isOffered } = useLiveQuery({
+    queryKey: ['importOffer'],
+    tables: ['task', 'deviceState'],
+    query: shouldOfferImport,
+  });
   if (!isOffered) return null;
   return (
     <Banner

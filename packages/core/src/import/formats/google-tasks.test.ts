@@ -117,3 +117,11 @@ describe('recurrences', () => {
     ).toMatchObject([{ repeat: null }]);
   });
 });
+
+test('orders tasks by position', () => {
+  const items = [
+    { title: 'Second', position: '00000000000000000001' },
+    { title: 'First', position: '00000000000000000000' },
+  ];
+  expect(readItems(items).tasks).toMatchObject([{ title: 'First' }, { title: 'Second' }]);
+});

@@ -12,7 +12,7 @@ import {
 import { concatLazily } from '../steps';
 import { foldOccurrences } from './google-tasks-recurrence';
 import { readIsoMoment } from '../values/date-text';
-import { type JsonObject, toArray, toObjects, toText } from '../values/json';
+import { type JsonObject, toArray, toNumber, toObjects, toText } from '../values/json';
 import { type Moment, toCompletion, toDue, toInstant } from '../values/moment';
 
 /** Google writes a date as midnight, in UTC or in the owner's zone. */
@@ -57,6 +57,10 @@ function readTask(item: JsonObject, category: string, timeZone: string): SourceT
   return task;
 }
 
+function comparePositions(first: JsonObject, second: JsonObject): number {
+  return toNumber(first.position) - toNumber(second.position);
+}
+
 function* readList(list: JsonObject, options: ReadOptions): Generator<SourceTask, void> {
   const category = toText(list.title);
   const seriesById = new Map(
@@ -64,7 +68,7 @@ function* readList(list: JsonObject, options: ReadOptions): Generator<SourceTask
       .filter((recurrence) => toText(recurrence.id))
       .map((recurrence) => [toText(recurrence.id), { recurrence, tasks: [] as SourceTask[] }]),
   );
-  for (const item of toObjects(list.items)) {
+  for (const item of toObjects(list.items).sort(comparePositions)) {
     const task = readTask(item, category, options.timeZone);
     const series = seriesById.get(toText(item.task_recurrence_id));
     if (series && !task.skipReason) series.tasks.push(task);

@@ -128,3 +128,15 @@ test('refuses a calendar of events', () => {
     readLines(['BEGIN:VCALENDAR', 'BEGIN:VEVENT', 'END:VEVENT', 'END:VCALENDAR']),
   ).toThrow('events but no tasks');
 });
+
+test('keeps the address of a linked attachment', () => {
+  expect(readTask('ATTACH:https://example.com/plan.pdf').notes).toBe(
+    'Attachment: https://example.com/plan.pdf',
+  );
+});
+
+test('reports an embedded attachment', () => {
+  expect(readTodos(['ATTACH;ENCODING=BASE64;VALUE=BINARY:aGk=']).notices).toMatchObject([
+    { reason: REASONS.attachedFiles },
+  ]);
+});

@@ -116,6 +116,19 @@ function setRepeat(
   addDetail(task, 'Not on', laterExceptions.join(', '), 'simplifiedRepeat');
 }
 
+function addOtherProperties(task: SourceTask, todo: Component): void {
+  addDetail(task, 'Location', getValue(todo, 'location'));
+  addDetail(task, 'Link', getValue(todo, 'url'));
+  for (const comment of getProperties(todo, 'comment').flatMap(listValues)) {
+    addDetail(task, 'Comment', comment);
+  }
+  for (const attachment of getProperties(todo, 'attach')) {
+    const isEmbedded = getParameter(attachment, 'encoding') !== '';
+    if (isEmbedded) task.adjustments.push('attachedFiles');
+    else addDetail(task, 'Attachment', listValues(attachment).join());
+  }
+}
+
 function readTask(block: TodoBlock, overrides: Overrides, options: ReadOptions): SourceTask {
   const { line, calendarName, component: todo } = block;
   if (!todo) return createSourceTask({ line, skipReason: 'unreadableTask' });
@@ -146,11 +159,7 @@ function readTask(block: TodoBlock, overrides: Overrides, options: ReadOptions):
   const [, , alarms] = todo;
   for (const alarm of alarms) addAlarm(task, alarm, start, timeZone);
   setRepeat(task, todo, overrides, timeZone);
-  addDetail(task, 'Location', getValue(todo, 'location'));
-  addDetail(task, 'Link', getValue(todo, 'url'));
-  for (const comment of getProperties(todo, 'comment').flatMap(listValues)) {
-    addDetail(task, 'Comment', comment);
-  }
+  addOtherProperties(task, todo);
   return task;
 }
 

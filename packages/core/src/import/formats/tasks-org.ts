@@ -94,6 +94,7 @@ function readTask(entry: JsonObject, listNames: Map<string, string>, timeZone: s
   }
   setStart(task, readDate(fields.hideUntil, timeZone));
   setRepeat(task, fields, timeZone);
+  if (toObjects(entry.attachments).length > 0) task.adjustments.push('attachedFiles');
   return task;
 }
 
