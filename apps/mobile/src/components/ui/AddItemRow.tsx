@@ -1,0 +1,65 @@
+import { type ReactNode, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { createStyles } from '@/theme/create-styles';
+import { spacing } from '@/theme/tokens';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { TextField } from './TextField';
+
+type Props = {
+  /** Names the field "New <noun>" and its button "Add <noun>". */
+  noun: string;
+  value: string;
+  error?: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+};
+
+/** The last row of a list. It keeps the focus after Enter, for the next item. */
+export function AddItemRow({ noun, onSubmit, ...fieldProps }: Props): ReactNode {
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const canSubmit = fieldProps.value.trim() !== '' && fieldProps.error === undefined;
+
+  function submitItem(): void {
+    if (canSubmit) onSubmit();
+    inputRef.current?.focus();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Icon name="add" />
+      <TextField
+        ref={inputRef}
+        appearance="plain"
+        label={`New ${noun}`}
+        placeholder={`Add ${noun}`}
+        returnKeyType="next"
+        // Phones read `submitBehavior`, and browsers read `blurOnSubmit`.
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={submitItem}
+        containerStyle={styles.field}
+        {...fieldProps}
+      />
+      {canSubmit && (
+        <Button label="Add" accessibleName={`Add ${noun}`} variant="text" onPress={submitItem} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  field: { flex: 1 },
+}));

@@ -1,0 +1,100 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { type ScrollView, View } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { announceMessage } from '@/lib/platform/announce';
+import { playHapticFeedback } from '@/lib/platform/haptics';
+import { createStyles } from '@/theme/create-styles';
+import { MIN_TARGET_SIZE } from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import type { MenuItem } from './Menu';
+
+/** From `useAnimatedRef`. The scroll view follows a row that is dragged to its edge. */
+export type ScrollViewRef = AnimatedRef<ScrollView>;
+
+type Props<Item> = {
+  items: Item[];
+  /** Returns the content of a row, which is laid out horizontally before the drag handle. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  onMove: (item: Item, toIndex: number) => void;
+  scrollViewRef: ScrollViewRef;
+};
+
+/** Rows of a `RowGroup` that are reordered by a handle. Offer `getMoveMenuItems` on each too. */
+export function SortableRows<Item extends { id: string }>({
+  items,
+  renderItem,
+  onMove,
+  scrollViewRef,
+}: Props<Item>): ReactNode {
+  const styles = useStyles();
+  if (items.length === 0) return null;
+  return (
+    <Sortable.Grid
+      data={items}
+      customHandle
+      dragActivationDelay={0}
+      dragActivationFailOffset={MIN_TARGET_SIZE}
+      activeItemScale={1}
+      inactiveItemOpacity={0.6}
+      enableActiveItemSnap={false}
+      overDrag="none"
+      scrollableRef={scrollViewRef}
+      onDragStart={playHapticFeedback}
+      onDragEnd={({ key, toIndex }) => {
+        const item = items.find(({ id }) => id === key);
+        if (item) onMove(item, toIndex);
+      }}
+      renderItem={({ item, index }) => (
+        <View style={styles.row}>
+          {renderItem(item, index)}
+          <Sortable.Handle>
+            <View testID="drag-handle" style={styles.handle}>
+              <Icon name="reorder-two-outline" color="outline" />
+            </View>
+          </Sortable.Handle>
+        </View>
+      )}
+    />
+  );
+}
+
+/** Returns the alternatives to dragging the row at `index`. */
+export function getMoveMenuItems(
+  index: number,
+  itemCount: number,
+  onMove: (toIndex: number) => void,
+): MenuItem[] {
+  function moveTo(toIndex: number): void {
+    onMove(toIndex);
+    announceMessage(`Position ${toIndex + 1} of ${itemCount}`);
+  }
+  return compact<MenuItem | false>([
+    index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => moveTo(index - 1) },
+    index < itemCount - 1 && {
+      label: 'Move down',
+      icon: 'arrow-down',
+      onPress: () => moveTo(index + 1),
+    },
+  ]);
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+}));

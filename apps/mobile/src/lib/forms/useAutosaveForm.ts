@@ -1,0 +1,117 @@
+import type { Entity, Envelope } from '@fernday/core/records';
+import { type FormikErrors, useFormik } from 'formik';
+import { isEqual, pick, union, without } from 'es-toolkit';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { z } from 'zod';
+
+import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+
+import { getFormErrors } from './form-errors';
+
+type Options<Values> = {
+  entity: Entity;
+  /** The stored record, from a live query. Key the component by its id. */
+  record: Envelope & NoInfer<Values>;
+  schema: z.ZodType<Values> & { shape: Record<keyof NoInfer<Values>, z.ZodType> };
+  /** Called by `submitForm` once every field is valid and stored. */
+  onSubmit: () => void;
+};
+
+export type AutosaveForm<Values> = {
+  values: Values;
+  errors: FormikErrors<Values>;
+  /** True while an edit is invalid or its write has failed. */
+  hasUnsavedEdits: boolean;
+  /** Shows `value` in the field, and writes `valueToSave` if it is valid. */
+  editField<Field extends keyof Values & string>(
+    field: Field,
+    value: Values[Field],
+    valueToSave?: Values[Field],
+  ): void;
+  discardUnsavedEdits(): void;
+  submitForm(): Promise<void>;
+};
+
+/** `savedAt` is the record's `updatedAt` after the edit was written, and Infinity until then. */
+type FieldEdit = { value: unknown; savedAt: number };
+
+/**
+ * A Formik form over one record that writes each field as it changes. There is no debounce, because
+ * a reload or a killed process gives no chance to flush one.
+ *
+ * A field follows `record`, except while its latest edit is unsaved or no older than `record`.
+ */
+export function useAutosaveForm<Values extends Record<string, unknown>>(
+  options: Options<Values>,
+): AutosaveForm<Values> {
+  type Field = keyof Values & string;
+
+  const { entity, record, schema, onSubmit } = options;
+  const { runCommand } = useCommandRunner();
+  const fields = Object.keys(schema.shape) as Field[];
+  const storedValues = pick(record, fields) as Values;
+  const latestEdits = useRef(new Map<Field, FieldEdit>());
+  const latestValidValues = useRef(new Map<Field, unknown>());
+  const [unsavedFields, setUnsavedFields] = useState<Field[]>([]);
+
+  async function saveField(field: Field, value: unknown): Promise<boolean> {
+    const edit = { value, savedAt: Infinity };
+    latestEdits.current.set(field, edit);
+    const parsed = schema.shape[field].safeParse(value);
+    if (parsed.success) {
+      setUnsavedFields((current) => without(current, field));
+      latestValidValues.current.set(field, parsed.data);
+      const result = await runCommand(async (transaction) => {
+        // Reading the value here makes the first write of a backlog store the newest text.
+        const patch = { id: record.id, [field]: latestValidValues.current.get(field) };
+        await transaction.updateRecords(entity, [patch]);
+        return transaction.getRecord(entity, record.id);
+      });
+      if (result?.value) {
+        edit.savedAt = result.value.updatedAt;
+        return true;
+      }
+    }
+    if (latestEdits.current.get(field) === edit) {
+      setUnsavedFields((current) => union(current, [field]));
+    }
+    return false;
+  }
+
+  const formik = useFormik<Values>({
+    initialValues: storedValues,
+    validate: (values) => getFormErrors(schema, values),
+    async onSubmit() {
+      const results = await Promise.all(
+        unsavedFields.map((field) => saveField(field, latestEdits.current.get(field)?.value)),
+      );
+      if (results.every(Boolean)) onSubmit();
+    },
+  });
+
+  const applyStoredValues = useEffectEvent(() => {
+    const followingFields = fields.filter(
+      (field) => record.updatedAt > (latestEdits.current.get(field)?.savedAt ?? -Infinity),
+    );
+    const values = { ...formik.values, ...pick(storedValues, followingFields) };
+    if (!isEqual(values, formik.values)) void formik.setValues(values);
+  });
+  // A layout effect, so that no keystroke arrives between reading and replacing the values.
+  useLayoutEffect(() => applyStoredValues(), [record]);
+
+  return {
+    values: formik.values,
+    errors: formik.errors,
+    hasUnsavedEdits: unsavedFields.length > 0,
+    editField(field, value, valueToSave = value) {
+      void formik.setFieldValue(field, value);
+      void saveField(field, valueToSave);
+    },
+    discardUnsavedEdits() {
+      latestEdits.current.clear();
+      setUnsavedFields([]);
+      formik.resetForm({ values: storedValues });
+    },
+    submitForm: formik.submitForm,
+  };
+}

@@ -1,0 +1,98 @@
+import type { RepeatRule, Task } from '@fernday/core/records';
+import type { ReactNode } from 'react';
+
+import { CategoryPicker } from '@/components/pickers/CategoryPicker';
+import { type Due, DuePicker } from '@/components/pickers/DuePicker';
+import { DurationPicker } from '@/components/pickers/DurationPicker';
+import { PriorityPicker } from '@/components/pickers/PriorityPicker';
+import { TagPicker } from '@/components/pickers/TagPicker';
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Sheet } from '@/components/ui/Sheet';
+
+import { RepeatSheet } from './repeat/RepeatSheet';
+import type { FieldSheetName, TaskForm, TaskFormValues } from './task-form';
+import { useChangeDue } from './useChangeDue';
+
+type Props = {
+  name: FieldSheetName;
+  task: Task;
+  rule: RepeatRule | null;
+  form: TaskForm;
+  onClose: () => void;
+};
+
+const SUGGESTED_TIME = '09:00';
+
+export function FieldSheet({ name, task, rule, form, onClose }: Props): ReactNode {
+  const changeDue = useChangeDue(task, rule);
+  const { values, errors, editField } = form;
+
+  function pickValue<Field extends keyof TaskFormValues>(
+    field: Field,
+    value: TaskFormValues[Field],
+  ): void {
+    editField(field, value);
+    onClose();
+  }
+
+  async function pickDue(due: Due): Promise<void> {
+    if (await changeDue(due)) onClose();
+  }
+
+  switch (name) {
+    case 'date':
+    case 'time': {
+      const dueTime = task.dueTime ?? (name === 'time' ? SUGGESTED_TIME : null);
+      return (
+        <Sheet title="Date and time" onClose={onClose}>
+          <DuePicker value={{ dueDate: task.dueDate, dueTime }} onChange={pickDue} />
+        </Sheet>
+      );
+    }
+    case 'duration':
+      return (
+        <Sheet title="Duration" onClose={onClose}>
+          <DurationPicker
+            value={values.durationMin}
+            onChange={(value) => pickValue('durationMin', value)}
+          />
+        </Sheet>
+      );
+    case 'repeat':
+      return <RepeatSheet task={task} rule={rule} onClose={onClose} />;
+    case 'priority':
+      return (
+        <Sheet title="Priority" onClose={onClose}>
+          <PriorityPicker
+            value={values.priority}
+            onChange={(value) => pickValue('priority', value)}
+          />
+        </Sheet>
+      );
+    case 'category':
+      return (
+        <Sheet title="Category" onClose={onClose}>
+          <CategoryPicker
+            value={values.categoryId}
+            onChange={(value) => pickValue('categoryId', value)}
+          />
+        </Sheet>
+      );
+    case 'tags':
+      return (
+        <Sheet
+          title="Tags"
+          onClose={onClose}
+          footer={
+            <>
+              <FieldError message={errors.tagIds?.toString()} />
+              <Button label="Done" onPress={onClose} />
+            </>
+          }
+        >
+          <TagPicker tagIds={values.tagIds} onChange={(tagIds) => editField('tagIds', tagIds)} />
+        </Sheet>
+      );
+  }
+}

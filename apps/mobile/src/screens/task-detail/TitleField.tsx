@@ -1,0 +1,37 @@
+import { type ReactNode, useRef } from 'react';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+
+type Props = Omit<TextFieldProps, 'onChangeText'> & {
+  value: string;
+  onEdit: (text: string, titleToSave: string) => void;
+};
+
+/** A title that wraps, holds no line break, and is saved on each keystroke. */
+export function TitleField({ onEdit, ...props }: Props): ReactNode {
+  const titleBeforeEditing = useRef(props.value);
+
+  function rememberTitle(): void {
+    if (props.error === undefined) titleBeforeEditing.current = props.value;
+  }
+
+  function editTitle(input: string): void {
+    const text = input.replace(/[\r\n]+/g, ' ');
+    // Erasing a title key by key would otherwise leave its first letter stored.
+    onEdit(text, text.trim() === '' ? titleBeforeEditing.current : text);
+  }
+
+  return (
+    <TextField
+      multiline
+      scrollEnabled={false}
+      returnKeyType="done"
+      // Phones read `submitBehavior`, and browsers read `blurOnSubmit`.
+      submitBehavior="blurAndSubmit"
+      blurOnSubmit
+      onFocus={rememberTitle}
+      onChangeText={editTitle}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { RepeatRule, Task } from '@fernday/core/records';
+import { countOccurrencesMade } from '@fernday/core/repeats';
+import { useFormik } from 'formik';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { useSettings } from '@/lib/settings/settings';
+import { setRepeat } from '@/lib/tasks/set-repeat';
+import { useToday } from '@/lib/time/current-time';
+
+import { MonthlyFields, WeeklyFields } from './DayFields';
+import {
+  type RepeatFieldsProps,
+  toRepeatFormValues,
+  toRepeatPattern,
+  validateRepeatForm,
+} from './repeat-form';
+import { RepeatPresets } from './RepeatPresets';
+import { RepeatSummary } from './RepeatSummary';
+import { AnchorField, EndFields, IntervalFields } from './RuleFields';
+import { previewSeries } from './series-preview';
+
+type Props = { task: Task; rule: RepeatRule | null; onClose: () => void };
+
+/** The Repeat editor. */
+export function RepeatSheet({ task, rule, onClose }: Props): ReactNode {
+  const today = useToday();
+  const weekStart = useSettings((settings) => settings.weekStart);
+  const { runCommand } = useCommandRunner();
+  const dueDate = task.dueDate ?? today;
+  const { values, setValues, submitForm } = useFormik({
+    initialValues: toRepeatFormValues(rule, dueDate, weekStart),
+    validate: (formValues) => validateRepeatForm(formValues, dueDate),
+    validateOnChange: false,
+    async onSubmit(formValues) {
+      const pattern = toRepeatPattern(formValues);
+      if (await runCommand((transaction) => setRepeat(transaction, task.id, pattern))) onClose();
+    },
+  });
+
+  // Formik validates asynchronously, but the preview must never be computed from invalid values.
+  const errors = validateRepeatForm(values, dueDate);
+  const isValid = Object.keys(errors).length === 0;
+  const pattern = isValid ? toRepeatPattern(values) : null;
+  const preview = pattern && previewSeries(task, rule, pattern, today);
+  const startDate = preview?.rule.startDate ?? dueDate;
+  const fieldsProps: RepeatFieldsProps = {
+    values,
+    errors,
+    onChange: (patch) => void setValues({ ...values, ...patch }),
+  };
+
+  return (
+    <Sheet
+      title="Repeat"
+      onClose={onClose}
+      footer={
+        <>
+          <RepeatSummary preview={preview} isValid={isValid} />
+          <Button label="Done" disabled={!isValid} onPress={submitForm} />
+        </>
+      }
+    >
+      <RepeatPresets {...fieldsProps} startDate={startDate} />
+      <IntervalFields {...fieldsProps} />
+      {values.unit === 'week' && <WeeklyFields {...fieldsProps} startDate={startDate} />}
+      {(values.unit === 'month' || values.unit === 'year') && (
+        <MonthlyFields {...fieldsProps} startDate={startDate} />
+      )}
+      {values.unit !== null && (
+        <>
+          <EndFields {...fieldsProps} occurrencesMade={countOccurrencesMade(task)} />
+          <AnchorField {...fieldsProps} />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { addDays } from '@fernday/core/dates';
+import { dateSchema, type Template, titleSchema } from '@fernday/core/records';
+import { type FormikErrors, useFormik } from 'formik';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { getDatePresets } from '@/components/pickers/DuePicker';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { FieldGroup } from '@/components/ui/FieldGroup';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { formatRelativeDate } from '@/lib/format/dates';
+import { getFormErrors } from '@/lib/forms/form-errors';
+import { openTask } from '@/lib/navigation/open-task';
+import { useSettings } from '@/lib/settings/settings';
+import { createTaskFromTemplate } from '@/lib/templates/commands';
+import { useToday } from '@/lib/time/current-time';
+
+import { SubTaskPreview } from './SubTaskPreview';
+
+type Props = { template: Template; onClose: () => void };
+
+const formSchema = z.object({ title: titleSchema, startDate: dateSchema });
+type FormValues = z.output<typeof formSchema>;
+
+export function UseTemplateSheet({ template, onClose }: Props): ReactNode {
+  const today = useToday();
+  const weekStart = useSettings((settings) => settings.weekStart);
+  const { runCommand } = useCommandRunner();
+  const { values, errors, isSubmitting, setFieldValue, submitForm } = useFormik({
+    initialValues: { title: template.name, startDate: today },
+    validate: (formValues) => validateForm(formValues, template),
+    async onSubmit(formValues) {
+      const result = await runCommand(
+        (transaction) => createTaskFromTemplate(transaction, template, formValues),
+        (taskId) => ({
+          message: `Task added to ${formatRelativeDate(formValues.startDate, today)}`,
+          actions: [{ label: 'Open', onPress: () => openTask(taskId) }],
+        }),
+      );
+      if (result) onClose();
+    },
+  });
+
+  return (
+    <Sheet
+      title="Use template"
+      onClose={onClose}
+      footer={<Button label="Create task" isBusy={isSubmitting} onPress={submitForm} />}
+    >
+      <TextField
+        label="Task title"
+        returnKeyType="done"
+        value={values.title}
+        error={errors.title}
+        onChangeText={(text) => setFieldValue('title', text)}
+      />
+      <FieldGroup title="Starts" error={errors.startDate}>
+        <ChipGroup>
+          {getDatePresets(today, weekStart).map(({ label, date }) => (
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={date === values.startDate}
+              onPress={() => setFieldValue('startDate', date)}
+            />
+          ))}
+        </ChipGroup>
+        <RowGroup>
+          <DateTimeRow
+            mode="date"
+            icon="calendar-outline"
+            label="Start date"
+            value={values.startDate}
+            onChange={(date) => setFieldValue('startDate', date)}
+          />
+        </RowGroup>
+      </FieldGroup>
+      <SubTaskPreview items={template.items} startDate={values.startDate} />
+    </Sheet>
+  );
+}
+
+function validateForm(values: FormValues, { items }: Template): FormikErrors<FormValues> {
+  const errors = getFormErrors(formSchema, values);
+  const areItemDatesValid = items.every(
+    ({ dayOffset }) => dateSchema.safeParse(addDays(values.startDate, dayOffset)).success,
+  );
+  return areItemDatesValid ? errors : { startDate: 'Choose a date nearer to today.', ...errors };
+}
