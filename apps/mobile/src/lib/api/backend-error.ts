@@ -28,6 +28,10 @@ export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof BackendError && error.status === status;
 }
 
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof BackendError && error.code === code;
+}
+
 /** Returns text for the user. The message of any other error may contain SQL or task text. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof BackendError
