@@ -1,1 +1,2 @@
 export { createHttpBackend } from '@/lib/api/backend';
+export { syncInBackground } from '@/lib/sync/app-sync-client';

@@ -46,7 +46,7 @@ export async function countUnsentData(orm: Orm): Promise<UnsentCounts> {
   return { changeCount: await orm.$count(syncOps), fileCount: files.length };
 }
 
-/** Forgets the previous account's sync state, and queues every record and file for the next. */
+/** Forgets the previous account's sync state, and queues every record for the next. */
 export async function prepareForNewAccount(transaction: Transaction): Promise<void> {
   await transaction.orm.delete(syncOps);
   await startFullUpload(transaction);

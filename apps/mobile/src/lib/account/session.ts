@@ -10,7 +10,12 @@ import type { TokenStorage } from '@/lib/platform/token-storage.types';
 import { memoizeAsync } from '@/lib/services/memoize-async';
 
 import { type AccountLink, accountLink } from './account-link';
-import { compactDatabase, deleteAllRows, hasLocalRecords, prepareForNewAccount } from './local-data';
+import {
+  compactDatabase,
+  deleteAllRows,
+  hasLocalRecords,
+  prepareForNewAccount,
+} from './local-data';
 
 export type SessionState = {
   /** False until the stored session has been read. */
@@ -32,7 +37,9 @@ export type Session = {
   /** Reads the stored session, once. It may be called again after a rejection. */
   load(): Promise<void>;
   /** Makes an authorized call. A 401 ends the session. Signed out, it rejects without calling. */
-  callBackend<T>(call: (backend: Backend, credentials: SessionCredentials) => Promise<T>): Promise<T>;
+  callBackend<T>(
+    call: (backend: Backend, credentials: SessionCredentials) => Promise<T>,
+  ): Promise<T>;
   /** Returns false when the user cancelled. */
   signIn(response: CreateSessionResponse, promptForKeptData: KeptDataPrompt): Promise<boolean>;
   signOut(localData: LocalDataChoice): Promise<void>;

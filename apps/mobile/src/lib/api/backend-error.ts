@@ -24,6 +24,10 @@ export function createUnreachableError(): BackendError {
   });
 }
 
+export function createCanceledError(): BackendError {
+  return new BackendError('That was cancelled.', { code: 'canceled' });
+}
+
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof BackendError && error.status === status;
 }

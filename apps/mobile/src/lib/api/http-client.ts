@@ -4,7 +4,7 @@ import { attempt } from 'es-toolkit';
 import { gzipSync, strFromU8, strToU8 } from 'fflate';
 import type { z } from 'zod';
 
-import { BackendError, createUnreachableError } from './backend-error';
+import { BackendError, createCanceledError, createUnreachableError } from './backend-error';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 const UNEXPECTED_RESPONSE_MESSAGE = 'The server is not answering properly. Try again later.';
@@ -45,7 +45,7 @@ function createResponseError({ status, data, headers }: AxiosResponse): BackendE
 
 /** An axios error holds the token and the request body, so it is not kept as the cause. */
 function convertToBackendError(error: unknown): BackendError {
-  if (axios.isCancel(error)) return new BackendError('That was cancelled.', { code: 'canceled' });
+  if (axios.isCancel(error)) return createCanceledError();
   if (axios.isAxiosError(error) && error.response) return createResponseError(error.response);
   return createUnreachableError();
 }

@@ -39,7 +39,9 @@ async function deleteRows(
   const rows = await orm.delete(table).where(condition).returning({ id: table.id });
   const ids = rows.map(({ id }) => id);
   if (ids.length > 0) {
-    await orm.delete(syncOps).where(and(isAnyOf(syncOps.entityId, ids), eq(syncOps.entity, entity)));
+    await orm
+      .delete(syncOps)
+      .where(and(isAnyOf(syncOps.entityId, ids), eq(syncOps.entity, entity)));
     transaction.markChanged(entity);
     transaction.markChanged('syncOp');
   }

@@ -1,9 +1,9 @@
 import type { SyncRecord } from '@fernday/core/contract';
-import { ENTITIES, type Entity } from '@fernday/core/records';
+import { ENTITIES } from '@fernday/core/records';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/db/orm';
-import { attachmentFiles, entityTables, unreadableRecords } from '@/lib/db/schema';
+import { entityTables, unreadableRecords } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 
 import { enqueueStoredRecords, hasQueuedOp } from './outbox-updates';
@@ -18,23 +18,21 @@ async function clearPullBookkeeping(orm: Orm): Promise<void> {
   await orm.delete(purgedTasks);
 }
 
-/** Queues every record and file, for a server that may have none of them. Deletes no record. */
+/** Queues every record, for a server that may have none of them. Deletes no record. */
 export async function startFullUpload(transaction: Transaction): Promise<void> {
   const { orm } = transaction;
   await clearPullBookkeeping(orm);
   for (const entity of ENTITIES) await enqueueStoredRecords(orm, entity);
-  await orm
-    .update(attachmentFiles)
-    .set({ uploadState: 'local', attemptCount: 0, nextAttemptAt: null, errorMessage: null });
   transaction.markChanged('syncOp');
-  transaction.markChanged('attachmentFile');
 }
 
 /** Starts the pull that follows `cursor_expired`, which finds the deletions that were missed. */
 export async function startResync(orm: Orm): Promise<void> {
   await clearPullBookkeeping(orm);
   for (const entity of ENTITIES) {
-    await orm.insert(unconfirmedRecords).select(sql`select ${entity}, id from ${entityTables[entity]}`);
+    await orm
+      .insert(unconfirmedRecords)
+      .select(sql`select ${entity}, id from ${entityTables[entity]}`);
   }
 }
 

@@ -22,7 +22,9 @@ async function downloadMissingChildren(context: SyncContext): Promise<void> {
   let cursor: string | null = null;
   do {
     const page = await context.requestPage(cursor, []);
-    await context.write((transaction) => storeMissingChildren(transaction, taskIdSet, page.records));
+    await context.write((transaction) =>
+      storeMissingChildren(transaction, taskIdSet, page.records),
+    );
     cursor = page.hasMore ? page.cursor : null;
   } while (cursor !== null);
   await context.write(({ orm }) => markChildrenDownloaded(orm, taskIds));

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { type CreateSessionResponse, SYNC_LIMITS } from '@fernday/core';
+
+import type { Backend } from '@/lib/api/backend';
+
+import { createMemoryAccountBackend, type MemoryAccountBackend } from './accounts';
+import { addFaultInjection, type FaultControls } from './faults';
+import { createMaintenance, type Maintenance } from './maintenance';
+import type { MemoryStore } from './store';
+import { createMemorySyncBackend } from './sync';
+
+export * from './faults';
+
+export type MemoryBackend = Backend &
+  FaultControls &
+  Maintenance &
+  Pick<MemoryAccountBackend, 'authorizeDevice'> & {
+    /** Creates a session whatever fault is set. `email` defaults to a new account's address. */
+    signIn(email?: string, deviceName?: string): Promise<CreateSessionResponse>;
+  };
+
+type MemoryBackendOptions = { getNow?: () => number; pageSize?: number };
+
+/** Creates a backend that keeps everything in memory, and can delay, drop or refuse calls. */
+export function createMemoryBackend(options: MemoryBackendOptions = {}): MemoryBackend {
+  const { getNow = Date.now, pageSize = SYNC_LIMITS.recordsPerPage } = options;
+  const store: MemoryStore = { getNow, accountsByEmail: new Map(), sessionsByToken: new Map() };
+  const { authorizeDevice, ...accountBackend } = createMemoryAccountBackend(store);
+
+  return {
+    ...addFaultInjection({
+      serverUrl: 'https://fernday.test',
+      ...accountBackend,
+      ...createMemorySyncBackend(store, pageSize),
+    } as Backend),
+    ...createMaintenance(store),
+    authorizeDevice,
+    signIn: (email = `${randomUUID()}@example.com`, deviceName = 'Test device') =>
+      accountBackend.createSession(authorizeDevice(email, { deviceName })),
+  };
+}
