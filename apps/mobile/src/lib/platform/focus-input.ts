@@ -1,7 +1,6 @@
 import type { TextInput } from 'react-native';
 
-/** Focuses `input` with the caret at `caretIndex`. */
-export function focusInput(input: TextInput, caretIndex: number): void {
+/** Focuses `input` so that typing continues its text. */
+export function focusInput(input: TextInput): void {
   input.focus();
-  input.setSelection(caretIndex, caretIndex);
 }

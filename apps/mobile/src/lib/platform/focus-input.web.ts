@@ -1,7 +1,7 @@
 import type { TextInput } from 'react-native';
 
-/** In react-native-web, the ref of a text input is its DOM element. */
-export function focusInput(input: TextInput & HTMLTextAreaElement, caretIndex: number): void {
+/** A browser puts the caret before the text of a new input. The ref is the DOM element. */
+export function focusInput(input: TextInput & HTMLTextAreaElement): void {
   input.focus();
-  input.setSelectionRange(caretIndex, caretIndex);
+  input.setSelectionRange(input.value.length, input.value.length);
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
@@ -14,7 +14,7 @@ import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
 type Props = {
   text: string;
   error: string | undefined;
-  /** Each increase focuses the field, with the caret at the end. */
+  /** Each increase focuses the field. */
   focusRequestCount: number;
   onEnter: () => void;
   onSavePress: () => void;
@@ -27,11 +27,10 @@ export function TitleField(props: Props): ReactNode {
   const { text, error, focusRequestCount, onEnter, onSavePress } = props;
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
-  const focusField = useEffectEvent(() => {
-    if (inputRef.current) focusInput(inputRef.current, text.length);
-  });
 
-  useEffect(() => focusField(), [focusRequestCount]);
+  useEffect(() => {
+    if (inputRef.current) focusInput(inputRef.current);
+  }, [focusRequestCount]);
 
   return (
     <View style={styles.container}>
