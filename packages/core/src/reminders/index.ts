@@ -1,0 +1,2 @@
+export * from './plan-reminders';
+export * from './types';
