@@ -1,8 +1,19 @@
 import { registerRootComponent } from 'expo';
 
+import { deviceAuthenticator } from '@/lib/app-lock/device-authenticator';
+import { registerBackgroundTasks } from '@/lib/background/register-background-tasks';
+import { startCrashReporting } from '@/lib/crash-reports/start-crash-reporting';
 import { createServices } from '@/lib/services/create-services';
 import { Root } from '@/Root';
+import { registerHomeScreen } from '@/widgets/home-screen';
 
-const services = createServices(process.env.EXPO_PUBLIC_SERVER_URL);
+// A headless launch runs this module but renders nothing. Its tasks share `services`, and with
+// that the one database connection, with the interface.
+const services = registerHomeScreen({
+  ...createServices(process.env.EXPO_PUBLIC_SERVER_URL),
+  crashReporter: startCrashReporting(),
+  authenticator: deviceAuthenticator,
+});
 
+registerBackgroundTasks(services).catch(services.crashReporter?.reportError);
 registerRootComponent(() => <Root services={services} />);

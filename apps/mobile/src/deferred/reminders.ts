@@ -1,1 +1,1 @@
-export {};
+export { ReminderCheckScreen } from '@/screens/reminder-check/ReminderCheckScreen';

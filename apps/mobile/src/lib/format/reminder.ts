@@ -1,4 +1,4 @@
-import { type CalendarDate, parseLocalDateTime } from '@fernday/core/dates';
+import { type CalendarDate, parseLocalDateTime, toWallClock } from '@fernday/core/dates';
 
 import type { ReminderTiming } from '@/lib/reminders/reminder-draft';
 
@@ -24,4 +24,12 @@ export function formatReminder(timing: ReminderTiming, today: CalendarDate): str
   if (timing.fireAt === null) return formatReminderOffset(timing.offsetMin ?? 0);
   const { date, time } = parseLocalDateTime(timing.fireAt);
   return formatDue(date, time, today);
+}
+
+export function formatAlertTime(
+  timestamp: number,
+  now: { date: CalendarDate; timeZone: string },
+): string {
+  const { date, time } = toWallClock(timestamp, now.timeZone);
+  return formatDue(date, time, now.date);
 }

@@ -1,5 +1,27 @@
 import type { ReactNode } from 'react';
 
+import { Panel } from '@/components/ui/Panel';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { setAppLockEnabled } from '@/lib/app-lock/app-lock';
+import { useServices } from '@/lib/services/services';
+import { useSettings } from '@/lib/settings/settings';
+
 export function PrivacyPanel(): ReactNode {
-  return null;
+  const { authenticator } = useServices();
+  const isEnabled = useSettings((settings) => settings.appLock);
+  if (!authenticator) return null;
+  return (
+    <Panel title="Privacy">
+      <RowGroup>
+        <SwitchRow
+          icon="lock-closed-outline"
+          label="App lock"
+          description="Ask for your face, fingerprint or passcode, and hide task titles in widgets and notifications"
+          isOn={isEnabled}
+          onChange={(isOn) => void setAppLockEnabled(authenticator, isOn)}
+        />
+      </RowGroup>
+    </Panel>
+  );
 }

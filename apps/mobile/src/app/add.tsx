@@ -1,0 +1,1 @@
+export { QuickAddRedirect as default } from '@/screens/shell/QuickAddRedirect';

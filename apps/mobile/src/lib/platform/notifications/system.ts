@@ -1,0 +1,35 @@
+// The iOS side of the phone notifier.
+import { openSettings } from 'expo-linking';
+import { getPermissionsAsync } from 'expo-notifications';
+
+import type { NotificationProblem } from './notifier.types';
+import { registerCategories } from './register-categories';
+
+export function configureSystem(): Promise<void> {
+  // iOS runs no background task for a button, so a terminated app must open to apply it.
+  return registerCategories({ opensAppToForeground: true });
+}
+
+export function openNotificationSettings(): Promise<void> {
+  return openSettings();
+}
+
+export async function listSystemProblems(): Promise<NotificationProblem[]> {
+  const { ios } = await getPermissionsAsync();
+  const problems: NotificationProblem[] = [];
+  if (ios?.allowsSound === false) {
+    problems.push({
+      title: 'Sounds are off',
+      message: 'Reminders arrive silently. Turn on Sounds under Notifications in Settings.',
+      openSettings,
+    });
+  }
+  if (ios?.allowsAlert === false) {
+    problems.push({
+      title: 'Banners are off',
+      message: 'Reminders do not pop up. Turn on Banners under Notifications in Settings.',
+      openSettings,
+    });
+  }
+  return problems;
+}

@@ -1,0 +1,202 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { updateSettings } from '@/lib/settings/settings';
+import { completeTasks } from '@/lib/tasks/complete-tasks';
+import { deleteTasks } from '@/lib/tasks/delete-tasks';
+import { rescheduleTasks } from '@/lib/tasks/reschedule-tasks';
+import { fireNextRequest, listPendingRequests, system } from '@test/phone/fake-notifications';
+import { createTestPhone, listPendingTimes, restartProcess } from '@test/phone/test-phone';
+
+import { refreshReminders, useReminderStatus } from './refresh-reminders';
+
+const DAILY = { freq: 'daily', interval: 1 };
+
+let clock, database, services;
+
+beforeEach(async () => {
+  ({ clock, database, services } = await createTestPhone());
+});
+
+async function scheduleTask(draft = {}) {
+  const taskId = await database.addTask({
+    title: 'Dentist',
+    dueDate: '2027-01-07',
+    dueTime: '11:00',
+    reminders: [{ offsetMin: 0 }],
+    ...draft,
+  });
+  await refreshReminders(services);
+  return taskId;
+}
+
+async function writeAndRefresh(command) {
+  await database.write(command);
+  await refreshReminders(services);
+}
+
+const moveToThe20th = (transaction, [id]) =>
+  rescheduleTasks(transaction, [{ id, dueDate: '2027-01-20' }]);
+
+describe('the request', () => {
+  test('of an ordinary reminder has the short tone at the active level', async () => {
+    await scheduleTask({ reminders: [{ offsetMin: 10, tone: 'marimba' }] });
+    expect(listPendingRequests()).toMatchObject([
+      {
+        content: {
+          title: 'Dentist',
+          body: 'Due: Today, 11:00',
+          sound: 'marimba.wav',
+          interruptionLevel: 'active',
+        },
+        trigger: { date: Date.parse('2027-01-07T10:50Z'), channelId: 'reminder-marimba-v1' },
+      },
+    ]);
+  });
+
+  test('falls back to the default for a tone of a newer release', async () => {
+    await scheduleTask({ reminders: [{ offsetMin: 0, tone: 'harp' }] });
+    expect(listPendingRequests()[0].content.sound).toBe('chime.wav');
+  });
+
+  test('is not lost when its time passes during scheduling', async () => {
+    Date.now.mockReturnValue(Date.parse('2027-01-07T11:00:01Z'));
+    await scheduleTask();
+    expect(listPendingTimes()).toEqual(['2027-01-07T11:00']);
+  });
+
+  test('of a projected occurrence has no Done button', async () => {
+    await scheduleTask({ repeat: DAILY });
+    const { categoryIdentifier } = listPendingRequests()[1].content;
+    expect(system.categories.get(categoryIdentifier)).toMatchObject([{ identifier: 'snooze' }]);
+  });
+
+  test('holds no title once the app lock is on', async () => {
+    await scheduleTask();
+    await updateSettings({ appLock: true });
+    await refreshReminders(services);
+    expect(listPendingRequests()).toMatchObject([{ content: { title: 'You have a reminder' } }]);
+    expect(JSON.stringify(listPendingRequests())).not.toContain('Dentist');
+  });
+
+  test('in 60th position asks for the app to be opened', async () => {
+    await scheduleTask({ repeat: DAILY });
+    const bodies = listPendingRequests().map(({ content }) => content.body);
+    expect(bodies).toHaveLength(60);
+    expect(bodies.findIndex((body) => body.includes('Open Fernday'))).toBe(59);
+  });
+});
+
+describe('the system configuration', () => {
+  test('has buttons that open the app on iOS only', async () => {
+    await scheduleTask();
+    const options = { opensAppToForeground: Platform.OS === 'ios' };
+    expect(system.categories.get(listPendingRequests()[0].content.categoryIdentifier)).toEqual([
+      { identifier: 'done', buttonTitle: 'Done', options },
+      { identifier: 'snooze', buttonTitle: 'Snooze 10 min', options },
+    ]);
+  });
+
+  test('presents a notification with sound while the app is open', async () => {
+    const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+    expect(await handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+    });
+  });
+
+  if (Platform.OS === 'android') {
+    test('has a channel that plays the long tone on the alarm stream', async () => {
+      await scheduleTask({ reminders: [{ offsetMin: 0, tone: 'bell', alarm: true }] });
+      expect(system.channels.get(listPendingRequests()[0].trigger.channelId)).toMatchObject({
+        sound: 'bell_alarm.wav',
+        importance: Notifications.AndroidImportance.HIGH,
+        audioAttributes: { usage: Notifications.AndroidAudioUsage.ALARM },
+      });
+    });
+  }
+});
+
+describe('reconciliation', () => {
+  test('changes nothing when it runs again', async () => {
+    await scheduleTask();
+    await Promise.all([
+      refreshReminders(services),
+      refreshReminders(services),
+      refreshReminders(services),
+    ]);
+    expect(system.scheduleCount).toBe(1);
+  });
+
+  test('re-arms the same request at launch', async () => {
+    await scheduleTask();
+    restartProcess();
+    await refreshReminders(services);
+    expect(system.scheduleCount).toBe(2);
+    expect(listPendingTimes()).toEqual(['2027-01-07T11:00']);
+  });
+
+  test('acceptance 10: moves the reminder with its task', async () => {
+    const taskId = await scheduleTask();
+    await writeAndRefresh((transaction) => moveToThe20th(transaction, [taskId]));
+    expect(listPendingTimes()).toEqual(['2027-01-20T11:00']);
+  });
+
+  test('replaces a full plan after a change of time zone', async () => {
+    await scheduleTask({ repeat: DAILY });
+    clock.setTimeZone('America/New_York');
+    await refreshReminders(services);
+    expect(listPendingTimes()).toHaveLength(60);
+    expect(listPendingTimes()[0]).toBe('2027-01-07T16:00');
+  });
+
+  test('keeps a request that the system is late to deliver', async () => {
+    await scheduleTask();
+    clock.setLocalTime('2027-01-07T11:05');
+    await refreshReminders(services);
+    expect(listPendingTimes()).toEqual(['2027-01-07T11:00']);
+  });
+
+  test('cancels the follow-ups of a completed task', async () => {
+    const taskId = await scheduleTask({ reminders: [{ offsetMin: 0, ringAgain: true }] });
+    expect(listPendingTimes()).toHaveLength(4);
+    await writeAndRefresh((transaction) => completeTasks(transaction, [taskId]));
+    expect(listPendingTimes()).toEqual([]);
+  });
+
+  test('schedules the rest when one request is rejected', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Rejected'));
+    await scheduleTask({ repeat: DAILY });
+    expect(listPendingTimes()).toHaveLength(59);
+    expect(useReminderStatus.getState().hasFailed).toBe(true);
+  });
+
+  test('recovers from a rejected request at the next refresh', async () => {
+    Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Rejected'));
+    await scheduleTask();
+    await refreshReminders(services);
+    expect(listPendingTimes()).toEqual(['2027-01-07T11:00']);
+    expect(useReminderStatus.getState().hasFailed).toBe(false);
+  });
+});
+
+describe('the tray', () => {
+  const renameTask = (transaction, [id]) =>
+    transaction.updateRecords('task', [{ id, title: 'Doctor' }]);
+
+  test.each([
+    [0, 'completed', completeTasks],
+    [0, 'deleted', deleteTasks],
+    [0, 'moved', moveToThe20th],
+    [1, 'renamed', renameTask],
+  ])('holds %i notifications after the task is %s', async (expectedCount, _change, command) => {
+    const taskId = await scheduleTask();
+    clock.setLocalTime('2027-01-07T11:00');
+    fireNextRequest();
+
+    await writeAndRefresh((transaction) => command(transaction, [taskId]));
+
+    expect(system.presented.size).toBe(expectedCount);
+  });
+});
