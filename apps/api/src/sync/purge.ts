@@ -1,8 +1,9 @@
 import { type Entity, TOMBSTONE_RETENTION_DAYS } from '@fernday/core';
-import { eq, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
+import { lockAccount } from '../accounts/lock';
 import { accounts } from '../accounts/tables';
-import type { Database } from '../database/connection';
+import type { Transaction } from '../database/connection';
 import { DAY_MS } from '../durations';
 import type { Services } from '../services';
 import { records } from './tables';
@@ -10,37 +11,51 @@ import { records } from './tables';
 /** The entities that name their task in `payload.taskId`. A completion shares its task's id. */
 const TASK_CHILD_ENTITIES: Entity[] = ['subTask', 'reminder', 'attachment', 'replacedEdit'];
 
-async function purgeAccount(database: Database, accountId: string, isExpired: SQL): Promise<void> {
-  await database.transaction(async (transaction) => {
-    // Takes the account's row lock, and makes a sync that read before the purge start again.
-    await transaction
-      .update(accounts)
-      .set({ headSeq: sql`${accounts.headSeq} + 1` })
-      .where(eq(accounts.id, accountId));
+function isChildOfTasks(taskIds: string[]): SQL | undefined {
+  // One array parameter, because `inArray` would exceed the parameter limit on a large purge.
+  const ids = sql.param(taskIds);
+  return or(
+    and(eq(records.entity, 'completion'), sql`${records.entityId} = any(${ids})`),
+    and(
+      inArray(records.entity, TASK_CHILD_ENTITIES),
+      sql`${records.payload}->>'taskId' = any(${ids})`,
+    ),
+  );
+}
 
-    await transaction.execute(sql`
-      with expired as (
-        select entity, entity_id from ${records} where account_id = ${accountId} and ${isExpired}
-      ), expired_tasks as (
-        select entity_id as task_id from expired where entity = 'task'
-      ), targets as (
-        select entity, entity_id from expired
-        union
-        select 'completion', task_id from expired_tasks
-        union
-        select entity, entity_id from ${records}
-        where account_id = ${accountId} and ${inArray(records.entity, TASK_CHILD_ENTITIES)}
-          and payload->>'taskId' in (select task_id::text from expired_tasks)
-      ), deleted as (
-        delete from ${records}
-        where account_id = ${accountId} and (entity, entity_id) in (select * from targets)
-        returning seq, size_bytes, is_deleted and ${isExpired} as is_expired_tombstone
-      )
-      update ${accounts} set
-        purged_seq = greatest(purged_seq, (select max(seq) from deleted where is_expired_tombstone)),
-        record_bytes = record_bytes - (select coalesce(sum(size_bytes), 0) from deleted)
-      where id = ${accountId}`);
-  });
+async function purgeAccount(
+  transaction: Transaction,
+  accountId: string,
+  isExpired: SQL,
+): Promise<void> {
+  const account = await lockAccount(transaction, accountId);
+  const isInAccount = eq(records.accountId, accountId);
+  const { entity, entityId, seq, isDeleted, sizeBytes } = records;
+
+  const expiredRows = await transaction
+    .delete(records)
+    .where(and(isInAccount, isExpired))
+    .returning({ entity, entityId, seq, isDeleted, sizeBytes });
+  const taskIds = expiredRows.filter((row) => row.entity === 'task').map((row) => row.entityId);
+  const childRows = await transaction
+    .delete(records)
+    .where(and(isInAccount, isChildOfTasks(taskIds)))
+    .returning({ sizeBytes });
+
+  const tombstones = expiredRows.filter((row) => row.isDeleted);
+  const freedBytes = [...expiredRows, ...childRows].reduce(
+    (total, row) => total + row.sizeBytes,
+    0,
+  );
+  await transaction
+    .update(accounts)
+    .set({
+      // Makes a sync that read its snapshot before the purge start again.
+      headSeq: account.headSeq + 1,
+      purgedSeq: tombstones.reduce((max, row) => Math.max(max, row.seq), account.purgedSeq),
+      recordBytes: account.recordBytes - freedBytes,
+    })
+    .where(eq(accounts.id, accountId));
 }
 
 /** Deletes tombstones and replaced edits past their retention, and the children of those tasks. */
@@ -52,5 +67,7 @@ export async function purgeExpiredRecords({ database, clock }: Services): Promis
     .selectDistinct({ id: records.accountId })
     .from(records)
     .where(isExpired);
-  for (const { id } of affectedAccounts) await purgeAccount(database, id, isExpired);
+  for (const { id } of affectedAccounts) {
+    await database.transaction((transaction) => purgeAccount(transaction, id, isExpired));
+  }
 }
