@@ -13,6 +13,8 @@ import { exitWithError } from '../../apps/api/src/exit-with-error';
 import { createSmtpMailer } from '../../apps/api/src/mail/mailer';
 
 const FILES_DIRECTORY = path.join(__dirname, '../../.data/files');
+/** Metro serves the app in development. The sign-in page needs only its icon from here. */
+const PUBLIC_DIRECTORY = path.join(__dirname, '../../apps/mobile/public');
 
 function printMail({ to, subject, text }: CaughtMail): void {
   console.log(`Mail to ${to}: ${subject}\n${text}`);
@@ -37,7 +39,12 @@ async function startDevApi(): Promise<void> {
     filesDirectory: FILES_DIRECTORY,
   };
 
-  const app = await buildApp(services, { log: { level: 'error' }, extraAppOrigins: [APP_URL] });
+  const app = await buildApp(services, {
+    log: { level: 'error' },
+    extraAppOrigins: [APP_URL],
+    webAppDirectory: PUBLIC_DIRECTORY,
+  });
+  app.get('/', (_request, reply) => reply.redirect(APP_URL));
   await app.listen({ port: API_PORT });
   await buildInbox(smtp.messages).listen({ port: INBOX_PORT });
   console.log(`App: ${APP_URL}  API: ${API_URL}  Mail: ${INBOX_URL}`);

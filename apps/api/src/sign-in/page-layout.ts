@@ -19,7 +19,6 @@ const STYLES = `
     background: var(--page); color: var(--text); font: 1rem/1.5 Figtree, system-ui, sans-serif;
   }
   main { width: 100%; max-width: 24rem; text-align: center; overflow-wrap: anywhere; }
-  svg { width: 88px; height: 88px; border-radius: 20px; }
   h1 { margin: 8px 0; font-size: 1.875rem; line-height: 1.2; }
   p { color: var(--quiet); }
   strong { color: var(--text); font-weight: 600; }
@@ -40,14 +39,8 @@ const STYLES = `
   .note { margin-top: 16px; font-size: 0.8125rem; }
 `;
 
-const LOGO = `
-  <svg viewBox="0 0 88 88" aria-hidden="true">
-    <rect width="88" height="88" fill="#2C5745"/>
-    <g fill="none" stroke="#FFFFFF" stroke-linecap="round" stroke-linejoin="round">
-      <path d="M20 52l14 15 32-46" stroke-width="5"/>
-      <path d="M38 39l4 16 17-2M48 31l3 12 13-2M57 23l1 9 9-1" stroke-width="4"/>
-    </g>
-  </svg>`;
+/** Part of the web app, which this origin also serves. */
+const ICON_URL = '/icons/icon-192.png';
 
 /** `content` is inserted as HTML, so the caller escapes any input in it. */
 export function renderLayout(content: string): string {
@@ -58,10 +51,11 @@ export function renderLayout(content: string): string {
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content">
     <meta name="robots" content="noindex">
     <title>Sign in to Fernday</title>
+    <link rel="icon" href="${ICON_URL}">
     <style>${STYLES}</style>
   </head>
   <body>
-    <main>${LOGO}${content}</main>
+    <main><img src="${ICON_URL}" alt="" width="88" height="88">${content}</main>
   </body>
 </html>`;
 }
