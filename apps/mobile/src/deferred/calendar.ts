@@ -1,1 +1,1 @@
-export {};
+export { CalendarScreen } from '@/screens/calendar/CalendarScreen';

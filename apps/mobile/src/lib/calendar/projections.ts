@@ -1,0 +1,66 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import type { Task } from '@fernday/core/records';
+import { countOccurrencesMade, projectDueDates } from '@fernday/core/repeats';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+
+import type { Orm } from '@/lib/db/orm';
+import { repeatRules, tasks } from '@/lib/db/schema';
+import { IS_OPEN } from '@/lib/tasks/conditions';
+
+/** A future occurrence, which is not stored. `taskId` identifies the series' current task. */
+export type Projection = Pick<Task, 'title' | 'dueTime' | 'durationMin' | 'categoryId'> & {
+  taskId: string;
+  dueDate: CalendarDate;
+};
+
+// Reopening an earlier occurrence leaves a series with two open tasks. Only the last continues it.
+const IS_LAST_IN_SERIES = sql`not exists (
+  select 1 from tasks successor
+  where successor.series_id = tasks.series_id
+    and successor.occurrence_index > tasks.occurrence_index
+    and successor.deleted_at is null)`;
+
+/** Lists the projected occurrences of every series from `start` to `end`, inclusive. */
+export async function listProjections(
+  orm: Orm,
+  start: CalendarDate,
+  end: CalendarDate,
+): Promise<Projection[]> {
+  const seriesRows = await orm
+    .select({
+      content: {
+        taskId: tasks.id,
+        title: tasks.title,
+        durationMin: tasks.durationMin,
+        categoryId: tasks.categoryId,
+      },
+      dueDate: tasks.dueDate,
+      occurrenceIndex: tasks.occurrenceIndex,
+      skippedCount: tasks.skippedCount,
+      rule: repeatRules,
+    })
+    .from(tasks)
+    // A cross join fixes the join order, so the rules of finished series are never read.
+    .crossJoin(repeatRules)
+    .where(
+      and(
+        IS_OPEN,
+        isNotNull(tasks.repeatRuleId),
+        eq(repeatRules.id, tasks.repeatRuleId),
+        isNull(repeatRules.deletedAt),
+        IS_LAST_IN_SERIES,
+      ),
+    );
+
+  const projections: Projection[] = [];
+  for (const { content, rule, ...task } of seriesRows) {
+    if (task.dueDate === null) continue;
+
+    const current = { dueDate: task.dueDate, occurrencesMade: countOccurrencesMade(task) };
+    for (const dueDate of projectDueDates(rule, current, start)) {
+      if (dueDate > end) break;
+      projections.push({ ...content, dueDate, dueTime: rule.dueTime });
+    }
+  }
+  return projections;
+}

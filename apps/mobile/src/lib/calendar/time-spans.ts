@@ -1,0 +1,36 @@
+import { type TimeOfDay, toMinuteOfDay } from '@fernday/core/dates';
+import { clamp } from 'es-toolkit';
+
+/** `startMin` counts from midnight. A span can end on the next day. */
+export type TimeSpan = { startMin: number; durationMin: number };
+
+export const HOUR_MIN = 60;
+export const DAY_MIN = 24 * HOUR_MIN;
+export const STEP_MIN = 15;
+export const DEFAULT_DURATION_MIN = 30;
+
+/** Returns null for an all-day item. */
+export function getTimeSpan(item: {
+  dueTime: TimeOfDay | null;
+  durationMin: number | null;
+}): TimeSpan | null {
+  if (item.dueTime === null) return null;
+  return {
+    startMin: toMinuteOfDay(item.dueTime),
+    durationMin: item.durationMin ?? DEFAULT_DURATION_MIN,
+  };
+}
+
+export function roundToStep(minute: number): number {
+  return Math.round(minute / STEP_MIN) * STEP_MIN;
+}
+
+/** Keeps the start within the day. */
+export function moveSpan(span: TimeSpan, startMin: number): TimeSpan {
+  return { ...span, startMin: clamp(startMin, 0, DAY_MIN - STEP_MIN) };
+}
+
+/** Keeps the duration between one step and 24 hours. */
+export function resizeSpan(span: TimeSpan, durationMin: number): TimeSpan {
+  return { ...span, durationMin: clamp(durationMin, STEP_MIN, DAY_MIN) };
+}

@@ -1,0 +1,21 @@
+export function attachDragInputGuard(element: HTMLElement, isDragging: () => boolean): () => void {
+  const listeners = new AbortController();
+  const options = { capture: true, passive: false, signal: listeners.signal };
+  let didPointerEndDrag = false;
+
+  function preventDuringDrag(event: Event): void {
+    if (isDragging() && event.cancelable) event.preventDefault();
+  }
+
+  // A drag ends in a click on the control where it started. A keyboard click has a `detail` of 0.
+  function suppressClickAfterDrag(event: MouseEvent): void {
+    if (didPointerEndDrag && event.detail > 0) event.stopPropagation();
+  }
+
+  // `touch-action` is fixed when a touch starts, so only this stops scrolling after a long press.
+  element.addEventListener('touchmove', preventDuringDrag, options);
+  element.addEventListener('contextmenu', preventDuringDrag, options);
+  element.addEventListener('pointerup', () => (didPointerEndDrag = isDragging()), options);
+  element.addEventListener('click', suppressClickAfterDrag, options);
+  return () => listeners.abort();
+}

@@ -1,0 +1,55 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useRef } from 'react';
+
+import { QueryStatus } from '@/components/ui/QueryStatus';
+import { type AgendaRow, createAgendaRows } from '@/lib/calendar/agenda-rows';
+import { getWeekRange } from '@/lib/calendar/periods';
+import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
+import { useReducedMotion } from '@/theme/useReducedMotion';
+
+import { AgendaList } from './agenda/AgendaList';
+import { DateGrid } from './date-grid/DateGrid';
+import type { CalendarViewProps } from './view-props';
+
+const ITEMS_PER_DAY = 10;
+
+/** The week on a narrow screen: its seven agendas in one list. */
+export function WeekListView({
+  location,
+  navigation,
+  weekStart,
+  header,
+}: CalendarViewProps): ReactNode {
+  const listRef = useRef<FlashListRef<AgendaRow>>(null);
+  const isMotionReduced = useReducedMotion();
+  const range = getWeekRange(location.date, weekStart);
+  const query = useCalendarDays(range, { timed: ITEMS_PER_DAY, allDay: ITEMS_PER_DAY });
+  const rows = useMemo(
+    () => query.data?.flatMap((day) => createAgendaRows(day, ITEMS_PER_DAY)) ?? [],
+    [query.data],
+  );
+
+  function scrollToDay(date: CalendarDate): void {
+    const index = rows.findIndex((row) => row.date === date);
+    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+  }
+
+  const weekGrid = (
+    <DateGrid location={location} navigation={navigation} range={range} onDatePress={scrollToDay} />
+  );
+
+  return (
+    <AgendaList
+      listRef={listRef}
+      rows={rows}
+      date={location.date}
+      navigation={navigation}
+      header={header}
+      dateGrid={weekGrid}
+      dropGrid={weekGrid}
+      footer={!query.isSuccess && <QueryStatus query={query} />}
+      isMultiDay
+    />
+  );
+}

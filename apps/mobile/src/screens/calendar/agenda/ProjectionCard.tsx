@@ -1,0 +1,49 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ProjectionItem } from '@/lib/calendar/calendar-items';
+import { describeItem, formatItemTime } from '@/lib/calendar/labels';
+import { openTask } from '@/lib/navigation/open-task';
+import { createStyles } from '@/theme/create-styles';
+import { radius, spacing } from '@/theme/tokens';
+
+/** A future occurrence. It opens the current task of its series. */
+export function ProjectionCard({ item }: { item: ProjectionItem }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable label={describeItem(item)} onPress={() => openTask(item.taskId)} style={styles.card}>
+      <View style={styles.icon}>
+        <Icon name="repeat" color="quiet" labelColor={item.category?.color} />
+      </View>
+      <View style={styles.texts}>
+        <Text color="quiet" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Text variant="caption" color="quiet">
+          {compact([formatItemTime(item), item.category?.name, 'Future repeat']).join(' · ')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 2,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  icon: { width: 48, alignItems: 'center' },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,82 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import { memo, type ReactNode, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { describeDay } from '@/lib/calendar/labels';
+import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+
+import { DateBadge } from '../DateBadge';
+import { DropHighlight } from '../drag/DropHighlight';
+import { PeriodSwipe } from '../PeriodSwipe';
+import { CategoryDots } from './CategoryDots';
+import { type DateCellData, type DateGridProps, useDateGrid } from './useDateGrid';
+import { WeekdayNames } from './WeekdayNames';
+
+type Props = DateGridProps & {
+  /** Called after the pressed date has been selected. */
+  onDatePress?: (date: CalendarDate) => void;
+};
+
+type CellProps = DateCellData & { onPress: (date: CalendarDate) => void };
+
+/** A week or a month of dates, each with a dot for its categories. */
+export function DateGrid(props: Props): ReactNode {
+  const { location, navigation, onDatePress } = props;
+  const { weeks, frameRef, weeksRef } = useDateGrid(props, 0);
+  const selectDate = useCallback(
+    (date: CalendarDate) => {
+      navigation.selectDate(date);
+      onDatePress?.(date);
+    },
+    [navigation, onDatePress],
+  );
+
+  return (
+    <PeriodSwipe location={location} navigation={navigation}>
+      <View ref={frameRef} testID="date-grid">
+        <Card surface="panel" style={styles.card}>
+          <WeekdayNames />
+          <View ref={weeksRef} testID="date-grid-weeks">
+            {/* Index keys let a new month update the cells instead of mounting new ones. */}
+            {weeks.map((week, weekIndex) => (
+              <View key={weekIndex} style={styles.week}>
+                {week.map((cell, dayIndex) => (
+                  <DateCell key={dayIndex} {...cell} onPress={selectDate} />
+                ))}
+              </View>
+            ))}
+          </View>
+        </Card>
+      </View>
+    </PeriodSwipe>
+  );
+}
+
+const DateCell = memo(function DateCell({ date, day, onPress, ...state }: CellProps): ReactNode {
+  return (
+    <Touchable
+      label={describeDay(date, day, state)}
+      onPress={() => onPress(date)}
+      style={styles.cell}
+    >
+      <DropHighlight kind="day" date={date} />
+      <DateBadge date={date} {...state} />
+      <CategoryDots markers={day?.markers} />
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 2, paddingTop: 2, paddingBottom: spacing.xs },
+  week: { flexDirection: 'row' },
+  cell: {
+    flex: 1,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.sm,
+  },
+});

@@ -1,0 +1,54 @@
+import type { CalendarDate } from '@fernday/core/dates';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { formatTimeSpan } from '@/lib/calendar/labels';
+import { DAY_MIN, getTimeSpan } from '@/lib/calendar/time-spans';
+import { useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
+import { createStyles } from '@/theme/create-styles';
+import { spacing } from '@/theme/tokens';
+
+import { useDragState } from '../drag/drag-context';
+import { GRID_MAX_TEXT_SCALE } from '../grid-text';
+import { CHIP_RADIUS } from '../ItemChip';
+
+type Props = { date: CalendarDate; minuteHeight: number };
+
+/** Outlines the slot on `date` that a dragged task, or the task in Quick Add, would take. */
+export function SlotHighlight({ date, minuteHeight }: Props): ReactNode {
+  const styles = useStyles();
+  const dropSpan = useDragState(({ target }) =>
+    target?.kind === 'slot' && target.date === date ? target : null,
+  );
+  const newTaskTime = useQuickAddRequest(({ defaults }) =>
+    defaults?.dueDate === date ? defaults.dueTime : undefined,
+  );
+  const span = dropSpan ?? getTimeSpan({ dueTime: newTaskTime ?? null, durationMin: null });
+  if (span === null) return null;
+
+  const top = span.startMin * minuteHeight;
+  const height = Math.min(span.durationMin, DAY_MIN - span.startMin) * minuteHeight;
+  return (
+    <View testID="slot-highlight" style={[styles.highlight, { top, minHeight: height }]}>
+      <Text variant="label" color="accent" maxScale={GRID_MAX_TEXT_SCALE} numberOfLines={1}>
+        {formatTimeSpan(span)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  highlight: {
+    position: 'absolute',
+    left: 2,
+    right: 2,
+    paddingHorizontal: spacing.sm,
+    borderRadius: CHIP_RADIUS,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+    opacity: 0.92,
+    pointerEvents: 'none',
+  },
+}));

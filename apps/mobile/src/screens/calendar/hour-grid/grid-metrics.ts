@@ -1,0 +1,49 @@
+import { clamp } from 'es-toolkit';
+
+import { MIN_BLOCK_MIN } from '@/lib/calendar/block-layout';
+import type { CalendarDay } from '@/lib/calendar/queries';
+import { formatTime } from '@/lib/format/dates';
+import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
+
+import { getGridTextScale } from '../grid-text';
+import { CHIP_GAP, type Density } from '../ItemChip';
+import type { CalendarNavigation } from '../useCalendarNavigation';
+
+export type GridMetrics = {
+  density: Density;
+  minuteHeight: number;
+  /** The width of the hour labels. */
+  gutterWidth: number;
+  dayWidth: number;
+  /** How many overlapping blocks fit side by side in a day. */
+  maxColumnCount: number;
+};
+
+export type GridProps = {
+  days: readonly CalendarDay[];
+  metrics: GridMetrics;
+  navigation: CalendarNavigation;
+};
+
+type GridSpace = { width: number; dayCount: number; fontScale: number };
+
+const MIN_BLOCK_HEIGHTS: Record<Density, number> = { regular: MIN_TARGET_SIZE, dense: 26 };
+const MIN_BLOCK_WIDTH = 84;
+const MAX_COLUMN_COUNT = 6;
+const LABEL_CHARACTER_WIDTH = 7.2;
+
+export function getGridMetrics({ width, dayCount, fontScale }: GridSpace): GridMetrics {
+  const textScale = getGridTextScale(fontScale);
+  const density = dayCount === 1 ? 'regular' : 'dense';
+  // A 12-hour locale has longer labels.
+  const labelWidth = formatTime('22:00').length * LABEL_CHARACTER_WIDTH * textScale;
+  const gutterWidth = Math.ceil(labelWidth) + spacing.lg;
+  const dayWidth = (width - gutterWidth) / dayCount;
+  return {
+    density,
+    minuteHeight: (MIN_BLOCK_HEIGHTS[density] * textScale + CHIP_GAP) / MIN_BLOCK_MIN,
+    gutterWidth,
+    dayWidth,
+    maxColumnCount: clamp(Math.floor(dayWidth / textScale / MIN_BLOCK_WIDTH), 2, MAX_COLUMN_COUNT),
+  };
+}

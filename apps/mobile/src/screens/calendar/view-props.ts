@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import type { CalendarLocation } from '@/lib/calendar/periods';
+
+import type { CalendarNavigation } from './useCalendarNavigation';
+
+export type CalendarViewProps = {
+  location: CalendarLocation;
+  navigation: CalendarNavigation;
+  weekStart: number;
+  /** The header card, when it must scroll with the view. */
+  header: ReactNode;
+};
