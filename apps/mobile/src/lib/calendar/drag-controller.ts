@@ -14,13 +14,15 @@ export type DropZone = {
   scrollBy?(distance: number): void;
 };
 
+export type ZoneLayer = 'front' | 'back';
+
 export type DragState = { drag: Drag | null; target: DropTarget | null };
 
 /** One drag runs at a time. `sourceId` tells its events from those of a second finger. */
 export type DragController = {
   store: StoreApi<DragState>;
-  /** Where zones overlap, the last one added wins. Returns a function that removes the zone. */
-  addZone(zone: DropZone): () => void;
+  /** Adds `zone` in front of the others, or behind them. Returns a function that removes it. */
+  addZone(zone: DropZone, layer: ZoneLayer): () => void;
   startDrag(drag: Drag): void;
   moveDrag(sourceId: string, translation: Point): void;
   /** Call this once per frame during a drag. */
@@ -37,13 +39,13 @@ export function createDragController(): DragController {
     drag: null,
     target: null,
   }));
-  const zones = new Set<DropZone>();
+  let zones: DropZone[] = [];
   let pointer: (Point & PointerTrack) | null = null;
 
   function findZone(point: Point): DropZone | undefined {
     const { drag } = store.getState();
     if (!drag || !containsPoint(drag.bounds, point)) return undefined;
-    return [...zones].findLast((zone) => containsPoint(zone.measureRect(), point));
+    return zones.find((zone) => containsPoint(zone.measureRect(), point));
   }
 
   function updateTarget(point: Point): void {
@@ -55,9 +57,11 @@ export function createDragController(): DragController {
   return {
     store,
 
-    addZone(zone) {
-      zones.add(zone);
-      return () => zones.delete(zone);
+    addZone(zone, layer) {
+      zones = layer === 'front' ? [zone, ...zones] : [...zones, zone];
+      return () => {
+        zones = zones.filter((other) => other !== zone);
+      };
     },
 
     startDrag(drag) {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@fernday/core/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,7 @@ import {
 } from '@/lib/calendar/periods';
 import { formatDate } from '@/lib/format/dates';
 import { announceMessage } from '@/lib/platform/announce';
+import { useToday } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, spacing } from '@/theme/tokens';
 
@@ -30,11 +32,12 @@ const VIEW_OPTIONS: { value: CalendarView; label: string }[] = [
 
 export function CalendarHeader({ location, navigation, weekStart, isWide }: Props): ReactNode {
   const styles = useStyles();
+  const today = useToday();
   const period = location.view === 'agenda' ? 'day' : location.view;
 
   function shiftPeriod(periodCount: number): void {
     const date = addPeriods(location, periodCount);
-    const { title, subtitle } = getTitles({ ...location, date }, weekStart);
+    const { title, subtitle } = getTitles({ ...location, date }, weekStart, today);
     navigation.selectDate(date);
     announceMessage(`${title}, ${subtitle}`);
   }
@@ -77,21 +80,26 @@ export function CalendarHeader({ location, navigation, weekStart, isWide }: Prop
 
   return (
     <View style={styles.header}>
-      <HeaderCard isCompact {...getTitles(location, weekStart)} accessory={accessory}>
+      <HeaderCard isCompact {...getTitles(location, weekStart, today)} accessory={accessory}>
         {!isWide && viewControl}
       </HeaderCard>
     </View>
   );
 }
 
-function getTitles({ view, date }: CalendarLocation, weekStart: number): Titles {
+function getTitles(
+  { view, date }: CalendarLocation,
+  weekStart: number,
+  today: CalendarDate,
+): Titles {
   const year = date.slice(0, 4);
   if (view === 'month') return { title: formatDate(date, 'month'), subtitle: year };
   if (view === 'week') {
     const { start, end } = getWeekRange(date, weekStart);
+    const endStyle = today.startsWith(year) ? 'dayMonth' : 'shortWithYear';
     return {
       title: formatDate(date, 'month'),
-      subtitle: `${formatDate(start, 'dayMonth')} – ${formatDate(end, 'shortWithYear')}`,
+      subtitle: `${formatDate(start, 'dayMonth')} – ${formatDate(end, endStyle)}`,
     };
   }
   return { title: formatDate(date, 'weekdayLong'), subtitle: formatDate(date, 'shortWithYear') };

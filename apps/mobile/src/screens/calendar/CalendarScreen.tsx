@@ -35,7 +35,7 @@ export function CalendarScreen(): ReactNode {
 
   const sharedProps = { location, navigation, weekStart };
   const header = <CalendarHeader {...sharedProps} isWide={isWide} />;
-  const viewProps: CalendarViewProps = { ...sharedProps, header: !isHeaderPinned && header };
+  const viewProps: CalendarViewProps = { ...sharedProps, header: isHeaderPinned ? null : header };
 
   function renderView(): ReactNode {
     switch (location.view) {

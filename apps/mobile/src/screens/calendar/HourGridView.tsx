@@ -9,6 +9,7 @@ import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
 import { useTheme } from '@/theme/ThemeProvider';
 import { PAGE_GUTTER } from '@/theme/tokens';
 
+import { getGridTextScale } from './grid-text';
 import { AllDayRow } from './hour-grid/AllDayRow';
 import { DayToolbar } from './hour-grid/DayToolbar';
 import { getGridMetrics } from './hour-grid/grid-metrics';
@@ -36,7 +37,10 @@ export function HourGridView({
   );
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const cardWidth = viewport.width - 2 * PAGE_GUTTER;
-  const cardHeight = Math.max(viewport.height - PAGE_GUTTER, CARD_MIN_HEIGHT);
+  const cardHeight = Math.max(
+    viewport.height - PAGE_GUTTER,
+    CARD_MIN_HEIGHT * getGridTextScale(fontScale),
+  );
   const metrics = useMemo(
     () => getGridMetrics({ width: cardWidth, dayCount: isWeek ? DAYS_PER_WEEK : 1, fontScale }),
     [cardWidth, isWeek, fontScale],

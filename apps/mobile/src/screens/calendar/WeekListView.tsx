@@ -1,11 +1,13 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { type AgendaRow, createAgendaRows } from '@/lib/calendar/agenda-rows';
 import { getWeekRange } from '@/lib/calendar/periods';
 import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
+import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
 import { AgendaList } from './agenda/AgendaList';
@@ -32,24 +34,33 @@ export function WeekListView({
 
   function scrollToDay(date: CalendarDate): void {
     const index = rows.findIndex((row) => row.date === date);
-    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+    if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
+  const isGridPinned = header === null;
   const weekGrid = (
     <DateGrid location={location} navigation={navigation} range={range} onDatePress={scrollToDay} />
   );
+  const scrollingGrid = isGridPinned ? null : weekGrid;
 
   return (
-    <AgendaList
-      listRef={listRef}
-      rows={rows}
-      date={location.date}
-      navigation={navigation}
-      header={header}
-      dateGrid={weekGrid}
-      dropGrid={weekGrid}
-      footer={!query.isSuccess && <QueryStatus query={query} />}
-      isMultiDay
-    />
+    <>
+      {isGridPinned && <View style={styles.pinnedGrid}>{weekGrid}</View>}
+      <AgendaList
+        listRef={listRef}
+        rows={rows}
+        date={location.date}
+        navigation={navigation}
+        header={header}
+        dateGrid={scrollingGrid}
+        dropGrid={scrollingGrid}
+        footer={!query.isSuccess && <QueryStatus query={query} />}
+        isMultiDay
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  pinnedGrid: { paddingHorizontal: PAGE_GUTTER, paddingBottom: spacing.xs },
+});

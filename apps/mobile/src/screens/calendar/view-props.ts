@@ -8,6 +8,6 @@ export type CalendarViewProps = {
   location: CalendarLocation;
   navigation: CalendarNavigation;
   weekStart: number;
-  /** The header card, when it must scroll with the view. */
+  /** The header card when it scrolls with the view, or null when it is pinned above it. */
   header: ReactNode;
 };

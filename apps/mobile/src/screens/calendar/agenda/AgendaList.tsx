@@ -48,8 +48,14 @@ export function AgendaList({
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isGridHidden, setIsGridHidden] = useState(false);
 
+  // A new date starts at the top, unless the user has just pressed it in the visible grid.
   const firstDate = rows[0]?.date;
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [listRef, firstDate]);
+  useEffect(() => {
+    const list = listRef.current;
+    if (list && list.getAbsoluteLastScrollOffset() > list.getFirstItemOffset()) {
+      list.scrollToTop({ animated: false });
+    }
+  }, [listRef, firstDate]);
 
   return (
     <View style={styles.container}>

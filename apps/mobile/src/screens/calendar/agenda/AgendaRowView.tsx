@@ -27,6 +27,8 @@ export const AgendaRowView = memo(function AgendaRowView(props: Props): ReactNod
   const viewRef = useRef<View>(null);
   const isDropTarget = useIsDropTarget('day', row.date);
   useDropZone(viewRef, {
+    // A row can scroll beneath a date grid.
+    layer: 'back',
     findTarget: (_, { item }) =>
       item.dueDate === row.date ? null : { kind: 'day', date: row.date },
   });

@@ -69,14 +69,15 @@ const DateCell = memo(function DateCell({ date, day, onPress, ...state }: CellPr
 });
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 2, paddingTop: 2, paddingBottom: spacing.xs },
+  card: { padding: 2 },
   week: { flexDirection: 'row' },
   cell: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
-    gap: 2,
-    paddingVertical: spacing.xs,
+    gap: 1,
+    paddingTop: spacing.xs,
+    paddingBottom: 7,
     borderRadius: radius.sm,
   },
 });

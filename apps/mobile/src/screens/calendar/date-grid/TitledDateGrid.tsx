@@ -11,10 +11,11 @@ import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
+import { CHIP_GAP, getChipHeight } from '../chip-metrics';
 import { DateBadge, getDateBadgeSize } from '../DateBadge';
 import { DropHighlight } from '../drag/DropHighlight';
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
-import { CHIP_GAP, getChipHeight, ItemChip } from '../ItemChip';
+import { ItemChip } from '../ItemChip';
 import type { CalendarNavigation } from '../useCalendarNavigation';
 import { type DateCellData, type DateGridProps, useDateGrid } from './useDateGrid';
 import { WEEKDAY_NAMES_HEIGHT, WeekdayNames } from './WeekdayNames';

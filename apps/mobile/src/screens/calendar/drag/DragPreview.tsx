@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/Text';
 import type { Drag } from '@/lib/calendar/drop-targets';
@@ -31,11 +32,12 @@ export function DragPreview({ drag }: { drag: Drag }): ReactNode {
   const startX = drag.origin.x - drag.bounds.x - size.width / 2;
   const startY = drag.origin.y - drag.bounds.y - size.height - POINTER_CLEARANCE;
   const maxX = drag.bounds.width - size.width;
+  const minY = useSafeAreaInsets().top - drag.bounds.y;
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = translation.get();
     const translateX = Math.min(Math.max(startX + x, 0), maxX);
-    return { transform: [{ translateX }, { translateY: startY + y }] };
+    return { transform: [{ translateX }, { translateY: Math.max(startY + y, minY) }] };
   });
 
   return (

@@ -9,11 +9,12 @@ import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
+import { CHIP_GAP, getChipHeight } from '../chip-metrics';
 import { DropHighlight } from '../drag/DropHighlight';
 import { measureView } from '../drag/measure-view';
 import { useDropZone } from '../drag/useDropZone';
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
-import { CHIP_GAP, getChipHeight, ItemChip } from '../ItemChip';
+import { ItemChip } from '../ItemChip';
 import type { GridProps } from './grid-metrics';
 import { MoreButton } from './MoreButton';
 

@@ -10,7 +10,7 @@ import { formatDate } from '@/lib/format/dates';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { CHIP_GAP, getChipHeight } from '../ItemChip';
+import { CHIP_GAP, getChipHeight } from '../chip-metrics';
 import { EmptySlots } from './EmptySlots';
 import type { GridProps } from './grid-metrics';
 import { MoreButton } from './MoreButton';

@@ -39,9 +39,13 @@ export function HourGrid({ days, metrics, navigation, location }: Props): ReactN
     scrollRef.current?.scrollTo({ y, animated: false });
   }
 
-  const scrollToFirstHour = useEffectEvent(() =>
-    scrollToOffset(getFirstVisibleHour(days, useCurrentTime.getState()) * HOUR_MIN * minuteHeight),
-  );
+  function getFirstHourOffset(): number {
+    return getFirstVisibleHour(days, useCurrentTime.getState()) * HOUR_MIN * minuteHeight;
+  }
+
+  // A phone applies `contentOffset` as it mounts the view, when a scroll command can be too early.
+  const [initialOffset] = useState(() => ({ x: 0, y: getFirstHourOffset() }));
+  const scrollToFirstHour = useEffectEvent(() => scrollToOffset(getFirstHourOffset()));
   const firstDate = days[0]?.date;
   useLayoutEffect(() => scrollToFirstHour(), [firstDate]);
 
@@ -63,7 +67,12 @@ export function HourGrid({ days, metrics, navigation, location }: Props): ReactN
   return (
     <View ref={viewportRef} testID="hour-grid" style={styles.viewport}>
       {/* A browser's scroll bar would push the columns out of line with their headings. */}
-      <ScrollView ref={scrollRef} nestedScrollEnabled showsVerticalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollRef}
+        contentOffset={initialOffset}
+        nestedScrollEnabled
+        showsVerticalScrollIndicator={false}
+      >
         <PeriodSwipe location={location} navigation={navigation}>
           <View style={styles.content}>
             <HourLines metrics={metrics} />

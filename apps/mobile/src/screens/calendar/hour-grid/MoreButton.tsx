@@ -5,8 +5,8 @@ import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { formatCount } from '@/lib/format/quantities';
 import { createStyles } from '@/theme/create-styles';
 
+import { CHIP_RADIUS } from '../chip-metrics';
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
-import { CHIP_RADIUS } from '../ItemChip';
 
 type Props = Pick<TouchableProps, 'onPress' | 'style'> & {
   hiddenCount: number;

@@ -9,9 +9,9 @@ import { useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
 
+import { CHIP_RADIUS } from '../chip-metrics';
 import { useDragState } from '../drag/drag-context';
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
-import { CHIP_RADIUS } from '../ItemChip';
 
 type Props = { date: CalendarDate; minuteHeight: number };
 
@@ -48,7 +48,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.tint,
-    opacity: 0.92,
     pointerEvents: 'none',
   },
 }));

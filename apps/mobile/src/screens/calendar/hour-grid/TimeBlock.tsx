@@ -6,9 +6,10 @@ import type { Rect } from '@/lib/calendar/geometry';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radius } from '@/theme/tokens';
 
+import type { Density } from '../chip-metrics';
 import { Draggable } from '../drag/Draggable';
 import { getCategoryColor } from '../item-colors';
-import { type Density, ItemChip } from '../ItemChip';
+import { ItemChip } from '../ItemChip';
 
 type Props = Rect & { item: CalendarItem; density: Density };
 

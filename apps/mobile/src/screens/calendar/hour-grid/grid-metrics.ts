@@ -5,8 +5,8 @@ import type { CalendarDay } from '@/lib/calendar/queries';
 import { formatTime } from '@/lib/format/dates';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
 
+import { CHIP_GAP, type Density } from '../chip-metrics';
 import { getGridTextScale } from '../grid-text';
-import { CHIP_GAP, type Density } from '../ItemChip';
 import type { CalendarNavigation } from '../useCalendarNavigation';
 
 export type GridMetrics = {
