@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { GestureRoot } from '@/lib/platform/GestureRoot';
 import { type Services, ServicesContext } from '@/lib/services/services';
 import { loadSettings } from '@/lib/settings/settings';
+import { AppLock } from '@/screens/shell/AppLock';
 import { RootErrorBoundary } from '@/screens/shell/RootErrorBoundary';
 import { Startup } from '@/screens/shell/Startup';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -29,6 +30,7 @@ export function AppProviders({ services, children }: Props): ReactNode {
             <RootErrorBoundary onError={services.crashReporter?.reportError}>
               <Startup>{children}</Startup>
             </RootErrorBoundary>
+            <AppLock />
           </ThemeProvider>
         </SafeAreaProvider>
       </GestureRoot>

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useId } from 'react';
 import { create } from 'zustand';
 
+import { useIsAppLocked } from '@/lib/app-lock/lock-state';
 import { useDialogQueue } from '@/lib/feedback/dialog';
 import { useToast } from '@/lib/feedback/toast';
 
@@ -18,6 +19,8 @@ export function FeedbackHost({ toastPlacement }: { toastPlacement: 'top' | 'bott
   const isTopmost = useHostStack(({ hostIds }) => hostIds.at(-1) === hostId);
   const toast = useToast((state) => state.toast);
   const dialogRequest = useDialogQueue((state) => state.requests[0]);
+  // A modal that opens after the lock screen would be presented above it.
+  const isAppLocked = useIsAppLocked();
 
   useEffect(() => {
     useHostStack.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
@@ -29,7 +32,7 @@ export function FeedbackHost({ toastPlacement }: { toastPlacement: 'top' | 'bott
   return (
     <>
       {toast && <ToastView toast={toast} placement={toastPlacement} />}
-      {dialogRequest && <Dialog request={dialogRequest} />}
+      {dialogRequest && !isAppLocked && <Dialog request={dialogRequest} />}
     </>
   );
 }
