@@ -8,6 +8,11 @@ export type RepeatPattern = Omit<Recurrence, 'startDate' | 'dueTime'>;
 /** `occurrencesMade` is the number of occurrences before this one, skipped ones included. */
 export type Occurrence = { dueDate: CalendarDate; occurrencesMade: number };
 
+/** Returns the first date from `today` on that matches `pattern`. */
+export function getFirstDueDate(pattern: RepeatPattern, today: CalendarDate): CalendarDate {
+  return nextDueDate({ ...pattern, interval: 1, startDate: today }, addDays(today, -1)) ?? today;
+}
+
 export function countOccurrencesMade(task: Pick<Task, 'occurrenceIndex' | 'skippedCount'>): number {
   return (task.occurrenceIndex ?? 0) + task.skippedCount;
 }

@@ -44,7 +44,7 @@ export function Chip({
         style={[styles.main, onRemove && styles.mainBeforeRemove]}
       >
         {icon && <Icon name={icon} size={16} color={color} labelColor={labelColor} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text variant="label" color={color} style={styles.label}>
           {label}
         </Text>
       </Touchable>
@@ -76,7 +76,7 @@ const useStyles = createStyles(({ colors }) => ({
     bottom: spacing.xs,
     left: 0,
     right: 0,
-    borderRadius: radius.pill,
+    borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
@@ -91,7 +91,8 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.pill,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.xl,
   },
   mainBeforeRemove: { paddingRight: 0 },
   label: { flexShrink: 1 },
