@@ -1,6 +1,6 @@
 import { toMinuteOfDay, type WallClock } from '@fernday/core/dates';
 import { clamp, compact } from 'es-toolkit';
-import { type ReactNode, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MIN_BLOCK_MIN } from '@/lib/calendar/block-layout';
