@@ -15,7 +15,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
-async function createPointer(page: Page, pointerType: PointerType) {
+export async function createPointer(page: Page, pointerType: PointerType) {
   if (pointerType === 'mouse') {
     return {
       press: ({ x, y }: Point) => page.mouse.move(x, y).then(() => page.mouse.down()),
