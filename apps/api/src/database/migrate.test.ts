@@ -1,21 +1,51 @@
-import { createTestDatabase } from '@test/api';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import {
+  createSyncDevice,
+  createTaskOp,
+  createTestDatabase,
+  signIn,
+  startTestServer,
+} from '@test/api';
 
 import { createDatabase } from './connection';
 import { migrateDatabase } from './migrate';
 import journal from '../../migrations/meta/_journal.json';
 
-let testDatabase, databases;
-beforeAll(async () => {
+const FIXTURES_DIRECTORY = path.join(__dirname, 'fixtures');
+
+let testDatabase, database;
+beforeEach(async () => {
   testDatabase = await createTestDatabase();
-  databases = Array.from({ length: 3 }, () => createDatabase(testDatabase.url));
+  database = createDatabase(testDatabase.url);
 });
-afterAll(async () => {
-  await Promise.all(databases.map((database) => database.$client.end()));
+afterEach(async () => {
+  await database.$client.end();
   await testDatabase.drop();
 });
 
-test('servers that start together apply each migration once', async () => {
-  await Promise.all(databases.map(migrateDatabase));
-  const { rowCount } = await databases[0].execute('select from drizzle.__drizzle_migrations');
+test('concurrent connections apply each migration once', async () => {
+  await Promise.all(Array.from({ length: 3 }, () => migrateDatabase(database)));
+  const { rowCount } = await database.execute('select from drizzle.__drizzle_migrations');
   expect(rowCount).toBe(journal.entries.length);
 });
+
+test.each(readdirSync(FIXTURES_DIRECTORY))(
+  'an account in the dump %s still syncs',
+  async (fileName) => {
+    await database.$client.query(readFileSync(path.join(FIXTURES_DIRECTORY, fileName), 'utf8'));
+    const server = await startTestServer({ databaseUrl: testDatabase.url });
+    try {
+      const device = createSyncDevice(await signIn(server, 'dump@example.com'));
+      const { records } = await device.sync([createTaskOp()]);
+      expect(records.map(({ payload }) => payload)).toMatchObject([
+        { title: 'Water the ferns 🌿', dueDate: '2027-01-08' },
+        { title: 'Fill the can' },
+        { title: 'Buy milk', deletedAt: expect.any(Number) },
+      ]);
+    } finally {
+      await server.close();
+    }
+  },
+);
