@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 
-export function AttachmentThumbnail(_: { attachmentId: string }): ReactNode {
-  return null;
+import { useLocalFile } from '@/lib/attachments/useLocalFile';
+
+import { AttachmentTile } from './AttachmentTile';
+
+export function AttachmentThumbnail({ attachmentId }: { attachmentId: string }): ReactNode {
+  return <AttachmentTile icon="image-outline" imageUri={useLocalFile(attachmentId).data?.uri} />;
 }

@@ -1,0 +1,90 @@
+import { LIMITS } from '@fernday/core/constants';
+import { clamp } from 'es-toolkit';
+import {
+  type RecordingOptions,
+  RecordingPresets,
+  setAudioModeAsync,
+  useAudioRecorder,
+  useAudioRecorderState,
+} from 'expo-audio';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+
+import { showToast } from '@/lib/feedback/toast';
+
+import type { FileSource } from './local-files';
+
+type VoiceRecorder = {
+  phase: 'idle' | 'starting' | 'recording';
+  elapsedSec: number;
+  startRecording(): Promise<void>;
+  /** Does nothing unless a recording is in progress. */
+  stopRecording(): Promise<void>;
+};
+
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  // iOS cannot play WebM, which is what a browser records unless it can encode AAC.
+  web: { mimeType: 'audio/mp4;codecs=mp4a.40.2' },
+};
+
+/** `onRecorded` receives the memo when it is stopped, reaches the time limit or is unmounted. */
+export function useVoiceRecorder(onRecorded: (source: FileSource) => void): VoiceRecorder {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const elapsedSec = useAudioRecorderState(recorder, 250).durationMillis / 1000;
+  const [phase, setPhase] = useState<VoiceRecorder['phase']>('idle');
+  const isRecordingRef = useRef(false);
+  const isMountedRef = useRef(true);
+
+  async function startRecording(): Promise<void> {
+    setPhase('starting');
+    try {
+      await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+      // A browser frees the microphone only when a started recording stops.
+      if (!isMountedRef.current) return await recorder.stop();
+      isRecordingRef.current = true;
+      setPhase('recording');
+    } catch {
+      setPhase('idle');
+      showToast({ message: 'The microphone could not be started.', isError: true });
+    }
+  }
+
+  async function stopRecording(): Promise<void> {
+    if (!isRecordingRef.current) return;
+    isRecordingRef.current = false;
+    try {
+      // Stopping resets the duration.
+      const recordedSec = Math.round(recorder.getStatus().durationMillis / 1000);
+      await recorder.stop();
+      if (!recorder.uri) throw new Error('recorder.uri is null after stop().');
+      const durationSec = clamp(recordedSec, 1, LIMITS.voiceDurationSec);
+      onRecorded({ kind: 'voice', uri: recorder.uri, name: null, durationSec });
+      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    } catch {
+      showToast({ message: 'The recording could not be finished.', isError: true });
+    }
+    setPhase('idle');
+  }
+
+  // The recorder's own `forDuration` is lost on iOS when the app leaves the foreground.
+  const stopAutomatically = useEffectEvent(() => void stopRecording());
+  const hasReachedLimit = elapsedSec >= LIMITS.voiceDurationSec;
+  useEffect(() => {
+    if (hasReachedLimit) stopAutomatically();
+  }, [hasReachedLimit]);
+
+  // A layout effect is cleaned up before `useAudioRecorder` releases the recorder.
+  useLayoutEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      stopAutomatically();
+    };
+  }, []);
+
+  return { phase, elapsedSec, startRecording, stopRecording };
+}
