@@ -6,19 +6,21 @@ import { selectRecordsById, type StoredRecord } from '@/lib/db/rows';
 import { syncOps } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 
+const IS_PENDING = isNull(syncOps.rejection);
 const IS_REJECTED = isNotNull(syncOps.rejection);
 
-export type OutboxCounts = { pendingCount: number; rejectedCount: number };
 export type RejectedOp = { entity: Entity; record: StoredRecord<Entity>; reason: string };
 
-export async function countOutboxOps(orm: Orm): Promise<OutboxCounts> {
-  const totalCount = await orm.$count(syncOps);
-  const rejectedCount = await orm.$count(syncOps, IS_REJECTED);
-  return { pendingCount: totalCount - rejectedCount, rejectedCount };
+export async function countPendingOps(orm: Orm): Promise<number> {
+  return orm.$count(syncOps, IS_PENDING);
+}
+
+export async function countRejectedOps(orm: Orm): Promise<number> {
+  return orm.$count(syncOps, IS_REJECTED);
 }
 
 export async function hasPendingOps(orm: Orm): Promise<boolean> {
-  const rows = await orm.select().from(syncOps).where(isNull(syncOps.rejection)).limit(1);
+  const rows = await orm.select().from(syncOps).where(IS_PENDING).limit(1);
   return rows.length > 0;
 }
 

@@ -4,9 +4,11 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';
+import { showErrorToast } from '@/lib/feedback/error-toast';
 import { useServices } from '@/lib/services/services';
 import { useToday } from '@/lib/time/current-time';
 
+import { useManualSync } from './manual-sync';
 import { purgeExpiredRecords } from './purge';
 import { startSyncScheduler, type SyncScheduler } from './scheduler';
 import type { SyncClient } from './sync-client';
@@ -57,7 +59,9 @@ export function useSyncRuntime(): void {
       scheduler.setForeground(state !== 'background'),
     );
     const unsubscribeFromNetwork = subscribeToNetwork(client, scheduler);
+    useManualSync.setState({ runManualSync: () => client.syncNow().catch(showErrorToast) });
     return () => {
+      useManualSync.setState({ runManualSync: null });
       unsubscribeFromNetwork();
       subscription.remove();
       scheduler.stop();

@@ -1,5 +1,86 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+
+import { RejectedChangesSheet } from '@/components/sync/RejectedChangesSheet';
+import { Panel } from '@/components/ui/Panel';
+import { Row, type RowProps } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useLiveQuery } from '@/lib/db/useLiveQuery';
+import { formatCount } from '@/lib/format/quantities';
+import { formatTimestamp } from '@/lib/format/timestamp';
+import { lastSyncedAt } from '@/lib/sync/checkpoint';
+import { useManualSync } from '@/lib/sync/manual-sync';
+import { countUnreadableRecords } from '@/lib/sync/pulled-records';
+import type { SyncStatus } from '@/lib/sync/sync-client';
+import { usePendingCount, useRejectedCount } from '@/lib/sync/useOutboxCounts';
+import { useAccount, useSyncStatus } from '@/lib/sync/useSyncClient';
+import { useCurrentTime } from '@/lib/time/current-time';
 
 export function SyncPanel(): ReactNode {
-  return null;
+  return useAccount() && <SignedInSyncPanel />;
+}
+
+function SignedInSyncPanel(): ReactNode {
+  const status = useSyncStatus((current) => current);
+  const { runManualSync } = useManualSync();
+  const pendingCount = usePendingCount();
+  const rejectedCount = useRejectedCount();
+  const now = useCurrentTime();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { data: { syncedAt, unreadableCount = 0 } = {} } = useLiveQuery({
+    queryKey: ['syncSummary'],
+    tables: ['deviceState'],
+    query: async (orm) => ({
+      syncedAt: await lastSyncedAt.read(orm),
+      unreadableCount: await countUnreadableRecords(orm),
+    }),
+  });
+
+  return (
+    <Panel title="Sync">
+      <RowGroup>
+        <Row label="Status" {...describeStatus(status, pendingCount + rejectedCount)} />
+        <Row
+          icon="time-outline"
+          label="Last synced"
+          value={syncedAt ? formatTimestamp(syncedAt, now) : 'Not yet'}
+        />
+        {rejectedCount > 0 && (
+          <Row
+            icon="alert-circle-outline"
+            label={`${formatCount(rejectedCount, 'change')} could not be synced`}
+            isDestructive
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+        {unreadableCount > 0 && (
+          <Row
+            icon="arrow-up-circle-outline"
+            label="Update Fernday"
+            description={`This version cannot show ${formatCount(unreadableCount, 'item')} from your other devices.`}
+          />
+        )}
+        <Row
+          icon="sync-outline"
+          label="Sync now"
+          indicator={null}
+          onPress={() => void runManualSync?.()}
+        />
+      </RowGroup>
+      {isSheetOpen && <RejectedChangesSheet onClose={() => setIsSheetOpen(false)} />}
+    </Panel>
+  );
+}
+
+function describeStatus(
+  { isSyncing, isOffline, errorMessage }: SyncStatus,
+  unsentCount: number,
+): Pick<RowProps, 'icon' | 'value' | 'description'> {
+  const waitingText = unsentCount > 0 ? `${formatCount(unsentCount, 'change')} waiting` : undefined;
+  if (isOffline)
+    return { icon: 'cloud-offline-outline', value: 'Offline', description: waitingText };
+  if (isSyncing) return { icon: 'cloud-outline', value: 'Syncing…' };
+  if (errorMessage)
+    return { icon: 'warning-outline', value: 'Will try again', description: errorMessage };
+  if (waitingText) return { icon: 'cloud-upload-outline', value: waitingText };
+  return { icon: 'cloud-done-outline', value: 'Up to date' };
 }
