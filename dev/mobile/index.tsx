@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { browserKeyboard } from '@/lib/platform/browser-keyboard';
 import { createServices } from '@/lib/services/create-services';
@@ -16,4 +17,6 @@ const services = {
   pushChannel: silentPushChannel,
 };
 
+// In the sign-in popup, this hands the redirect to the tab that opened it.
+maybeCompleteAuthSession();
 registerRootComponent(() => <Root services={services} />);
