@@ -1,6 +1,7 @@
 export { parseFields } from '@fernday/core/records';
 
 export { SwipeActions } from '@/components/tasks/SwipeActions';
+export { Sidebar } from '@/screens/shell/Sidebar';
 export { TodayNotices, TodaySuggestions } from '@/screens/today/TodayNotices';
 
 export * from './account';

@@ -7,6 +7,7 @@ import { createDeferredComponent } from '@/deferred/load';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { renderScreenLayout } from './ScreenBoundary';
+import { WideLayout } from './WideLayout';
 
 const Runtime = createDeferredComponent<object>((module) => module.Runtime);
 
@@ -25,7 +26,9 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      <WideLayout>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+      </WideLayout>
       <FeedbackHost toastPlacement="bottom" />
       <Suspense>
         <Runtime />

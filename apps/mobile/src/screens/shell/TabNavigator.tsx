@@ -1,8 +1,13 @@
-import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, Suspense } from 'react';
+
+import { createDeferredComponent } from '@/deferred/load';
+import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { renderScreenLayout } from './ScreenBoundary';
 import { TabBar } from './TabBar';
+
+const OfflinePill = createDeferredComponent<object>((module) => module.OfflinePill);
 
 export function TabNavigator(): ReactNode {
   return (
@@ -10,7 +15,19 @@ export function TabNavigator(): ReactNode {
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <BottomBar {...props} />}
     />
+  );
+}
+
+function BottomBar(props: BottomTabBarProps): ReactNode {
+  if (useIsWideLayout()) return null;
+  return (
+    <>
+      <Suspense>
+        <OfflinePill />
+      </Suspense>
+      <TabBar {...props} />
+    </>
   );
 }

@@ -1,0 +1,69 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfflinePill } from '@/components/sync/OfflinePill';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/theme/tokens';
+
+import { SidebarItem } from './SidebarItem';
+import { SidebarLists } from './SidebarLists';
+import { TABS } from './tabs';
+
+/** Replaces the tab bar in the wide layout. */
+export function Sidebar(): ReactNode {
+  const pathname = usePathname();
+  const { top, bottom, left } = useSafeAreaInsets();
+  return (
+    <View style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}>
+      <View style={styles.header}>
+        <Image
+          aria-hidden
+          source={require('../../../assets/images/favicon.png')}
+          style={styles.logo}
+        />
+        <Text variant="title" maxScale={1.3} style={styles.name}>
+          Fernday
+        </Text>
+        <IconButton
+          icon="search-outline"
+          color="quiet"
+          label="Search"
+          onPress={() => router.navigate('/search')}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View role="tablist">
+          {TABS.map(({ path, label, icon, selectedIcon }) => (
+            <SidebarItem
+              key={path}
+              role="tab"
+              label={label}
+              icon={path === pathname ? selectedIcon : icon}
+              isSelected={path === pathname}
+              onPress={() => router.navigate(path)}
+            />
+          ))}
+        </View>
+        <SidebarLists />
+      </ScrollView>
+      <OfflinePill />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  logo: { width: 32, height: 32, borderRadius: radius.sm },
+  name: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.md, paddingTop: 0 },
+});

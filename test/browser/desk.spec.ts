@@ -1,0 +1,92 @@
+import {
+  expect,
+  expectNoAccessibilityViolations,
+  getTaskCard,
+  getTaskCheckbox,
+  openApp,
+  test,
+} from './support';
+
+const tasks = ['Buy milk', 'Post letter'].map((title) => ({ title, dueDate: '2027-01-07' }));
+
+test.use({ viewport: { width: 1280, height: 800 }, hasTouch: false });
+
+const getPane = (page) => page.getByRole('complementary', { name: 'Task detail' });
+const getPageHeading = (page, name) => page.getByRole('heading', { level: 1, name });
+
+test('an edit in the pane shows in the list beside it', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCard(page, 'Buy milk').click();
+
+  await getPane(page).getByLabel('Task title').fill('Buy oat milk');
+
+  await expect(getTaskCard(page, 'Buy oat milk')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+});
+
+test('a reload keeps the task in the pane', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCard(page, 'Post letter').click();
+  await expect(page).toHaveURL(/task=/);
+
+  await page.reload();
+
+  await expect(getPane(page).getByLabel('Task title')).toHaveValue('Post letter');
+});
+
+test('back and forward move between the visited screens', async ({ page }) => {
+  await openApp(page);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(getPageHeading(page, 'Settings')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
+  await page.goForward();
+
+  await expect(getPageHeading(page, 'Settings')).toBeVisible();
+});
+
+test('a day runs by keyboard alone', async ({ page }) => {
+  await openApp(page, { tasks });
+  const { keyboard } = page;
+
+  await keyboard.press('q');
+  await expect(page.getByLabel('Task title')).toBeFocused();
+  await keyboard.type('Water plants today');
+  await keyboard.press('Enter');
+  await expect(page.getByText('0/3')).toBeVisible();
+  await keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await keyboard.press('ArrowDown');
+  await keyboard.press('Space');
+  await expect(page.getByText('1/3')).toBeVisible();
+  await keyboard.press('Space');
+  await expect(page.getByText('2/3')).toBeVisible();
+  await keyboard.press('Control+z');
+  await expect(getTaskCheckbox(page, 'Post letter')).not.toBeChecked();
+
+  await keyboard.press('Enter');
+  await expect(getPane(page).getByLabel('Task title')).toHaveValue('Water plants');
+});
+
+test('the question mark lists the shortcuts', async ({ page }) => {
+  await openApp(page);
+
+  await page.keyboard.press('?');
+
+  await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText(
+    'Tick the task',
+  );
+});
+
+test('shortcut keys type normally in a text field', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCard(page, 'Buy milk').click();
+
+  await getPane(page).getByLabel('Notes').pressSequentially('q / ?');
+
+  await expect(getPane(page).getByLabel('Notes')).toHaveValue('q / ?');
+});
