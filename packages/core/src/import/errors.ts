@@ -1,4 +1,4 @@
-export type ImportErrorCode = 'tooLarge' | 'tooManyTasks' | 'notUtf8' | 'unknownFormat' | 'damaged';
+type ImportErrorCode = 'tooLarge' | 'tooManyTasks' | 'notUtf8' | 'unknownFormat' | 'damaged';
 
 /** A file that cannot be imported. `message` is written for the user. */
 export class ImportError extends Error {

@@ -2,6 +2,7 @@ import { isNull } from 'drizzle-orm';
 
 import { findOrCreateCategories } from '@/lib/categories/find-or-create';
 import { entityTables, tasks } from '@/lib/db/schema';
+import { getReminderPlan } from '@/lib/reminders/queries';
 import { findOrCreateTags } from '@/lib/tags/find-or-create';
 import { completeTasks } from '@/lib/tasks/complete-tasks';
 import { IS_LIVE, MANUAL_ORDER } from '@/lib/tasks/conditions';
@@ -23,6 +24,8 @@ const LONG_LIST = [
   ...Array.from({ length: 1500 }, (_, index) => `Task ${index},Work`),
 ];
 
+const SETTINGS = { defaultTone: 'bell', defaultAlarm: false, allDayReminderTime: '09:00' };
+
 let database: TestDatabase;
 
 beforeEach(async () => {
@@ -37,7 +40,7 @@ async function previewLines(lines) {
 
 function writePreview(preview, onProgress?) {
   return database.runCommand((transaction) =>
-    importTasks(transaction, { ...preview, reminderTone: 'bell', onProgress }),
+    importTasks(transaction, { ...preview, settings: SETTINGS, onProgress }),
   );
 }
 
@@ -99,6 +102,20 @@ test('stores the end of long notes as a note attachment', async () => {
   await importLines(['title,notes', `Essay,${'a'.repeat(10_000)}The end`]);
 
   expect(await listRecords('attachment')).toMatchObject([{ kind: 'note', text: 'The end' }]);
+});
+
+test('only reminders that are still ahead are planned', async () => {
+  await importLines([
+    'Subject,Due Date,Reminder On/Off,Reminder Time',
+    'Earlier,2027-01-07,True,09:59',
+    'Later,2027-01-07,True,10:30',
+  ]);
+
+  const options = { ...SETTINGS, now: database.clock.getNow(), timeZone: 'Europe/London' };
+  const { alerts } = await database.read((orm) => getReminderPlan(orm, options));
+  expect(alerts).toMatchObject([
+    { source: { task: { title: 'Later' }, reminder: { tone: 'bell' } } },
+  ]);
 });
 
 test('keeps the order of the file across batches', async () => {

@@ -1,5 +1,5 @@
-import type { Tone } from '@fernday/core/constants';
 import { deriveId } from '@fernday/core/ids';
+import type { Settings } from '@fernday/core/records';
 import { createSortOrder } from '@fernday/core/tasks';
 import { chunk, difference, uniq } from 'es-toolkit';
 
@@ -7,6 +7,7 @@ import { findOrCreateCategories } from '@/lib/categories/find-or-create';
 import { listCategories } from '@/lib/categories/queries';
 import type { RecordInput, Transaction } from '@/lib/db/transaction';
 import type { NameIndex } from '@/lib/labels/resolve-names';
+import { createReminderDraft } from '@/lib/reminders/reminder-draft';
 import { findOrCreateTags } from '@/lib/tags/find-or-create';
 import { listTags } from '@/lib/tags/queries';
 import { createTasks, type TaskDraft } from '@/lib/tasks/create-tasks';
@@ -14,10 +15,10 @@ import { createTasks, type TaskDraft } from '@/lib/tasks/create-tasks';
 import { recordImport } from './last-import';
 import { IMPORT_BATCH_SIZE, type PlannedTask, readPresence } from './plan-tasks';
 
-export type ImportRequest = {
+type ImportRequest = {
   fileName: string;
   newTasks: readonly PlannedTask[];
-  reminderTone: Tone;
+  settings: Pick<Settings, 'defaultTone' | 'defaultAlarm'>;
   /** Receives 0 to 1 after each batch. If it throws, the transaction rolls back. */
   onProgress?: (fraction: number) => void;
 };
@@ -49,7 +50,11 @@ async function resolveLabels(
 }
 
 // Children have derived ids too, so importing a deleted task again replaces them.
-function createDraft({ id, task }: PlannedTask, labels: Labels, tone: Tone): TaskDraft {
+function createDraft(
+  { id, task }: PlannedTask,
+  labels: Labels,
+  settings: ImportRequest['settings'],
+): TaskDraft {
   const { category, tags, status, completedAt, completedOn } = task;
   return {
     ...task,
@@ -63,9 +68,8 @@ function createDraft({ id, task }: PlannedTask, labels: Labels, tone: Tone): Tas
       id: deriveId(id, `subTask/${index}`),
     })),
     reminders: task.reminders.map((reminder, index) => ({
-      ...reminder,
+      ...createReminderDraft(reminder, settings),
       id: deriveId(id, `reminder/${index}`),
-      tone,
     })),
   };
 }
@@ -89,7 +93,7 @@ export async function importTasks(
   transaction: Transaction,
   request: ImportRequest,
 ): Promise<number> {
-  const { fileName, newTasks, reminderTone, onProgress } = request;
+  const { fileName, newTasks, settings, onProgress } = request;
   const { orm, now } = transaction;
   const labels = await resolveLabels(transaction, newTasks);
   const batches = chunk(newTasks, IMPORT_BATCH_SIZE);
@@ -100,7 +104,7 @@ export async function importTasks(
     const presence = await readPresence(orm, candidates);
     const batch = candidates.filter(({ id }) => !presence.get(id));
     const drafts = batch.map((planned, index) => {
-      const draft = createDraft(planned, labels, reminderTone);
+      const draft = createDraft(planned, labels, settings);
       draft.sortOrder = createSortOrder(now, taskIds.length + index);
       // The deleted occurrences of the earlier series would block the successors of this one.
       if (presence.has(planned.id)) draft.seriesId = transaction.createId();

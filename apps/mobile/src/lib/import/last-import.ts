@@ -8,7 +8,7 @@ import { tasks, taskTags } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 import { IS_LIVE } from '@/lib/tasks/conditions';
 
-export type ImportSummary = { fileName: string; taskCount: number; importedOn: CalendarDate };
+type ImportSummary = { fileName: string; taskCount: number; importedOn: CalendarDate };
 
 /** `labelIds` are the categories and tags that the import created. */
 type ImportedIds = { taskIds: string[]; labelIds: string[] };

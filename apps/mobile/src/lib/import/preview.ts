@@ -36,7 +36,7 @@ export type ImportPreview = {
 };
 
 /** `refusal` tells the user why the file cannot be imported. */
-export type PreviewOutcome = { preview: ImportPreview } | { refusal: string };
+type PreviewOutcome = { preview: ImportPreview } | { refusal: string };
 
 function groupNotices(notices: ImportNotice[], outcome: ImportNotice['outcome']): NoticeGroup[] {
   const noticesByReason = groupBy(

@@ -1,6 +1,7 @@
 import type { DateOrder } from '@fernday/core/import';
 import { useRef, useState } from 'react';
 
+import { loadParsers } from '@/deferred/load-parsers';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { showToast } from '@/lib/feedback/toast';
 import { formatCount } from '@/lib/format/quantities';
@@ -45,7 +46,6 @@ const WRITE_FAILED_MESSAGE =
 
 export function useImportFlow(): ImportFlow {
   const database = useDatabase();
-  const reminderTone = useSettings((settings) => settings.defaultTone);
   const [state, setState] = useState<FlowState>({ step: 'start' });
   const controllerRef = useRef<AbortController>(null);
 
@@ -78,8 +78,13 @@ export function useImportFlow(): ImportFlow {
   }
 
   async function chooseFile(): Promise<void> {
-    const file = await pickDocument().catch(() => showRefusal(READ_FAILED_MESSAGE));
-    if (file) await readFile(file);
+    try {
+      // The parsers load while the picker is open.
+      const [file] = await Promise.all([pickDocument(), loadParsers()]);
+      if (file) await readFile(file);
+    } catch {
+      showRefusal(READ_FAILED_MESSAGE);
+    }
   }
 
   async function confirmImport(previewState: PreviewState): Promise<void> {
@@ -93,7 +98,12 @@ export function useImportFlow(): ImportFlow {
     onProgress(0);
     try {
       const { value: taskCount } = await database.write((transaction) =>
-        importTasks(transaction, { fileName, newTasks, reminderTone, onProgress }),
+        importTasks(transaction, {
+          fileName,
+          newTasks,
+          settings: useSettings.getState(),
+          onProgress,
+        }),
       );
       setState({ step: 'done', taskCount });
       announceMessage(`${formatCount(taskCount, 'task')} imported`);

@@ -7,7 +7,7 @@ import { toText } from '../values/json';
 import { countLineBreaks } from '../values/lines';
 
 // jCal (RFC 7265), which ical.js parses to. Names are in lower case.
-export type Property = [
+type Property = [
   name: string,
   parameters: Record<string, unknown>,
   type: string,

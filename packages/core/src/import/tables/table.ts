@@ -10,7 +10,7 @@ import {
 import { concatLazily, type Steps } from '../steps';
 import { type CsvRecord, readCsvRecords } from './csv';
 
-export type Header = {
+type Header = {
   record: CsvRecord;
   delimiter: string;
   /** The cell index of each of the format's columns that the header has. */
