@@ -4,15 +4,14 @@ import { xor } from 'es-toolkit';
 
 import { formatDate, formatWeekday } from './dates';
 import { formatCount } from './quantities';
+import { getRepeatPeriod } from './repeat-period';
 
 /** With `startDate`, the sentence also names the day that the rule takes from that date. */
 type DescribedRule = RepeatPattern & { startDate?: CalendarDate };
 
-export type RepeatUnit = 'day' | 'week' | 'month' | 'year';
-
 export const WORKDAYS = [1, 2, 3, 4, 5];
-export const MONTHS_PER_YEAR = 12;
-export const WEEK_ORDINAL_NAMES = {
+
+const WEEK_ORDINAL_NAMES = {
   1: 'first',
   2: 'second',
   3: 'third',
@@ -20,7 +19,6 @@ export const WEEK_ORDINAL_NAMES = {
   [-1]: 'last',
 };
 
-const FREQUENCY_UNITS = { daily: 'day', weekly: 'week', monthly: 'month' } as const;
 const UNIT_ADVERBS = { day: 'Daily', week: 'Weekly', month: 'Monthly', year: 'Yearly' };
 const ORDINAL_SUFFIXES: Record<number, string> = {
   1: 'st',
@@ -31,17 +29,6 @@ const ORDINAL_SUFFIXES: Record<number, string> = {
   23: 'rd',
   31: 'st',
 };
-
-/** Returns the interval as the user reads it: a multiple of 12 months counts in years. */
-export function getRepeatPeriod({ freq, interval }: RepeatPattern): {
-  unit: RepeatUnit;
-  unitCount: number;
-} {
-  if (freq === 'monthly' && interval % MONTHS_PER_YEAR === 0) {
-    return { unit: 'year', unitCount: interval / MONTHS_PER_YEAR };
-  }
-  return { unit: FREQUENCY_UNITS[freq], unitCount: interval };
-}
 
 function isWorkdayRule({ freq, interval, weekdays }: RepeatPattern): boolean {
   return freq === 'weekly' && interval === 1 && xor(weekdays ?? [], WORKDAYS).length === 0;

@@ -1,7 +1,7 @@
 import type { Entity, Envelope } from '@fernday/core/records';
-import { type FormikErrors, useFormik } from 'formik';
 import { isEqual, pick, union, without } from 'es-toolkit';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type FormikErrors, useFormik } from 'formik';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { z } from 'zod';
 
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
@@ -78,14 +78,17 @@ export function useAutosaveForm<Values extends Record<string, unknown>>(
     return false;
   }
 
+  async function retryUnsavedEdits(): Promise<boolean> {
+    const edits = [...latestEdits.current].filter(([field]) => unsavedFields.includes(field));
+    const results = await Promise.all(edits.map(([field, { value }]) => saveField(field, value)));
+    return results.every(Boolean);
+  }
+
   const formik = useFormik<Values>({
     initialValues: storedValues,
     validate: (values) => getFormErrors(schema, values),
     async onSubmit() {
-      const results = await Promise.all(
-        unsavedFields.map((field) => saveField(field, latestEdits.current.get(field)?.value)),
-      );
-      if (results.every(Boolean)) onSubmit();
+      if (await retryUnsavedEdits()) onSubmit();
     },
   });
 
@@ -98,6 +101,9 @@ export function useAutosaveForm<Values extends Record<string, unknown>>(
   });
   // A layout effect, so that no keystroke arrives between reading and replacing the values.
   useLayoutEffect(() => applyStoredValues(), [record]);
+
+  const retryOnUnmount = useEffectEvent(retryUnsavedEdits);
+  useEffect(() => () => void retryOnUnmount(), []);
 
   return {
     values: formik.values,

@@ -24,7 +24,7 @@ export function MissedOccurrencesBanner({
     <Banner
       icon="play-skip-forward-outline"
       title="This repeat is behind"
-      message={`Next one to come: ${formatRelativeDate(resumeDate, today)}`}
+      message={`Skipping moves it on to ${formatRelativeDate(resumeDate, today)}.`}
       action={{ label: 'Skip missed', onPress: () => void actions.skipOccurrences(task.id, today) }}
     />
   );

@@ -1,16 +1,13 @@
-import type { SubTask } from '@fernday/core/records';
 import { memo, type ReactNode, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { AttachmentsSection } from '@/components/attachments/AttachmentsSection';
-import type { Due } from '@/components/pickers/DuePicker';
 import { RemindersSection } from '@/components/reminders/RemindersSection';
 import { ReplacedEdits } from '@/components/sync/ReplacedEdits';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { ScreenScrollView } from '@/components/ui/Screen';
-import type { ScrollViewRef } from '@/components/ui/SortableRows';
 import { confirmDiscard, useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { useAutosaveForm } from '@/lib/forms/useAutosaveForm';
 
@@ -25,6 +22,11 @@ import type { LiveTaskDetail } from './useTaskDetail';
 
 type Props = LiveTaskDetail & { onClose: () => void };
 
+// The editor renders on each keystroke, which changes none of these sections.
+const MemoizedSubTasks = memo(SubTasksSection);
+const MemoizedReminders = memo(RemindersSection);
+const MemoizedAttachments = memo(AttachmentsSection);
+
 export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode {
   const form = useAutosaveForm({
     entity: 'task',
@@ -36,12 +38,18 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
   const scrollViewRef = useAnimatedRef<ScrollView>();
   useDiscardConfirmation(form.hasUnsavedEdits);
 
-  async function closeEditor(): Promise<void> {
-    if (form.hasUnsavedEdits) {
-      if (!(await confirmDiscard())) return;
-      form.discardUnsavedEdits();
-    }
+  function discardAndClose(): void {
+    if (form.hasUnsavedEdits) form.discardUnsavedEdits();
     onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!form.hasUnsavedEdits || (await confirmDiscard())) discardAndClose();
+  }
+
+  function submitForm(): void {
+    if (form.errors.title || form.errors.notes) scrollViewRef.current?.scrollTo({ y: 0 });
+    void form.submitForm();
   }
 
   function openSheet(name: FieldSheetName): void {
@@ -51,29 +59,18 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
 
   return (
     <>
-      <NavigationBar title="Task" onClose={closeEditor}>
-        <IconButton icon="checkmark" variant="accent" label="Save" onPress={form.submitForm} />
+      <NavigationBar title="Task" onClose={requestClose}>
+        <IconButton icon="checkmark" variant="accent" label="Save" onPress={submitForm} />
       </NavigationBar>
       <ScreenScrollView ref={scrollViewRef} testID="task-detail">
         <ReplacedEdits taskId={task.id} />
         {rule && <MissedOccurrencesBanner task={task} rule={rule} />}
         <SummaryCard task={task} rule={rule} form={form} onOpenSheet={openSheet} />
+        <MemoizedSubTasks taskId={task.id} subTasks={subTasks} scrollViewRef={scrollViewRef} />
         <FieldRows task={task} rule={rule} form={form} onOpenSheet={openSheet} />
-        <ChildSections
-          taskId={task.id}
-          dueDate={task.dueDate}
-          dueTime={task.dueTime}
-          subTasks={subTasks}
-          scrollViewRef={scrollViewRef}
-        />
-        <TaskFooter
-          task={task}
-          isRepeating={rule !== null}
-          onDeleted={() => {
-            form.discardUnsavedEdits();
-            onClose();
-          }}
-        />
+        <MemoizedReminders taskId={task.id} dueDate={task.dueDate} dueTime={task.dueTime} />
+        <MemoizedAttachments taskId={task.id} />
+        <TaskFooter task={task} isRepeating={rule !== null} onDeleted={discardAndClose} />
       </ScreenScrollView>
       {sheetName && (
         <FieldSheet
@@ -87,21 +84,3 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
     </>
   );
 }
-
-type ChildSectionsProps = Due & {
-  taskId: string;
-  subTasks: SubTask[];
-  scrollViewRef: ScrollViewRef;
-};
-
-// Memoized, because the editor renders on each keystroke.
-const ChildSections = memo(function ChildSections(props: ChildSectionsProps): ReactNode {
-  const { taskId, dueDate, dueTime, subTasks, scrollViewRef } = props;
-  return (
-    <>
-      <SubTasksSection taskId={taskId} subTasks={subTasks} scrollViewRef={scrollViewRef} />
-      <RemindersSection taskId={taskId} dueDate={dueDate} dueTime={dueTime} />
-      <AttachmentsSection taskId={taskId} />
-    </>
-  );
-});

@@ -1,12 +1,11 @@
 import { type CalendarDate, getMonthDay, getWeekday } from '@fernday/core/dates';
 import { getNthWeekday } from '@fernday/core/repeats';
-import { capitalize, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { NumberField } from '@/components/ui/NumberField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { WEEK_ORDINAL_NAMES } from '@/lib/format/repeat';
 
 import type { RepeatFieldsProps } from './repeat-form';
 import { WeekdayPicker } from './WeekdayPicker';
@@ -22,10 +21,13 @@ const MONTHLY_MODE_OPTIONS = [
   { value: true, label: 'Day of the week' },
 ];
 
-const WEEK_ORDINAL_OPTIONS = ([1, 2, 3, 4, -1] as const).map((value) => ({
-  value,
-  label: capitalize(WEEK_ORDINAL_NAMES[value]),
-}));
+const WEEK_ORDINAL_OPTIONS = [
+  { value: 1, label: '1st' },
+  { value: 2, label: '2nd' },
+  { value: 3, label: '3rd' },
+  { value: 4, label: '4th' },
+  { value: -1, label: 'Last' },
+] as const;
 
 export function WeeklyFields({ values, errors, onChange, startDate }: Props): ReactNode {
   const isDayOptional = values.anchor === 'completion';

@@ -30,7 +30,7 @@ export function RepeatSheet({ task, rule, onClose }: Props): ReactNode {
   const weekStart = useSettings((settings) => settings.weekStart);
   const { runCommand } = useCommandRunner();
   const dueDate = task.dueDate ?? today;
-  const { values, setValues, submitForm } = useFormik({
+  const { values, dirty, setValues, submitForm } = useFormik({
     initialValues: toRepeatFormValues(rule, dueDate, weekStart),
     validate: (formValues) => validateRepeatForm(formValues, dueDate),
     validateOnChange: false,
@@ -59,7 +59,7 @@ export function RepeatSheet({ task, rule, onClose }: Props): ReactNode {
       footer={
         <>
           <RepeatSummary preview={preview} isValid={isValid} />
-          <Button label="Done" disabled={!isValid} onPress={submitForm} />
+          <Button label="Done" disabled={!isValid} onPress={dirty ? submitForm : onClose} />
         </>
       }
     >

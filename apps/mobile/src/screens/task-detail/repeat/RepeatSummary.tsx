@@ -16,6 +16,7 @@ type Props = { preview: SeriesPreview | null; isValid: boolean };
 
 /** The summary does not scroll, so larger text would leave no room for the controls. */
 const MAX_TEXT_SCALE = 1.4;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function RepeatSummary({ preview, isValid }: Props): ReactNode {
   const styles = useStyles();
@@ -43,7 +44,9 @@ export function RepeatSummary({ preview, isValid }: Props): ReactNode {
 
 function formatNextDates({ rule, nextDates }: SeriesPreview, today: CalendarDate): string {
   if (nextDates.length === 0) return 'This is the last one.';
-  const dateList = nextDates.map((date) => formatRelativeDate(date, today)).join(' · ');
+  const dateList = nextDates
+    .map((date) => formatRelativeDate(date, today).replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
   return `${rule.anchor === 'completion' ? 'If done on time' : 'Next'}: ${dateList}`;
 }
 

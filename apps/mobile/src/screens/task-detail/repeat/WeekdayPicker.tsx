@@ -20,40 +20,48 @@ const INSET = 2;
 
 export function WeekdayPicker({ role, weekStart, selectedWeekdays, onPress }: Props): ReactNode {
   const styles = useStyles();
+  const buttons = listWeekdays(weekStart).map((weekday) => {
+    const isSelected = selectedWeekdays.includes(weekday);
+    return (
+      <Touchable
+        key={weekday}
+        role={role}
+        label={formatWeekday(weekday, 'weekdayLong')}
+        aria-checked={isSelected}
+        onPress={() => onPress(weekday)}
+        style={styles.target}
+      >
+        <View style={[styles.day, isSelected && styles.selected]}>
+          <Text variant="label" color={isSelected ? 'onAccent' : 'quiet'}>
+            {formatWeekday(weekday, 'weekdayShort')}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+
+  // Where seven targets do not fit on one line, the week wraps as four days and three.
   return (
     <View
       role={role === 'radio' ? 'radiogroup' : 'group'}
       aria-label="Weekdays"
-      style={styles.days}
+      style={[styles.line, styles.week]}
     >
-      {listWeekdays(weekStart).map((weekday) => {
-        const isSelected = selectedWeekdays.includes(weekday);
-        return (
-          <Touchable
-            key={weekday}
-            role={role}
-            label={formatWeekday(weekday, 'weekdayLong')}
-            aria-checked={isSelected}
-            onPress={() => onPress(weekday)}
-            style={styles.target}
-          >
-            <View style={[styles.day, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? 'onAccent' : 'quiet'}>
-                {formatWeekday(weekday, 'weekdayShort')}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      <View style={[styles.line, styles.fourDays]}>{buttons.slice(0, 4)}</View>
+      <View style={[styles.line, styles.threeDays]}>{buttons.slice(4)}</View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, fontScale }) => ({
-  days: { flexDirection: 'row', flexWrap: 'wrap', margin: -INSET },
+  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  week: { margin: -INSET },
+  fourDays: { flexGrow: 4, flexBasis: 4 * MIN_TARGET_SIZE * fontScale },
+  threeDays: { flexGrow: 3, flexBasis: 3 * MIN_TARGET_SIZE * fontScale },
   target: {
-    width: '14.28%',
-    minWidth: MIN_TARGET_SIZE * fontScale,
+    flexGrow: 1,
+    flexBasis: MIN_TARGET_SIZE * fontScale,
+    maxWidth: '50%',
     padding: INSET,
     borderRadius: radius.lg,
   },

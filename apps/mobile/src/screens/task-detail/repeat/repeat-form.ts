@@ -4,7 +4,7 @@ import { type RepeatRule, repeatRuleFieldsSchema } from '@fernday/core/records';
 import type { RepeatPattern } from '@fernday/core/repeats';
 import type { FormikErrors } from 'formik';
 
-import { getRepeatPeriod, MONTHS_PER_YEAR, type RepeatUnit } from '@/lib/format/repeat';
+import { getRepeatPeriod, MONTHS_PER_YEAR, type RepeatUnit } from '@/lib/format/repeat-period';
 import { getFormErrors } from '@/lib/forms/form-errors';
 import { parseWholeNumber } from '@/lib/forms/parse-whole-number';
 
