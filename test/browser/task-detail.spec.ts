@@ -46,6 +46,7 @@ test('acceptance 3: completing a Monday and Thursday task due Monday creates one
   await expect(page.getByTestId('toast')).toContainText(/Next: Thu,? 7 Jan/);
 
   await getButton(page, 'Close').click();
+  await expect(getTaskCheckbox(page, 'Report')).toBeChecked();
   await page.clock.fastForward(3 * DAY_MS);
   await expect(getTaskCheckbox(page, 'Report')).not.toBeChecked();
   await getButton(page, /^Report/).click();

@@ -96,5 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     cursor: 'pointer',
+    // Stops a browser from scrolling before the drag has started. Phones ignore it.
+    touchAction: 'none',
   },
 }));
