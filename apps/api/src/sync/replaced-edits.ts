@@ -53,7 +53,8 @@ export function createReplacedEdit(loser: Version, winner: Version, now: number)
   return {
     entity: 'replacedEdit',
     entityId: id,
-    opId: id,
+    // After a restore this record can be created again, and one opId must not name two payloads.
+    opId: deriveId(id, String(now)),
     baseOpId: null,
     deviceId: null,
     payload,
