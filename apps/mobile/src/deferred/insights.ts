@@ -1,1 +1,1 @@
-export {};
+export { InsightsScreen } from '@/screens/insights/InsightsScreen';

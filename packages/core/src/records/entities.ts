@@ -54,6 +54,8 @@ export const completionFieldsSchema = z.object({
   completedAt: timestampSchema.nullable().default(null),
   /** The local date of completion, which stays fixed when the time zone changes. */
   completedOn: dateSchema.nullable().default(null),
+  /** The local time of completion. Imported tasks lack it. */
+  completedTime: timeSchema.nullable().default(null),
 });
 
 export const subTaskFieldsSchema = z.object({

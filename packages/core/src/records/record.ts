@@ -11,7 +11,7 @@ export type Fields<E extends Entity> = z.output<(typeof entitySchemas)[E]>;
 export type FieldsInput<E extends Entity> = z.input<(typeof entitySchemas)[E]>;
 export type EntityRecord<E extends Entity> = Envelope & Fields<E>;
 
-export type Task = EntityRecord<'task'> & Fields<'completion'>;
+export type Task = EntityRecord<'task'> & Omit<Fields<'completion'>, 'completedTime'>;
 export type SubTask = EntityRecord<'subTask'>;
 export type Attachment = EntityRecord<'attachment'>;
 export type Category = EntityRecord<'category'>;

@@ -52,7 +52,11 @@ export const tasks = sqliteTable('tasks', {
   searchText: text('search_text').notNull(),
 });
 
-export const completions = sqliteTable('completions', { ...envelopeColumns, ...completionColumns });
+export const completions = sqliteTable('completions', {
+  ...envelopeColumns,
+  ...completionColumns,
+  completedTime: text('completed_time'),
+});
 
 /** Read-only: triggers derive it from `tasks.tagIds`. */
 export const taskTags = sqliteTable('task_tags', {

@@ -1,4 +1,4 @@
-import { type CalendarDate, type Clock, toWallClock } from '@fernday/core/dates';
+import { type CalendarDate, type Clock, type TimeOfDay, toWallClock } from '@fernday/core/dates';
 import type { Entity, Fields, FieldsInput, parseFields } from '@fernday/core/records';
 import { getNextUpdatedAt, isGeneratedVersion } from '@fernday/core/versions';
 import { chunk, isEqual } from 'es-toolkit';
@@ -28,6 +28,7 @@ export type Transaction = {
   /** The device time at the start of the transaction. */
   now: number;
   today: CalendarDate;
+  timeOfDay: TimeOfDay;
   createId(): string;
   /** Includes tombstones. */
   getRecord<E extends Entity>(entity: E, id: string): Promise<StoredRecord<E> | undefined>;
@@ -74,6 +75,7 @@ function getChangedFields(
 export function createTransaction(context: TransactionContext): Transaction {
   const { orm, clock, createId, parseFields, log } = context;
   const now = clock.getNow();
+  const wallClock = toWallClock(now, clock.getTimeZone());
   let serverNow: number | undefined;
 
   async function writeBatch(
@@ -128,7 +130,8 @@ export function createTransaction(context: TransactionContext): Transaction {
   return {
     orm,
     now,
-    today: toWallClock(now, clock.getTimeZone()).date,
+    today: wallClock.date,
+    timeOfDay: wallClock.time,
     createId,
     getRecord: async (entity, id) => (await selectRecordsById(orm, entity, [id]))[0],
     putRecords: (entity, inputs, options) =>

@@ -10,3 +10,8 @@ export function formatDuration(durationMin: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** Returns "67%", or a dash when `total` is 0. */
+export function formatPercentage(count: number, total: number): string {
+  return total === 0 ? '—' : `${Math.round((count / total) * 100)}%`;
+}

@@ -13,11 +13,17 @@ export async function completeTasks(
   transaction: Transaction,
   taskIds: readonly string[],
 ): Promise<CompletedTask[]> {
-  const { orm, now, today } = transaction;
+  const { orm, now, today, timeOfDay } = transaction;
   const openTasks = (await getTasks(orm, taskIds)).filter((task) => task.status === 'open');
   await transaction.putRecords(
     'completion',
-    openTasks.map(({ id }) => ({ id, status: 'done', completedAt: now, completedOn: today })),
+    openTasks.map(({ id }) => ({
+      id,
+      status: 'done',
+      completedAt: now,
+      completedOn: today,
+      completedTime: timeOfDay,
+    })),
   );
 
   const completedTasks: CompletedTask[] = [];
@@ -34,7 +40,13 @@ export async function reopenTasks(
 ): Promise<void> {
   await transaction.updateRecords(
     'completion',
-    taskIds.map((id) => ({ id, status: 'open', completedAt: null, completedOn: null })),
+    taskIds.map((id) => ({
+      id,
+      status: 'open',
+      completedAt: null,
+      completedOn: null,
+      completedTime: null,
+    })),
   );
   await reconcileSuccessors(transaction);
 }

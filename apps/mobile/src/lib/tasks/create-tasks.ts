@@ -1,6 +1,6 @@
 import { addDays, type CalendarDate } from '@fernday/core/dates';
 import { deriveRepeatRuleId, deriveSeriesId } from '@fernday/core/ids';
-import type { Fields, FieldsInput } from '@fernday/core/records';
+import type { FieldsInput } from '@fernday/core/records';
 import { countOccurrencesMade, nextDueDate, type RepeatPattern } from '@fernday/core/repeats';
 import { createSchedule, createSortOrder, SORT_ORDER_GAP } from '@fernday/core/tasks';
 import { omit, pick } from 'es-toolkit';
@@ -34,7 +34,7 @@ export type TaskDraft = OptionalId &
     subTasks?: SubTaskDraft[];
     reminders?: ReminderDraft[];
     /** Creates the task as done. */
-    completion?: Omit<Fields<'completion'>, 'status'> | null;
+    completion?: Omit<FieldsInput<'completion'>, 'status'> | null;
   };
 
 /** Returns the first date from `today` on that matches `pattern`. */

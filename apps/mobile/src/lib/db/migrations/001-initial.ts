@@ -55,7 +55,8 @@ CREATE INDEX tasks_deleted ON tasks (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE TABLE completions (${ENVELOPE_COLUMNS},
   status TEXT NOT NULL,
   completed_at INTEGER,
-  completed_on TEXT
+  completed_on TEXT,
+  completed_time TEXT
 );
 CREATE INDEX completions_deleted ON completions (deleted_at) WHERE deleted_at IS NOT NULL;
 

@@ -1,0 +1,2 @@
+export * from './on-time';
+export * from './routine';
