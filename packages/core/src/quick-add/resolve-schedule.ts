@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, type WallClock } from '../dates';
-import { nextDueDate, type RepeatPattern } from '../repeats';
+import { getFirstDueDate, type RepeatPattern } from '../repeats';
 import { addPeriod } from './recognizers/amounts';
 import { NIGHT_TIME } from './recognizers/day-part';
 import { mergeValues } from './select-phrases';
@@ -30,10 +30,7 @@ function resolveRepeatEnd(
 }
 
 function resolveRepeat(repeat: RepeatPattern, values: PhraseValues, now: WallClock): Schedule {
-  const startDate = values.dueDate ?? now.date;
-  // The interval counts from the first matching day, so it plays no part in finding that day.
-  const dueDate =
-    nextDueDate({ ...repeat, interval: 1, startDate }, addDays(startDate, -1)) ?? startDate;
+  const dueDate = getFirstDueDate(repeat, values.dueDate ?? now.date);
   return {
     dueDate,
     dueTime: values.dueTime ?? values.impliedTime,
