@@ -103,6 +103,8 @@ const config: ExpoConfig = {
       monochromeImage: `${IMAGES}/adaptive-icon.png`,
       backgroundColor: BRAND_COLOR,
     },
+    // WorkManager holds a wake lock while it runs the background refresh and the widget updates.
+    permissions: ['android.permission.WAKE_LOCK'],
     // Libraries declare these for features that the app does not use. DETECT_SCREEN_CAPTURE must
     // stay: on Android 14 and later, expo-screen-capture needs it as soon as it loads.
     blockedPermissions: [

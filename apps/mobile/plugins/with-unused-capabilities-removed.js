@@ -1,6 +1,6 @@
 const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 
-/** The notification and widget plugins always declare remote push and Live Activities on iOS. */
+/** Other plugins always declare remote push, Live Activities and background fetch on iOS. */
 module.exports = function withUnusedCapabilitiesRemoved(config) {
   config = withEntitlementsPlist(config, (mod) => {
     delete mod.modResults['aps-environment'];
@@ -9,6 +9,9 @@ module.exports = function withUnusedCapabilitiesRemoved(config) {
   return withInfoPlist(config, (mod) => {
     delete mod.modResults.NSSupportsLiveActivities;
     delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes.filter(
+      (mode) => mode !== 'fetch',
+    );
     return mod;
   });
 };

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
 import { parseResponse } from '@/lib/platform/notifications/parse-notification';
+import { HAS_BACKGROUND_ACTIONS } from '@/lib/platform/notifications/system';
 import { applyReminderAction } from '@/lib/reminders/commands';
 import type { Services } from '@/lib/services/services';
 
@@ -39,8 +40,7 @@ export async function registerBackgroundTasks(services: Services): Promise<void>
     handleNotificationAction(services, data),
   );
 
-  await Promise.all([
-    BackgroundTask.registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_INTERVAL_MIN }),
-    Notifications.registerTaskAsync(NOTIFICATION_ACTION_TASK),
-  ]);
+  // iOS rejects this registration in an app that has no remote notifications.
+  if (HAS_BACKGROUND_ACTIONS) await Notifications.registerTaskAsync(NOTIFICATION_ACTION_TASK);
+  await BackgroundTask.registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_INTERVAL_MIN });
 }

@@ -1,3 +1,4 @@
+import { loadDeferredModule } from '@/deferred/load';
 import type { Command } from '@/lib/db/database';
 import { refreshReminders } from '@/lib/reminders/refresh-reminders';
 import type { Services } from '@/lib/services/services';
@@ -19,6 +20,9 @@ export async function runInBackground(
   try {
     await loadSettings();
     if (command) await (await services.getDatabase()).write(command);
+    // The system can end the task during a slow sync, so the local work is also done before it.
+    await refreshRemindersAndWidgets(services);
+    await (await loadDeferredModule()).syncInBackground(services);
     await refreshRemindersAndWidgets(services);
     return true;
   } catch (error) {

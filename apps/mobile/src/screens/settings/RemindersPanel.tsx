@@ -51,7 +51,7 @@ export function RemindersPanel(): ReactNode {
         <DateTimeRow
           mode="time"
           icon="sunny-outline"
-          label="All-day reminder time"
+          label="All-day reminders"
           value={allDayReminderTime}
           onChange={(time) => saveSettings({ allDayReminderTime: time })}
         />

@@ -5,8 +5,10 @@ import { getPermissionsAsync } from 'expo-notifications';
 import type { NotificationProblem } from './notifier.types';
 import { registerCategories } from './register-categories';
 
+/** iOS runs no background task for a button, so a terminated app must open to apply it. */
+export const HAS_BACKGROUND_ACTIONS: boolean = false;
+
 export function configureSystem(): Promise<void> {
-  // iOS runs no background task for a button, so a terminated app must open to apply it.
   return registerCategories({ opensAppToForeground: true });
 }
 
