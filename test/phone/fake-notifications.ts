@@ -98,4 +98,6 @@ export const dismissNotificationAsync = async (id) => system.presented.delete(id
 export const setNotificationCategoryAsync = async (id, actions) =>
   system.categories.set(id, actions);
 export const setNotificationHandler = jest.fn();
-export const registerTaskAsync = jest.fn(async () => null);
+export const registerTaskAsync = jest.fn(async () => {
+  if (Platform.OS === 'ios') throw new Error('Background remote notifications are not configured.');
+});
