@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 /**
  * Shows a new value at once, until the stored `record` is replaced by a fresh read or `saveValue`
- * resolves with false.
+ * resolves with false. `record` must contain its version: the query cache reuses an equal object.
  */
 export function useOptimisticValue<Value>(
   record: object,

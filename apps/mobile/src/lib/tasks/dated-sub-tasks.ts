@@ -8,6 +8,7 @@ import { IS_OPEN } from './conditions';
 
 export type DatedSubTask = {
   id: string;
+  updatedAt: number;
   title: string;
   dueDate: CalendarDate;
   dueTime: TimeOfDay | null;
@@ -28,6 +29,7 @@ export async function listDatedSubTasks(
   return orm
     .select({
       id: subTasks.id,
+      updatedAt: subTasks.updatedAt,
       title: subTasks.title,
       dueDate: sql<CalendarDate>`${subTasks.dueDate}`,
       dueTime: subTasks.dueTime,

@@ -31,6 +31,8 @@ export type TaskSummary = Pick<Task, (typeof TASK_FIELDS)[number]> & {
   attachmentCount: number;
   /** The id of the task's first image attachment. */
   imageId: string | null;
+  /** Distinguishes a task that was completed and reopened from one that never changed. */
+  completionUpdatedAt: number | null;
 };
 
 /** One section of a list: which tasks it holds, and in which order. */
@@ -51,6 +53,8 @@ const LIVE_CHILDREN = sql.raw('child where child.task_id = tasks.id and child.de
 
 const SUMMARY_COLUMNS = {
   ...pick(getTableColumns(tasks), TASK_FIELDS),
+  completionUpdatedAt: sql<number | null>`(select updated_at from completions
+    where completions.id = tasks.id)`,
   notesPreview: sql<string>`substr(${tasks.notes}, 1, 160)`,
   subTaskCount: sql<number>`(select count(*) from sub_tasks ${LIVE_CHILDREN})`,
   doneSubTaskCount: sql<number>`(select count(*) from sub_tasks ${LIVE_CHILDREN} and child.done)`,

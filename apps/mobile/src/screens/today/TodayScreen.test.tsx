@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
+import { reopenTasks } from '@/lib/tasks/complete-tasks';
 import { getTask } from '@/lib/tasks/queries';
 import { openTestDatabase } from '@test/device/test-database';
 import { renderApp } from '@test/phone/render-app';
@@ -80,4 +81,14 @@ test('a late tick offers Skip missed, which advances the series to today', async
   fireEvent.press(await screen.findByText('Skip missed'));
 
   expect(await screen.findByText('Skipped to Today')).toBeOnTheScreen();
+});
+
+test('a task that is reopened before the list reloads shows as unticked', async () => {
+  const { database, readTask } = await renderToday();
+  const { id } = await readTask();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Buy milk' }));
+  await act(() => database.write((transaction) => reopenTasks(transaction, [id])));
+
+  expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
 });
