@@ -7,6 +7,7 @@ import { RowGroup } from './RowGroup';
 export type MenuItem = {
   label: string;
   icon: IconName;
+  labelColor?: string;
   isDestructive?: boolean;
   onPress: () => void;
 };
