@@ -5,12 +5,16 @@ import { type CreateSessionResponse, SYNC_LIMITS } from '@fernday/core';
 import type { Backend } from '@/lib/api/backend';
 
 import { createMemoryAccountBackend, type MemoryAccountBackend } from './accounts';
+import { createMemoryAttachmentBackend } from './attachments';
+import { createMemoryBackupBackend } from './backups';
 import { addFaultInjection, type FaultControls } from './faults';
 import { createMaintenance, type Maintenance } from './maintenance';
 import type { MemoryStore } from './store';
 import { createMemorySyncBackend } from './sync';
 
 export * from './faults';
+
+const SERVER_URL = 'https://fernday.test';
 
 export type MemoryBackend = Backend &
   FaultControls &
@@ -30,10 +34,12 @@ export function createMemoryBackend(options: MemoryBackendOptions = {}): MemoryB
 
   return {
     ...addFaultInjection({
-      serverUrl: 'https://fernday.test',
+      serverUrl: SERVER_URL,
       ...accountBackend,
+      ...createMemoryAttachmentBackend(store, SERVER_URL),
+      ...createMemoryBackupBackend(store),
       ...createMemorySyncBackend(store, pageSize),
-    } as Backend),
+    }),
     ...createMaintenance(store),
     authorizeDevice,
     signIn: (email = `${randomUUID()}@example.com`, deviceName = 'Test device') =>

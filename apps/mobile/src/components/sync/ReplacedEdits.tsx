@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useCategories } from '@/lib/categories/useCategories';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
-import { formatTimestamp } from '@/lib/format/timestamp';
+import { useTimestampFormatter } from '@/lib/format/useTimestampFormatter';
 import {
   type ComparedEdit,
   type Difference,
@@ -17,7 +17,7 @@ import {
   restoreDifference,
 } from '@/lib/sync/replaced-edits';
 import { useTags } from '@/lib/tags/useTags';
-import { useCurrentTime } from '@/lib/time/current-time';
+import { useToday } from '@/lib/time/current-time';
 
 import { describeDifference } from './describe-difference';
 
@@ -36,8 +36,8 @@ export function ReplacedEdits({ taskId }: { taskId: string }): ReactNode {
 function ReplacedEditPanel({ comparedEdit }: { comparedEdit: ComparedEdit }): ReactNode {
   const { edit, differences } = comparedEdit;
   const { runCommand } = useCommandRunner();
-  const now = useCurrentTime();
-  const context = { today: now.date, categories: useCategories(), tags: useTags() };
+  const formatTimestamp = useTimestampFormatter();
+  const context = { today: useToday(), categories: useCategories(), tags: useTags() };
 
   function dismissEdit(): void {
     void runCommand(
@@ -84,7 +84,7 @@ function ReplacedEditPanel({ comparedEdit }: { comparedEdit: ComparedEdit }): Re
     >
       <Text variant="detail" color="quiet">
         Two devices changed this task, and the later change was kept (
-        {formatTimestamp(edit.createdAt, now)}). The other version had:
+        {formatTimestamp(edit.createdAt)}). The other version had:
       </Text>
       <RowGroup>{differences.map(renderDifference)}</RowGroup>
     </Panel>

@@ -11,9 +11,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { getErrorMessage } from '@/lib/api/backend-error';
 import { showDialog } from '@/lib/feedback/dialog';
 import { showErrorToast } from '@/lib/feedback/error-toast';
-import { formatTimestamp } from '@/lib/format/timestamp';
+import { useTimestampFormatter } from '@/lib/format/useTimestampFormatter';
 import { useSyncClient } from '@/lib/sync/useSyncClient';
-import { useCurrentTime } from '@/lib/time/current-time';
 
 export function DevicesSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { callBackend } = useSyncClient().session;
@@ -56,7 +55,7 @@ type DeviceRowProps = { device: DeviceSession; onSignedOut: () => Promise<unknow
 function DeviceRow({ device, onSignedOut }: DeviceRowProps): ReactNode {
   const { id, deviceName, isCurrent, lastSeenAt } = device;
   const { callBackend } = useSyncClient().session;
-  const now = useCurrentTime();
+  const formatTimestamp = useTimestampFormatter();
   const revocation = useMutation({
     mutationFn: () => callBackend((backend, credentials) => backend.revokeSession(credentials, id)),
     onSuccess: onSignedOut,
@@ -75,7 +74,7 @@ function DeviceRow({ device, onSignedOut }: DeviceRowProps): ReactNode {
   return (
     <Row
       label={deviceName}
-      description={isCurrent ? 'This device' : `Last active: ${formatTimestamp(lastSeenAt, now)}`}
+      description={isCurrent ? 'This device' : `Last active: ${formatTimestamp(lastSeenAt)}`}
       control={
         !isCurrent && (
           <Button

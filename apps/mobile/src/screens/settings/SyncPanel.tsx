@@ -6,14 +6,13 @@ import { Row, type RowProps } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { formatCount } from '@/lib/format/quantities';
-import { formatTimestamp } from '@/lib/format/timestamp';
+import { useTimestampFormatter } from '@/lib/format/useTimestampFormatter';
 import { lastSyncedAt } from '@/lib/sync/checkpoint';
 import { useManualSync } from '@/lib/sync/manual-sync';
 import { countUnreadableRecords } from '@/lib/sync/pulled-records';
 import type { SyncStatus } from '@/lib/sync/sync-client';
 import { usePendingCount, useRejectedCount } from '@/lib/sync/useOutboxCounts';
 import { useAccount, useSyncStatus } from '@/lib/sync/useSyncClient';
-import { useCurrentTime } from '@/lib/time/current-time';
 
 export function SyncPanel(): ReactNode {
   return useAccount() && <SignedInSyncPanel />;
@@ -24,7 +23,7 @@ function SignedInSyncPanel(): ReactNode {
   const { runManualSync } = useManualSync();
   const pendingCount = usePendingCount();
   const rejectedCount = useRejectedCount();
-  const now = useCurrentTime();
+  const formatTimestamp = useTimestampFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { data: { syncedAt, unreadableCount = 0 } = {} } = useLiveQuery({
     queryKey: ['syncSummary'],
@@ -42,7 +41,7 @@ function SignedInSyncPanel(): ReactNode {
         <Row
           icon="time-outline"
           label="Last synced"
-          value={syncedAt ? formatTimestamp(syncedAt, now) : 'Not yet'}
+          value={syncedAt ? formatTimestamp(syncedAt) : 'Not yet'}
         />
         {rejectedCount > 0 && (
           <Row
