@@ -11,7 +11,7 @@ import {
   unreadableRecords,
 } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
-import { INITIAL_CHECKPOINT, lastSyncedAt, syncCheckpoint } from '@/lib/sync/checkpoint';
+import { INITIAL_CHECKPOINT, syncCheckpoint } from '@/lib/sync/checkpoint';
 import { startFullUpload } from '@/lib/sync/resets';
 import { purgedTasks, revivedTasks, unconfirmedRecords } from '@/lib/sync/tables';
 
@@ -51,7 +51,6 @@ export async function prepareForNewAccount(transaction: Transaction): Promise<vo
   await transaction.orm.delete(syncOps);
   await startFullUpload(transaction);
   await syncCheckpoint.write(transaction, INITIAL_CHECKPOINT);
-  await lastSyncedAt.write(transaction, null);
 }
 
 export async function deleteAllRows(transaction: Transaction): Promise<void> {

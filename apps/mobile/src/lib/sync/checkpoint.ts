@@ -1,15 +1,21 @@
 import { defineDeviceValue } from '@/lib/db/device-state';
+import type { Transaction } from '@/lib/db/transaction';
 
-export type SyncCheckpoint = {
+type SyncCheckpoint = {
+  /** Commits in the same transaction as the page that it follows. */
   cursor: string | null;
-  /** True from the first page of a pull until the repairs that follow its last page. */
-  isPullIncomplete: boolean;
+  /** The device time of the last finished pull. */
+  syncedAt: number | null;
 };
 
-export const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, isPullIncomplete: false };
+export const INITIAL_CHECKPOINT: SyncCheckpoint = { cursor: null, syncedAt: null };
 
-/** Commits in the same transaction as the page that it describes. */
 export const syncCheckpoint = defineDeviceValue('syncCheckpoint', INITIAL_CHECKPOINT);
 
-/** The device time of the last finished sync with the current account. */
-export const lastSyncedAt = defineDeviceValue<number | null>('lastSyncedAt', null);
+export async function updateCheckpoint(
+  transaction: Transaction,
+  patch: Partial<SyncCheckpoint>,
+): Promise<void> {
+  const checkpoint = await syncCheckpoint.read(transaction.orm);
+  await syncCheckpoint.write(transaction, { ...checkpoint, ...patch });
+}

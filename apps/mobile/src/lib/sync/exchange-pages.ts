@@ -7,7 +7,7 @@ import { clockOffsetMs } from '@/lib/db/device-state';
 import type { Orm } from '@/lib/db/orm';
 import type { Transaction } from '@/lib/db/transaction';
 
-import { syncCheckpoint } from './checkpoint';
+import { syncCheckpoint, updateCheckpoint } from './checkpoint';
 import { MAX_BATCH_OP_COUNT, type OutboxBatch, readOutboxBatch } from './outbox-batches';
 import { applyPushResults } from './outbox-updates';
 import { deleteUnreadableRecords, storePulledRecords } from './pulled-records';
@@ -36,7 +36,7 @@ async function applyPage(transaction: Transaction, batch: OutboxBatch, page: Pag
     await storePulledRecords(orm, page.records);
     if (await isResyncInProgress(orm)) await confirmRecords(orm, page.records);
   }
-  await syncCheckpoint.write(transaction, { cursor: page.cursor, isPullIncomplete: true });
+  await updateCheckpoint(transaction, { cursor: page.cursor });
   await clockOffsetMs.write(transaction, page.serverTime - page.receivedAt);
 }
 

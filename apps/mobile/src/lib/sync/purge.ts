@@ -5,11 +5,10 @@ import { and, eq, lt, not, type SQL, sql } from 'drizzle-orm';
 
 import { accountLink } from '@/lib/account/account-link';
 import { clockOffsetMs } from '@/lib/db/device-state';
-import { isAnyOf } from '@/lib/db/orm';
+import { isAnyOf, type Orm } from '@/lib/db/orm';
 import { entityTables, replacedEdits, syncOps, tasks } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 
-import { syncCheckpoint } from './checkpoint';
 import { hasQueuedOp } from './outbox-updates';
 import { purgedTasks } from './tables';
 import { TASK_CHILDREN } from './task-children';
@@ -26,6 +25,18 @@ const HAS_NO_UNSENT_CHILD = and(
 function isExpiredTombstone(entity: Entity, cutoff: number): SQL | undefined {
   const { deletedAt, updatedAt } = entityTables[entity];
   return and(lt(deletedAt, cutoff), lt(updatedAt, cutoff));
+}
+
+/** The purge runs after every sync, and this one statement usually ends it. */
+async function hasPurgeCandidates(orm: Orm, cutoff: number): Promise<boolean> {
+  const queries = [
+    ...Object.values(entityTables).map(
+      (table) => sql`select 1 from ${table} where deleted_at < ${cutoff}`,
+    ),
+    sql`select 1 from ${replacedEdits} where created_at < ${cutoff}`,
+  ];
+  const rows = await orm.values(sql`${sql.join(queries, sql` union all `)} limit 1`);
+  return rows.length > 0;
 }
 
 /** Deletes the matching rows and their ops, and returns their ids. */
@@ -66,12 +77,10 @@ async function purgeTasks(transaction: Transaction, condition: SQL | undefined):
  */
 export async function purgeExpiredRecords(transaction: Transaction): Promise<void> {
   const { orm, now } = transaction;
-  const link = await accountLink.read(orm);
-  const { isPullIncomplete } = await syncCheckpoint.read(orm);
-  // The rest of the pull may revive a tombstone.
-  if (isPullIncomplete && link?.status !== 'signedOut') return;
-
   const cutoff = now + (await clockOffsetMs.read(orm)) - TOMBSTONE_RETENTION_DAYS * DAY_MS;
+  if (!(await hasPurgeCandidates(orm, cutoff))) return;
+
+  const link = await accountLink.read(orm);
   const isSent = (entity: Entity): SQL | undefined => (link ? not(hasQueuedOp(entity)) : undefined);
 
   await purgeTasks(
@@ -82,4 +91,10 @@ export async function purgeExpiredRecords(transaction: Transaction): Promise<voi
     await deleteRows(transaction, entity, and(isExpiredTombstone(entity, cutoff), isSent(entity)));
   }
   await deleteRows(transaction, 'replacedEdit', lt(replacedEdits.createdAt, cutoff));
+}
+
+/** A signed-in device purges after each finished pull instead, when it knows the server's time. */
+export async function purgeWhileSignedOut(transaction: Transaction): Promise<void> {
+  const link = await accountLink.read(transaction.orm);
+  if (link?.status !== 'signedIn') await purgeExpiredRecords(transaction);
 }

@@ -57,6 +57,12 @@ export async function storeMissingChildren(
   }
 }
 
-export async function markChildrenDownloaded(orm: Orm, taskIds: string[]): Promise<void> {
-  await orm.delete(purgedTasks).where(isAnyOf(purgedTasks.id, taskIds));
+/** A child that arrived after this device's purge may since have been purged on the server. */
+export async function markPurgedTasksRevived(orm: Orm, taskIds: string[]): Promise<void> {
+  const isListed = isAnyOf(purgedTasks.id, taskIds);
+  await orm
+    .insert(revivedTasks)
+    .select(orm.select().from(purgedTasks).where(isListed))
+    .onConflictDoNothing();
+  await orm.delete(purgedTasks).where(isListed);
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from '@/lib/db/transaction';
 import { reconcileSuccessors } from '@/lib/tasks/reconcile-successors';
 
-import { lastSyncedAt, syncCheckpoint } from './checkpoint';
+import { updateCheckpoint } from './checkpoint';
 import { exchangePages, type SyncContext } from './exchange-pages';
 import { hasPendingOps } from './outbox-status';
 import { purgeExpiredRecords } from './purge';
@@ -9,7 +9,7 @@ import { finishResync, isResyncInProgress } from './resets';
 import {
   enqueueChildrenOfRevivedTasks,
   listTasksMissingChildren,
-  markChildrenDownloaded,
+  markPurgedTasksRevived,
   storeMissingChildren,
 } from './revived-tasks';
 
@@ -27,7 +27,7 @@ async function downloadMissingChildren(context: SyncContext): Promise<void> {
     );
     cursor = page.hasMore ? page.cursor : null;
   } while (cursor !== null);
-  await context.write(({ orm }) => markChildrenDownloaded(orm, taskIds));
+  await context.write(({ orm }) => markPurgedTasksRevived(orm, taskIds));
 }
 
 /** The repairs that need all of the server's records. Running them again changes nothing. */
@@ -36,11 +36,8 @@ async function finishPull(transaction: Transaction): Promise<void> {
   if (await isResyncInProgress(orm)) await finishResync(transaction);
   await reconcileSuccessors(transaction);
   await enqueueChildrenOfRevivedTasks(orm);
-
-  const checkpoint = await syncCheckpoint.read(orm);
-  await syncCheckpoint.write(transaction, { ...checkpoint, isPullIncomplete: false });
-  await lastSyncedAt.write(transaction, now);
   await purgeExpiredRecords(transaction);
+  await updateCheckpoint(transaction, { syncedAt: now });
 }
 
 /** Syncs until the pull is finished and only rejected ops remain. It may be interrupted anywhere. */

@@ -9,7 +9,7 @@ import { useServices } from '@/lib/services/services';
 import { useToday } from '@/lib/time/current-time';
 
 import { useManualSync } from './manual-sync';
-import { purgeExpiredRecords } from './purge';
+import { purgeWhileSignedOut } from './purge';
 import { startSyncScheduler, type SyncScheduler } from './scheduler';
 import type { SyncClient } from './sync-client';
 import { useAccount, useSyncClient } from './useSyncClient';
@@ -46,8 +46,8 @@ export function useSyncRuntime(): void {
   }, [client]);
 
   useEffect(() => {
-    // A purge that fails runs again after the next sync or launch.
-    database.write(purgeExpiredRecords).catch(noop);
+    // A purge that fails runs again on the next day or launch.
+    database.write(purgeWhileSignedOut).catch(noop);
   }, [database, today]);
 
   useEffect(() => {

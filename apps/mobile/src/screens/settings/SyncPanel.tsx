@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { formatCount } from '@/lib/format/quantities';
 import { useTimestampFormatter } from '@/lib/format/useTimestampFormatter';
-import { lastSyncedAt } from '@/lib/sync/checkpoint';
+import { syncCheckpoint } from '@/lib/sync/checkpoint';
 import { useManualSync } from '@/lib/sync/manual-sync';
 import { countUnreadableRecords } from '@/lib/sync/pulled-records';
 import type { SyncStatus } from '@/lib/sync/sync-client';
@@ -29,7 +29,7 @@ function SignedInSyncPanel(): ReactNode {
     queryKey: ['syncSummary'],
     tables: ['deviceState'],
     query: async (orm) => ({
-      syncedAt: await lastSyncedAt.read(orm),
+      ...(await syncCheckpoint.read(orm)),
       unreadableCount: await countUnreadableRecords(orm),
     }),
   });
