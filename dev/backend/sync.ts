@@ -65,8 +65,8 @@ function syncAccount(
     serverTime: now,
     reset: null,
     rejections: [...rejections, ...merge.rejections],
-    records: uniqBy([...page, ...merge.winners, ...merge.replacedEdits], formatRecordKey).map((version) =>
-      pick(version, ['entity', 'entityId', 'opId', 'payload']),
+    records: uniqBy([...page, ...merge.winners, ...merge.replacedEdits], formatRecordKey).map(
+      (version) => pick(version, ['entity', 'entityId', 'opId', 'payload']),
     ),
     cursor: formatCursor(state, hasMore ? page.at(-1)!.seq : state.headSeq),
     hasMore,
