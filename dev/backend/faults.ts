@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit';
 import type { Backend } from '@/lib/api/backend';
 import { BackendError, createUnreachableError } from '@/lib/api/backend-error';
 
-export type MethodName = Exclude<keyof Backend, 'serverUrl'>;
+export type MethodName = Exclude<keyof Backend, 'serverUrl' | 'prepareOps'>;
 
 /** Intercepts one call. `sendCall` delivers it to the backend and resolves with the response. */
 export type Fault = (sendCall: () => Promise<unknown>, method: MethodName) => Promise<unknown>;
@@ -43,7 +43,7 @@ export function addFaultInjection(backend: Backend): Backend & FaultControls {
   let standingFault: Fault | null = null;
 
   const connection = mapValues(backend, (member, name) => {
-    if (typeof member !== 'function') return member;
+    if (typeof member !== 'function' || name === 'prepareOps') return member;
     return (...args: unknown[]) => {
       const fault = queuedFaults.length > 0 ? queuedFaults.shift() : standingFault;
       const sendCall = (): Promise<unknown> => Reflect.apply(member, backend, args);

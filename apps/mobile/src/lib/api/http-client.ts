@@ -1,7 +1,7 @@
 import { errorResponseSchema } from '@fernday/core/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { attempt } from 'es-toolkit';
-import { gzipSync, strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 
 import { BackendError, createCanceledError, createUnreachableError } from './backend-error';
@@ -18,14 +18,6 @@ export type HttpClient = {
   /** Resolves with the response body, parsed by `schema`. Rejects with a `BackendError`. */
   sendRequest<T>(request: HttpRequest, schema: z.ZodType<T>): Promise<T>;
 };
-
-/** Returns the `data` and `headers` of a request that sends `json` compressed. */
-export function createGzipBody(json: string): Pick<HttpRequest, 'data' | 'headers'> {
-  return {
-    data: gzipSync(strToU8(json), { level: 1 }),
-    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-  };
-}
 
 /** A request for binary data also receives its error body as bytes. */
 function decodeErrorBody(data: unknown): unknown {

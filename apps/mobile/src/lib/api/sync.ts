@@ -1,6 +1,7 @@
 import {
   changesResponseSchema,
   SYNC_LIMITS,
+  type SyncOp,
   type SyncRecord,
   syncRecordSchema,
   type SyncRequest,
@@ -8,13 +9,16 @@ import {
   syncResponseSchema,
 } from '@fernday/core/contract';
 import { isPlainObject } from 'es-toolkit';
+import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 
-import { createGzipBody, type Credentials, type HttpClient } from './http-client';
+import type { Credentials, HttpClient } from './http-client';
 
 export type SyncBackend = {
   /** Pushes `request.ops` and pulls one page. */
   exchangeChanges(credentials: Credentials, request: SyncRequest): Promise<SyncResponse>;
+  /** Optionally encodes `ops` ahead of the `exchangeChanges` call that sends the same array. */
+  prepareOps?(ops: SyncOp[]): void;
   /** Resolves with true once records exist after `cursor`, or with false when the poll expires. */
   waitForChanges(credentials: Credentials, cursor: string): Promise<boolean>;
 };
@@ -28,12 +32,39 @@ const responseSchema = syncResponseSchema.extend({
   records: z.array(syncRecordSchema.extend({ payload: payloadSchema })),
 });
 
+function compressText(text: string): Uint8Array {
+  return gzipSync(strToU8(text), { level: 1 });
+}
+
+const compressedOpsCache = new WeakMap<SyncOp[], Uint8Array>();
+
+function compressOps(ops: SyncOp[]): Uint8Array {
+  const bytes = compressedOpsCache.get(ops) ?? compressText(`{"ops":${JSON.stringify(ops)},`);
+  compressedOpsCache.set(ops, bytes);
+  return bytes;
+}
+
+/**
+ * Returns two gzip members, which decompress to one JSON object (RFC 1952, section 2.2). This lets
+ * the ops be compressed before the previous response has delivered the cursor.
+ */
+function compressRequest({ ops, ...otherFields }: SyncRequest): Uint8Array {
+  const head = compressOps(ops);
+  const tail = compressText(JSON.stringify(otherFields).slice('{'.length));
+  const body = new Uint8Array(head.length + tail.length);
+  body.set(head);
+  body.set(tail, head.length);
+  return body;
+}
+
 export function createSyncBackend({ sendRequest }: HttpClient): SyncBackend {
   return {
+    prepareOps: compressOps,
     exchangeChanges(credentials, request) {
-      const body = createGzipBody(JSON.stringify(request));
+      const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+      const data = compressRequest(request);
       return sendRequest(
-        { method: 'POST', url: '/sync', credentials, timeout: SYNC_TIMEOUT_MS, ...body },
+        { method: 'POST', url: '/sync', headers, data, credentials, timeout: SYNC_TIMEOUT_MS },
         responseSchema,
       );
     },

@@ -20,6 +20,7 @@ export type SyncContext = {
   read<T>(query: (orm: Orm) => Promise<T>): Promise<T>;
   /** Rejects without writing once the session has ended. */
   write<T>(command: Command<T>): Promise<T>;
+  prepareOps?(ops: SyncOp[]): void;
   requestPage(cursor: string | null, ops: SyncOp[]): Promise<Page>;
   onRecordsStored(records: SyncRecord[]): void;
 };
@@ -59,6 +60,7 @@ export async function exchangePages(context: SyncContext): Promise<boolean> {
 
   while (true) {
     const nextBatch = await readBatch(batch.lastSequence);
+    context.prepareOps?.(nextBatch.ops);
     const [error, page] = await request;
     if (!page) {
       if (!hasStatus(error, 413) || batch.ops.length <= 1) throw error;

@@ -82,6 +82,7 @@ export function createSyncClient(options: Omit<SessionOptions, 'emitEvent'>): Sy
         );
         return value;
       },
+      prepareOps: backend.prepareOps,
       async requestPage(cursor, ops) {
         const request = { protocolVersion: SYNC_PROTOCOL_VERSION, deviceId, cursor, ops };
         const response = await backend.exchangeChanges(credentials, request);
