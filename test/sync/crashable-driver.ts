@@ -4,8 +4,6 @@ import type { SqlValue } from '@/lib/db/driver';
 
 import { openSqlJsDriver } from '../device/sql-js-driver';
 
-
-
 /** Opens SQLite behind a driver that can stop working between any two statements. */
 export async function openCrashableDriver() {
   const driver = await openSqlJsDriver();

@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+
+import {
+  DAY_MS,
+  ENTITIES,
+  MINUTE_MS,
+  type SyncRecord,
+  TOMBSTONE_RETENTION_DAYS,
+} from '@fernday/core';
+import { differenceWith, isEqual, noop, uniq } from 'es-toolkit';
+
+import { selectRecords } from '@/lib/db/rows';
+import { syncOps } from '@/lib/db/schema';
+import { syncCheckpoint } from '@/lib/sync/checkpoint';
+
+import { createRandomTask } from './commands';
+import { createEditLog } from './edit-log';
+import { createSimulatedDevice, type SimulatedDevice, type World } from './simulated-device';
+import { createRandom } from '../../bench/support/random';
+import { createEmailAddress, createSyncBody } from '../api';
+import type { BackendHarness } from '../sync/backend-harness';
+
+const START_TIME = Date.parse('2027-01-07T10:00:00Z');
+const STEP_COUNT = 40;
+const MAX_FINAL_ROUND_COUNT = 8;
+
+type StepContext = { world: World; device: SimulatedDevice; dumps: (() => Promise<void>)[] };
+type Step = (context: StepContext) => unknown;
+
+function advanceTime(world: World, durationMs: number) {
+  world.now += durationMs;
+  world.harness.setTime(world.now);
+}
+
+const skipDays: Step = async ({ world }) => {
+  advanceTime(world, world.random.pickItem([1, 16, 31]) * DAY_MS);
+  if (world.random.getBoolean(0.8)) await world.harness.purgeExpiredRecords();
+};
+
+const dumpOrRestoreServer: Step = async ({ world, dumps }) => {
+  const restoreDump = dumps.pop();
+  if (restoreDump) {
+    await restoreDump();
+    world.editLog.recordRestore();
+  } else {
+    dumps.push(await world.harness.createDump());
+  }
+};
+
+const WEIGHTED_STEPS: [number, Step][] = [
+  [50, ({ device }) => device.runCommand()],
+  [12, ({ device }) => device.syncReliably()],
+  [12, ({ device }) => device.syncWithFaults()],
+  [6, ({ device }) => device.crashDuringSync()],
+  [3, ({ device }) => device.purgeRecords()],
+  [3, ({ device }) => device.changeClock()],
+  [1, ({ device }) => device.signOut()],
+  [3, ({ world }) => world.delayedRequests.shift()?.().catch(noop)],
+  [8, skipDays],
+  [2, dumpOrRestoreServer],
+];
+const STEPS = WEIGHTED_STEPS.flatMap(([weight, step]) => Array<Step>(weight).fill(step));
+
+/** Omits tombstones past their retention, and their children, since a purge may come at any time. */
+async function readRetainedRecords({ database }: SimulatedDevice, now: number) {
+  const cutoff = now - TOMBSTONE_RETENTION_DAYS * DAY_MS;
+  const records = [];
+  for (const entity of ENTITIES) {
+    const rows = await database.read((orm) => selectRecords(orm, entity, undefined));
+    const retainedRows = rows.filter((row) => row.deletedAt === null || row.updatedAt > cutoff);
+    records.push(...retainedRows.map((row) => ({ entity, ...row })));
+  }
+  const taskIds = new Set(records.filter(({ entity }) => entity === 'task').map(({ id }) => id));
+  return records.filter((record) => {
+    if (record.entity === 'completion') return taskIds.has(record.id);
+    return !('taskId' in record) || taskIds.has(record.taskId);
+  });
+}
+
+/** Syncs each device in turn, until all have one cursor and an empty outbox. */
+async function syncUntilSettled(devices: SimulatedDevice[]) {
+  for (let round = 0; round < MAX_FINAL_ROUND_COUNT; round++) {
+    const states = [];
+    for (const { database, syncReliably } of devices) {
+      const isSynced = await syncReliably();
+      const { cursor } = await database.read(syncCheckpoint.read);
+      states.push({ isSynced, cursor, opCount: await database.read((orm) => orm.$count(syncOps)) });
+    }
+    const settledState = { isSynced: true, cursor: states[0]!.cursor, opCount: 0 };
+    if (states.every((state) => isEqual(state, settledState))) return;
+  }
+  assert.fail(`The devices still exchange changes after ${MAX_FINAL_ROUND_COUNT} rounds.`);
+}
+
+async function readServerRecords({ harness, email }: World) {
+  const session = await harness.signIn(email);
+  const records: SyncRecord[] = [];
+  let cursor: string | null = null;
+  do {
+    const page = await harness.backend.exchangeChanges(session, {
+      ...createSyncBody([], cursor),
+      ops: [],
+    });
+    records.push(...page.records);
+    cursor = page.hasMore ? page.cursor : null;
+  } while (cursor !== null);
+  return records;
+}
+
+async function assertConvergence(world: World, devices: SimulatedDevice[]) {
+  const [expectedRecords, ...otherRecords] = await Promise.all(
+    devices.map((device) => readRetainedRecords(device, world.now)),
+  );
+  for (const records of otherRecords) {
+    assert.deepEqual(
+      differenceWith(records, expectedRecords!, isEqual),
+      differenceWith(expectedRecords!, records, isEqual),
+    );
+  }
+
+  const occurrences = expectedRecords!.flatMap((record) =>
+    'seriesId' in record && record.seriesId ? [`${record.seriesId}/${record.occurrenceIndex}`] : [],
+  );
+  assert.deepEqual(occurrences, uniq(occurrences));
+  assert.deepEqual(world.editLog.findLostEdits(await readServerRecords(world), world.now), []);
+}
+
+/**
+ * Plays one random history on three devices. Throws unless they and a new fourth device end equal,
+ * no occurrence is duplicated, and no edit is lost.
+ */
+export async function runHistory(harness: BackendHarness, seed: number) {
+  const random = createRandom(seed);
+  const world: World = {
+    harness,
+    random,
+    email: createEmailAddress(),
+    editLog: createEditLog(),
+    now: START_TIME,
+    delayedRequests: [],
+  };
+  harness.setTime(world.now);
+  const allDevices = [];
+  for (const name of 'ABCD') allDevices.push(await createSimulatedDevice(world, `${seed}${name}`));
+  const activeDevices = allDevices.slice(0, 3);
+  const dumps: StepContext['dumps'] = [];
+
+  try {
+    await activeDevices[0]!.runCommand(async (context) => void (await createRandomTask(context)));
+    for (const device of activeDevices) await device.syncReliably();
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+      advanceTime(world, random.pickItem([0, 1, MINUTE_MS]));
+      await random.pickItem(STEPS)({ world, device: random.pickItem(activeDevices), dumps });
+    }
+    await syncUntilSettled(activeDevices);
+    await syncUntilSettled(allDevices.slice(3));
+    await assertConvergence(world, allDevices);
+  } finally {
+    allDevices.forEach((device) => device.close());
+  }
+}
