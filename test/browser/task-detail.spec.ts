@@ -154,8 +154,10 @@ test('a sub-task is renamed and dated in its sheet', async ({ page }) => {
 for (const pointerType of POINTER_TYPES) {
   test(`a ${pointerType} drag reorders sub-tasks`, async ({ page }) => {
     await openTaskDetail(page, { subTasks: [{ title: 'A' }, { title: 'B' }, { title: 'C' }] });
-    const handles = page.getByTestId('sub-tasks').getByTestId('drag-handle');
-    await handles.first().hover();
+    const list = page.getByTestId('sub-tasks');
+    const handles = list.getByTestId('drag-handle');
+    // The list accepts a drag once it has measured its rows and positioned them absolutely.
+    await expect(list.locator('[style*="position: absolute"]')).toHaveCount(3);
 
     await dragPointer(
       page,

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { type ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -23,6 +23,8 @@ type Props<Item> = {
   scrollViewRef: ScrollViewRef;
 };
 
+const FIRST_PAINT_ROW_COUNT = 15;
+
 /** Rows of a `RowGroup` that are reordered by a handle. Offer `getMoveMenuItems` on each too. */
 export function SortableRows<Item extends { id: string }>({
   items,
@@ -31,7 +33,25 @@ export function SortableRows<Item extends { id: string }>({
   scrollViewRef,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
+  // Sortable rows are slow to mount, so the first paint draws one screenful of plain rows.
+  const isSortable = useDeferredValue(true, false);
+
+  function renderRow(item: Item, index: number): ReactNode {
+    const handle = (
+      <View testID="drag-handle" style={styles.handle}>
+        <Icon name="reorder-two-outline" color="outline" />
+      </View>
+    );
+    return (
+      <View key={item.id} style={styles.row}>
+        {renderItem(item, index)}
+        {isSortable ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
+      </View>
+    );
+  }
+
   if (items.length === 0) return null;
+  if (!isSortable) return items.slice(0, FIRST_PAINT_ROW_COUNT).map(renderRow);
   return (
     <Sortable.Grid
       data={items}
@@ -48,16 +68,7 @@ export function SortableRows<Item extends { id: string }>({
         const item = items.find(({ id }) => id === key);
         if (item) onMove(item, toIndex);
       }}
-      renderItem={({ item, index }) => (
-        <View style={styles.row}>
-          {renderItem(item, index)}
-          <Sortable.Handle>
-            <View testID="drag-handle" style={styles.handle}>
-              <Icon name="reorder-two-outline" color="outline" />
-            </View>
-          </Sortable.Handle>
-        </View>
-      )}
+      renderItem={({ item, index }) => renderRow(item, index)}
     />
   );
 }

@@ -1,14 +1,18 @@
 import type { Template } from '@fernday/core/records';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { AddItemRow } from '@/components/ui/AddItemRow';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
+import { Panel } from '@/components/ui/Panel';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
@@ -16,15 +20,20 @@ import { goBack } from '@/lib/navigation/go-back';
 import { createTemplate } from '@/lib/templates/commands';
 import { spacing } from '@/theme/tokens';
 
-import { ItemsPanel } from './ItemsPanel';
+import { ItemRows } from './ItemRows';
 import {
+  appendNewItem,
   getChangedFields,
+  type TemplateFormItem,
   type TemplateFormValues,
   toTemplateFields,
   toTemplateFormValues,
   validateTemplateForm,
 } from './template-form';
 import { TemplateFieldRows } from './TemplateFieldRows';
+
+// The editor renders on each keystroke, and a template can have hundreds of items.
+const MemoizedItemRows = memo(ItemRows);
 
 /** Creates a template when `template` is undefined. */
 export function TemplateEditor({ template }: { template: Template | undefined }): ReactNode {
@@ -47,7 +56,11 @@ export function TemplateEditor({ template }: { template: Template | undefined })
     validate: validateTemplateForm,
     onSubmit: saveTemplate,
   });
-  const { values, errors } = formik;
+  const { values, errors, setFieldValue } = formik;
+  const changeItems = useCallback(
+    (items: TemplateFormItem[]) => void setFieldValue('items', items),
+    [setFieldValue],
+  );
   const changeValues = (patch: Partial<TemplateFormValues>): void =>
     void formik.setValues({ ...values, ...patch });
   // A new template starts with a blank name, which is an error only once the user tries to save.
@@ -95,12 +108,26 @@ export function TemplateEditor({ template }: { template: Template | undefined })
           />
           <TemplateFieldRows values={values} onChange={changeValues} />
         </Card>
-        <ItemsPanel
-          values={values}
-          newItemError={errors.newItemTitle}
-          scrollViewRef={scrollViewRef}
-          onChange={changeValues}
-        />
+        <Panel title="Items">
+          <RowGroup>
+            <MemoizedItemRows
+              items={values.items}
+              scrollViewRef={scrollViewRef}
+              onChange={changeItems}
+            />
+            <AddItemRow
+              noun="item"
+              value={values.newItemTitle}
+              error={errors.newItemTitle}
+              onChangeText={(newItemTitle) => changeValues({ newItemTitle })}
+              onSubmit={() => changeValues(appendNewItem(values))}
+            />
+          </RowGroup>
+          <Text variant="detail" color="quiet">
+            Each item becomes a sub-task. Open one to give it a time, or a day before or after the
+            start.
+          </Text>
+        </Panel>
       </ScreenScrollView>
     </Screen>
   );

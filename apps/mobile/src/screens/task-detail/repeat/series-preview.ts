@@ -2,12 +2,12 @@ import type { CalendarDate } from '@fernday/core/dates';
 import type { RepeatRule, Task } from '@fernday/core/records';
 import {
   countOccurrencesMade,
+  getFirstDueDate,
   getNextOccurrence,
   type Recurrence,
   type RepeatPattern,
 } from '@fernday/core/repeats';
 
-import { getFirstDueDate } from '@/lib/tasks/create-tasks';
 import { hasSameDates } from '@/lib/tasks/set-repeat';
 
 export type SeriesPreview = { rule: Recurrence; nextDates: CalendarDate[] };

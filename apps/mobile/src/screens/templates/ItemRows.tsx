@@ -4,10 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MetadataLine } from '@/components/tasks/MetadataLine';
 import { getAccessibilityActionProps } from '@/components/ui/accessibility-actions';
-import { AddItemRow } from '@/components/ui/AddItemRow';
 import type { MenuItem } from '@/components/ui/Menu';
-import { Panel } from '@/components/ui/Panel';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { getMoveMenuItems, type ScrollViewRef, SortableRows } from '@/components/ui/SortableRows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,18 +13,16 @@ import { formatCount } from '@/lib/format/quantities';
 import { spacing } from '@/theme/tokens';
 
 import { ItemSheet } from './ItemSheet';
-import { appendNewItem, type TemplateFormItem, type TemplateFormValues } from './template-form';
+import type { TemplateFormItem } from './template-form';
 
 type Props = {
-  values: TemplateFormValues;
-  newItemError: string | undefined;
+  items: TemplateFormItem[];
   scrollViewRef: ScrollViewRef;
-  onChange: (patch: Partial<TemplateFormValues>) => void;
+  onChange: (items: TemplateFormItem[]) => void;
 };
 
-export function ItemsPanel({ values, newItemError, scrollViewRef, onChange }: Props): ReactNode {
+export function ItemRows({ items, scrollViewRef, onChange }: Props): ReactNode {
   const [editedId, setEditedId] = useState<string | null>(null);
-  const { items } = values;
   const editedIndex = items.findIndex(({ id }) => id === editedId);
   const editedItem = items[editedIndex];
 
@@ -37,11 +32,11 @@ export function ItemsPanel({ values, newItemError, scrollViewRef, onChange }: Pr
   /** Replaces the item that has the same id, and places it at `index`. */
   function putItem(item: TemplateFormItem, index: number): void {
     const others = listOtherItems(item);
-    onChange({ items: [...others.slice(0, index), item, ...others.slice(index)] });
+    onChange([...others.slice(0, index), item, ...others.slice(index)]);
   }
 
   function getMenuItems(item: TemplateFormItem, index: number): MenuItem[] {
-    const removeItem = (): void => onChange({ items: listOtherItems(item) });
+    const removeItem = (): void => onChange(listOtherItems(item));
     return [
       ...getMoveMenuItems(index, items.length, (toIndex) => putItem(item, toIndex)),
       { label: 'Remove item', icon: 'trash-outline', isDestructive: true, onPress: removeItem },
@@ -64,26 +59,13 @@ export function ItemsPanel({ values, newItemError, scrollViewRef, onChange }: Pr
   }
 
   return (
-    <Panel title="Items">
-      <RowGroup>
-        <SortableRows
-          items={items}
-          renderItem={renderItem}
-          onMove={putItem}
-          scrollViewRef={scrollViewRef}
-        />
-        <AddItemRow
-          noun="item"
-          value={values.newItemTitle}
-          error={newItemError}
-          onChangeText={(newItemTitle) => onChange({ newItemTitle })}
-          onSubmit={() => onChange(appendNewItem(values))}
-        />
-      </RowGroup>
-      <Text variant="detail" color="quiet">
-        Each item becomes a sub-task. Open one to give it a time, or a day before or after the
-        start.
-      </Text>
+    <>
+      <SortableRows
+        items={items}
+        renderItem={renderItem}
+        onMove={putItem}
+        scrollViewRef={scrollViewRef}
+      />
       {editedItem && (
         <ItemSheet
           item={editedItem}
@@ -94,7 +76,7 @@ export function ItemsPanel({ values, newItemError, scrollViewRef, onChange }: Pr
           }}
         />
       )}
-    </Panel>
+    </>
   );
 }
 
