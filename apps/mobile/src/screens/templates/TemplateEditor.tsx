@@ -1,7 +1,7 @@
 import type { Template } from '@fernday/core/records';
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
