@@ -3,6 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { API_PORT, API_URL, APP_URL, INBOX_PORT, INBOX_URL } from './addresses';
+import { DEMO_EMAIL, seedDemoAccount } from '../demo';
 import { buildInbox } from './inbox';
 import { DEV_DATABASE_URL, ensureDevDatabase } from './local-postgres';
 import { type CaughtMail, startSmtpCatcher } from './smtp-catcher';
@@ -48,6 +49,9 @@ async function startDevApi(): Promise<void> {
   await app.listen({ port: API_PORT });
   await buildInbox(smtp.messages).listen({ port: INBOX_PORT });
   console.log(`App: ${APP_URL}  API: ${API_URL}  Mail: ${INBOX_URL}`);
+
+  await seedDemoAccount(services);
+  console.log(`Sign in as ${DEMO_EMAIL} for a month of sample tasks. The code appears here.`);
 }
 
 startDevApi().catch(exitWithError);
