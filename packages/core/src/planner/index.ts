@@ -1,0 +1,3 @@
+export * from './plan-day';
+export * from './suggest-dates';
+export * from './time-spans';
