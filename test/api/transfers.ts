@@ -1,8 +1,7 @@
-import type { TestServer } from './server';
 import type { TestSession } from './sign-in';
 import { createSyncDevice } from './sync-device';
 
-export function postFile(server: TestServer, session: TestSession, id: string, file: Blob) {
+export function postFile(server: { url: string }, session: TestSession, id: string, file: Blob) {
   const body = new FormData();
   body.append('file', file);
   const url = `${server.url}/attachments?${new URLSearchParams({ id })}`;
@@ -11,7 +10,7 @@ export function postFile(server: TestServer, session: TestSession, id: string, f
 
 /** Sends the account's current cursor unless `query` has another. */
 export async function putBackup(
-  server: TestServer,
+  server: { url: string },
   session: TestSession,
   body: Uint8Array<ArrayBuffer>,
   query: Record<string, string> = {},

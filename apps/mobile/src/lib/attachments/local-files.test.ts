@@ -11,7 +11,7 @@ import { uploadDueFiles } from './uploads';
 
 let backend, session, device, taskId, attachmentId;
 beforeEach(async () => {
-  backend = createMemoryBackend();
+  backend = createMemoryBackend({ getNow: () => device.database.clock.getNow() });
   session = await backend.signIn();
   device = await createFileDevice(backend, session);
   taskId = await device.database.addTask();
@@ -73,6 +73,7 @@ test('a file that no attachment names is deleted', async () => {
 
 test('a file stays for as long as its task is in Trash', async () => {
   await device.database.write((transaction) => deleteTasks(transaction, [taskId]));
+  await device.client.syncNow();
   expect([await countFilesAfter(29), await countFilesAfter(2)]).toEqual([1, 0]);
 });
 

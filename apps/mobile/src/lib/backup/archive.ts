@@ -3,9 +3,9 @@ import { Gunzip, Gzip, strToU8 } from 'fflate';
 /** Returns the bytes of a backup's JSON in chunks. Each call starts from the beginning. */
 export type BackupSource = () => Iterable<Uint8Array>;
 
-// Either size holds roughly 500 records, which bounds the work between two database calls.
-const JSON_CHUNK_BYTES = 160 * 1024;
-const ARCHIVE_CHUNK_BYTES = 32 * 1024;
+// Either size holds roughly 1,000 records, which bounds the work between two database calls.
+const JSON_CHUNK_BYTES = 256 * 1024;
+const ARCHIVE_CHUNK_BYTES = 40 * 1024;
 
 function concatChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));

@@ -8,15 +8,15 @@ import { entitySchemas } from '@fernday/core/records';
 import { and, gt, isNull, type SQL, sql } from 'drizzle-orm';
 import { groupBy, isEqual } from 'es-toolkit';
 
-import type { Orm } from '@/lib/db/orm';
-import { selectRecordsById, type StoredRecord } from '@/lib/db/rows';
+import { isAnyOf, type Orm } from '@/lib/db/orm';
 import { entityTables } from '@/lib/db/schema';
 
 import type { BackupSource } from './archive';
+import { selectBackupRecords } from './select-records';
 import type { ProgressListener, Reader } from './snapshot';
 
 /** A record of the backup that this device lacks, or holds in another form. */
-export type Difference = { record: BackupRecord; current: StoredRecord<BackupEntity> | undefined };
+export type Difference = { record: BackupRecord; current: BackupRecord | undefined };
 
 /** A live record of this device that is absent or deleted in the backup. */
 export type SurplusRecord = { entity: BackupEntity; id: string; taskId: string | null };
@@ -40,10 +40,8 @@ function isDifferent({ record, current }: Difference, fieldNames: string[]): boo
   // A live record that the backup has as a tombstone is surplus, and keeps its fields for Trash.
   if (record.deletedAt !== null) return false;
 
-  const currentFields: Record<string, unknown> = current;
   return (
-    current.deletedAt !== null ||
-    fieldNames.some((name) => !isEqual(record[name], currentFields[name]))
+    current.deletedAt !== null || fieldNames.some((name) => !isEqual(record[name], current[name]))
   );
 }
 
@@ -53,7 +51,12 @@ async function findDifferences(
   records: BackupRecord[],
 ): Promise<Difference[]> {
   const ids = records.map(({ id }) => id);
-  const rows = await selectRecordsById(orm, entity, ids);
+  const rows = await selectBackupRecords(
+    orm,
+    entity,
+    isAnyOf(entityTables[entity].id, ids),
+    ids.length,
+  );
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const fieldNames = Object.keys(entitySchemas[entity].shape);
   return records

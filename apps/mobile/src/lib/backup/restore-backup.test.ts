@@ -103,6 +103,12 @@ test('an export restored on an empty device gives the same records', async () =>
   );
 });
 
+test('an export keeps the fields of a newer release', async () => {
+  await database.addTask({ urgent: true });
+  await database.write(({ orm }) => orm.update(tasks).set({ extra: { mood: 'calm' } }));
+  expect(JSON.parse(await exportJson()).records).toMatchObject([{ urgent: true, mood: 'calm' }]);
+});
+
 test('the preview counts the tasks that come back, change and go', async () => {
   const [deletedId, renamedId, completedId, annotatedId] = await addManyTasks(5);
   const json = await exportJson();

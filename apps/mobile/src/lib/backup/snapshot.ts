@@ -1,16 +1,12 @@
-import {
-  BACKUP_ENTITIES,
-  type BackupEntity,
-  type BackupRecord,
-  writeBackup,
-} from '@fernday/core/backup';
+import { BACKUP_ENTITIES, type BackupRecord, writeBackup } from '@fernday/core/backup';
 import { gt } from 'drizzle-orm';
 
 import type { Database } from '@/lib/db/database';
 import type { Orm } from '@/lib/db/orm';
-import { getRecordColumns, type StoredRecord } from '@/lib/db/rows';
 import { entityTables } from '@/lib/db/schema';
 import { syncCheckpoint } from '@/lib/sync/checkpoint';
+
+import { selectBackupRecords } from './select-records';
 
 /** Runs one query: `database.read`, or `createDirectReader` where the database is already held. */
 export type Reader = Database['read'];
@@ -60,21 +56,6 @@ async function countRecords(orm: Orm): Promise<number> {
 }
 
 /** The id order is the same on every device, so equal records give an equal backup. */
-async function readPage(orm: Orm, entity: BackupEntity, afterId: string): Promise<BackupRecord[]> {
-  const table = entityTables[entity];
-  const rows = await orm
-    .select(getRecordColumns(entity))
-    .from(table)
-    .where(gt(table.id, afterId))
-    .orderBy(table.id)
-    .limit(PAGE_SIZE);
-  return (rows as unknown as StoredRecord<BackupEntity>[]).map(({ opId, extra, ...record }) => ({
-    ...extra,
-    ...record,
-    entity,
-  }));
-}
-
 async function* readPages(
   read: Reader,
   onPageRead: (readCount: number) => void,
@@ -83,8 +64,8 @@ async function* readPages(
   for (const entity of BACKUP_ENTITIES) {
     let page: BackupRecord[] = [];
     do {
-      const afterId = page.at(-1)?.id ?? '';
-      page = await read((orm) => readPage(orm, entity, afterId));
+      const isAfterPage = gt(entityTables[entity].id, page.at(-1)?.id ?? '');
+      page = await read((orm) => selectBackupRecords(orm, entity, isAfterPage, PAGE_SIZE));
       readCount += page.length;
       onPageRead(readCount);
       yield page;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ProgressListener } from './snapshot';
 
-const STEP_COUNT = 50;
+const STEP_COUNT = 20;
 
 /** Holds a fraction in coarse steps, so that frequent reports cause few renders. */
 export function useProgress(): [fraction: number, onProgress: ProgressListener] {

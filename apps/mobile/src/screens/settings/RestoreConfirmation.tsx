@@ -38,7 +38,7 @@ export function RestoreConfirmation({
   }
   return (
     <>
-      <Text variant="bodyStrong">{formatTimestamp(preview.createdAt)}</Text>
+      <Text variant="bodyStrong">Backup made: {formatTimestamp(preview.createdAt)}</Text>
       <RowGroup>
         <Row
           icon="arrow-undo-outline"
