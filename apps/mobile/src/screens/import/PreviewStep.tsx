@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -7,7 +8,6 @@ import { ScreenScrollView } from '@/components/ui/Screen';
 import { formatCount } from '@/lib/format/quantities';
 import type { ImportFlow, PreviewState } from '@/lib/import/useImportFlow';
 
-import { ActionBar } from './ActionBar';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { NoticePanel } from './NoticePanel';
 import { PreviewSummary } from './PreviewSummary';
