@@ -1,5 +1,5 @@
 import { type CalendarDate, getMonthDay } from '@fernday/core/dates';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -12,7 +12,10 @@ import { getGridTextScale, GRID_MAX_TEXT_SCALE } from './grid-text';
 export type DateState = { isToday: boolean; isSelected?: boolean; isOutsideMonth?: boolean };
 
 /** The day of the month: on a filled disc when selected, and in a ring when it is today. */
-export function DateBadge({ date, ...state }: DateState & { date: CalendarDate }): ReactNode {
+export const DateBadge = memo(function DateBadge({
+  date,
+  ...state
+}: DateState & { date: CalendarDate }): ReactNode {
   const styles = useStyles();
   return (
     <View
@@ -27,7 +30,7 @@ export function DateBadge({ date, ...state }: DateState & { date: CalendarDate }
       </Text>
     </View>
   );
-}
+});
 
 function getTextColor({ isToday, isSelected, isOutsideMonth }: DateState): ColorName {
   if (isSelected) return 'onAccent';

@@ -4,6 +4,7 @@ import { type ReactNode, type RefObject, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { AddTaskButton } from '@/components/tasks/AddTaskButton';
+import { useDrawDistance } from '@/components/tasks/useDrawDistance';
 import type { AgendaRow } from '@/lib/calendar/agenda-rows';
 import { createStyles } from '@/theme/create-styles';
 import { PAGE_GUTTER, radius, shadows } from '@/theme/tokens';
@@ -45,6 +46,7 @@ export function AgendaList({
   onEndReached,
 }: AgendaListProps): ReactNode {
   const styles = useStyles();
+  const drawDistance = useDrawDistance(rows.length > 0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isGridHidden, setIsGridHidden] = useState(false);
 
@@ -63,6 +65,7 @@ export function AgendaList({
         ref={listRef}
         testID="agenda"
         data={rows}
+        drawDistance={drawDistance}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'item' ? row.item.kind : row.type)}
         renderItem={({ item }) => (

@@ -1,13 +1,14 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import { memo, type ReactNode, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeDay } from '@/lib/calendar/labels';
-import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/create-styles';
+import { radius, spacing } from '@/theme/tokens';
 
-import { DateBadge } from '../DateBadge';
+import { DateBadge, getDateBadgeSize } from '../DateBadge';
 import { DropHighlight } from '../drag/DropHighlight';
 import { PeriodSwipe } from '../PeriodSwipe';
 import { CategoryDots } from './CategoryDots';
@@ -21,9 +22,13 @@ type Props = DateGridProps & {
 
 type CellProps = DateCellData & { onPress: (date: CalendarDate) => void };
 
+/** The dots and the padding of a cell. */
+const DOTS_AREA_HEIGHT = 18;
+
 /** A week or a month of dates, each with a dot for its categories. */
 export function DateGrid(props: Props): ReactNode {
   const { location, navigation, onDatePress } = props;
+  const styles = useStyles();
   const { weeks, frameRef, weeksRef } = useDateGrid(props, 0);
   const selectDate = useCallback(
     (date: CalendarDate) => {
@@ -55,6 +60,7 @@ export function DateGrid(props: Props): ReactNode {
 }
 
 const DateCell = memo(function DateCell({ date, day, onPress, ...state }: CellProps): ReactNode {
+  const styles = useStyles();
   return (
     <Touchable
       label={describeDay(date, day, state)}
@@ -68,16 +74,14 @@ const DateCell = memo(function DateCell({ date, day, onPress, ...state }: CellPr
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ fontScale }) => ({
   card: { padding: 2 },
-  week: { flexDirection: 'row' },
+  week: { height: getDateBadgeSize(fontScale) + DOTS_AREA_HEIGHT, flexDirection: 'row' },
   cell: {
     flex: 1,
-    minHeight: MIN_TARGET_SIZE,
     alignItems: 'center',
     gap: 1,
     paddingTop: spacing.xs,
-    paddingBottom: 7,
     borderRadius: radius.sm,
   },
-});
+}));
