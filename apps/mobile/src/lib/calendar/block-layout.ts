@@ -1,6 +1,7 @@
+import type { TimeSpan } from '@fernday/core/planner';
 import { sortBy } from 'es-toolkit';
 
-import { DAY_MIN, type TimeSpan } from './time-spans';
+import { DAY_MIN } from './time-spans';
 
 /** A shorter span is drawn at this length, so that its block stays large enough to press. */
 export const MIN_BLOCK_MIN = 30;

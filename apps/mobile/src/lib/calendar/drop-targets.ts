@@ -1,15 +1,9 @@
 import type { CalendarDate } from '@fernday/core/dates';
+import { DEFAULT_DURATION_MIN, type TimeSpan } from '@fernday/core/planner';
 
 import type { TaskItem } from './calendar-items';
 import type { Point, Rect } from './geometry';
-import {
-  DEFAULT_DURATION_MIN,
-  getTimeSpan,
-  moveSpan,
-  resizeSpan,
-  roundToStep,
-  type TimeSpan,
-} from './time-spans';
+import { getTimeSpan, moveSpan, resizeSpan, roundToStep } from './time-spans';
 
 export type DragMode = 'move' | 'resize';
 

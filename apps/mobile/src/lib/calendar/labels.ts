@@ -1,4 +1,5 @@
 import { type CalendarDate, toTimeOfDay } from '@fernday/core/dates';
+import type { TimeSpan } from '@fernday/core/planner';
 import { compact } from 'es-toolkit';
 
 import { formatDate, formatRelativeDate, formatTime } from '@/lib/format/dates';
@@ -7,7 +8,7 @@ import { formatCount } from '@/lib/format/quantities';
 import type { CalendarItem } from './calendar-items';
 import type { DaySummary } from './day-summary';
 import type { DropTarget } from './drop-targets';
-import { DAY_MIN, getTimeSpan, type TimeSpan } from './time-spans';
+import { DAY_MIN, getTimeSpan } from './time-spans';
 
 /** `minute` counts from midnight, and wraps into the next day. */
 export function formatMinute(minute: number): string {

@@ -1,13 +1,10 @@
 import { type TimeOfDay, toMinuteOfDay } from '@fernday/core/dates';
+import { DEFAULT_DURATION_MIN, type TimeSpan } from '@fernday/core/planner';
 import { clamp } from 'es-toolkit';
-
-/** `startMin` counts from midnight. A span can end on the next day. */
-export type TimeSpan = { startMin: number; durationMin: number };
 
 export const HOUR_MIN = 60;
 export const DAY_MIN = 24 * HOUR_MIN;
 export const STEP_MIN = 15;
-export const DEFAULT_DURATION_MIN = 30;
 
 /** Returns null for an all-day item. */
 export function getTimeSpan(item: {
