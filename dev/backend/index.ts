@@ -7,6 +7,7 @@ import type { Backend } from '@/lib/api/backend';
 import { createMemoryAccountBackend, type MemoryAccountBackend } from './accounts';
 import { createMemoryAttachmentBackend } from './attachments';
 import { createMemoryBackupBackend } from './backups';
+import { createMemoryCalendarFeedBackend } from './calendar-feed';
 import { addFaultInjection, type FaultControls } from './faults';
 import { createMaintenance, type Maintenance } from './maintenance';
 import type { MemoryStore } from './store';
@@ -38,6 +39,7 @@ export function createMemoryBackend(options: MemoryBackendOptions = {}): MemoryB
       ...accountBackend,
       ...createMemoryAttachmentBackend(store, SERVER_URL),
       ...createMemoryBackupBackend(store),
+      ...createMemoryCalendarFeedBackend(store, SERVER_URL),
       ...createMemorySyncBackend(store, pageSize),
     }),
     ...createMaintenance(store),

@@ -1,6 +1,7 @@
 import { type AccountBackend, createAccountBackend } from './accounts';
 import { type AttachmentBackend, createAttachmentBackend } from './attachments';
 import { type BackupBackend, createBackupBackend } from './backups';
+import { type CalendarFeedBackend, createCalendarFeedBackend } from './calendar-feed';
 import { createHttpClient } from './http-client';
 import { createSyncBackend, type SyncBackend } from './sync';
 
@@ -8,6 +9,7 @@ import { createSyncBackend, type SyncBackend } from './sync';
 export type Backend = { serverUrl: string } & AccountBackend &
   AttachmentBackend &
   BackupBackend &
+  CalendarFeedBackend &
   SyncBackend;
 
 export function createHttpBackend(serverUrl: string): Backend {
@@ -18,6 +20,7 @@ export function createHttpBackend(serverUrl: string): Backend {
     ...createAccountBackend(client),
     ...createAttachmentBackend(client),
     ...createBackupBackend(client),
+    ...createCalendarFeedBackend(client),
     ...createSyncBackend(client),
   };
 }
