@@ -83,8 +83,8 @@ function ReplacedEditPanel({ comparedEdit }: { comparedEdit: ComparedEdit }): Re
       }
     >
       <Text variant="detail" color="quiet">
-        Two devices changed this task, and the later change was kept (
-        {formatTimestamp(edit.createdAt)}). The other version had:
+        {formatTimestamp(edit.createdAt)}: two devices changed this task, and the later change was
+        kept. The other version had:
       </Text>
       <RowGroup>{differences.map(renderDifference)}</RowGroup>
     </Panel>

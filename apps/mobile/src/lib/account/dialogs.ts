@@ -57,7 +57,9 @@ export function askKeptDataChoice(
   unsentCounts: UnsentCounts,
 ): Promise<LocalDataChoice | null> {
   const owner =
-    previousAccount.email === account.email ? 'an earlier account' : previousAccount.email;
+    previousAccount.email === account.email
+      ? 'an earlier account, and this may be their only copy'
+      : previousAccount.email;
   const question = {
     title: 'Tasks from another account',
     message: `The tasks on this device belong to ${owner}. Copy them into ${account.email}, or erase them from this device?`,

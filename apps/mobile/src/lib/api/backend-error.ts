@@ -28,6 +28,13 @@ export function createCanceledError(): BackendError {
   return new BackendError('That was cancelled.', { code: 'canceled' });
 }
 
+export function createInvalidResponseError(
+  details?: Omit<BackendErrorDetails, 'code'>,
+): BackendError {
+  const message = 'The server is not answering properly. Try again later.';
+  return new BackendError(message, { ...details, code: 'invalid_response' });
+}
+
 export function hasStatus(error: unknown, status: number): boolean {
   return error instanceof BackendError && error.status === status;
 }

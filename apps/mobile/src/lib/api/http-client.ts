@@ -4,10 +4,14 @@ import { attempt } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import type { z } from 'zod';
 
-import { BackendError, createCanceledError, createUnreachableError } from './backend-error';
+import {
+  BackendError,
+  createCanceledError,
+  createInvalidResponseError,
+  createUnreachableError,
+} from './backend-error';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-const UNEXPECTED_RESPONSE_MESSAGE = 'The server is not answering properly. Try again later.';
 
 /** `signal` aborts when the session that owns `token` ends. */
 export type Credentials = { token: string; signal?: AbortSignal };
@@ -28,11 +32,10 @@ function decodeErrorBody(data: unknown): unknown {
 
 function createResponseError({ status, data, headers }: AxiosResponse): BackendError {
   const body = errorResponseSchema.safeParse(decodeErrorBody(data)).data;
-  return new BackendError(body?.message ?? UNEXPECTED_RESPONSE_MESSAGE, {
-    code: body?.error ?? 'invalid_response',
-    status,
-    retryAfterMs: Number(headers['retry-after']) * 1000 || 0,
-  });
+  const details = { status, retryAfterMs: Number(headers['retry-after']) * 1000 || 0 };
+  return body
+    ? new BackendError(body.message, { ...details, code: body.error })
+    : createInvalidResponseError(details);
 }
 
 /** An axios error holds the token and the request body, so it is not kept as the cause. */
@@ -63,7 +66,7 @@ export function createHttpClient(serverUrl: string): HttpClient {
 
       const result = schema.safeParse(response.data);
       if (result.success) return result.data;
-      throw new BackendError(UNEXPECTED_RESPONSE_MESSAGE, { code: 'invalid_response' });
+      throw createInvalidResponseError();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, ENTITIES } from '@fernday/core';
 
 import { restoreTasks } from '@/lib/tasks/delete-tasks';
+import { findTableScans } from '@test/device/query-plans';
 import {
   countOps,
   createSyncFixture,
@@ -12,7 +13,7 @@ import {
 } from '@test/sync/fixtures';
 import { createTestDevice } from '@test/sync/test-device';
 
-import { purgeWhileSignedOut } from './purge';
+import { purgeExpiredRecords, purgeWhileSignedOut } from './purge';
 
 const TASK_WITH_CHILDREN = {
   dueDate: '2027-01-07',
@@ -49,6 +50,10 @@ test.each([
     ]);
   },
 );
+
+test('looking for expired records scans no table of task data', async () => {
+  expect(await findTableScans((orm) => purgeExpiredRecords({ orm, now: 0 }))).toEqual([]);
+});
 
 test('a sync purges an expired task with its children', async () => {
   const { deviceA, addSharedTask, skipDays } = await createSyncFixture();

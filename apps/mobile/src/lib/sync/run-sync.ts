@@ -1,3 +1,4 @@
+import { createInvalidResponseError } from '@/lib/api/backend-error';
 import type { Transaction } from '@/lib/db/transaction';
 import { reconcileSuccessors } from '@/lib/tasks/reconcile-successors';
 
@@ -12,6 +13,12 @@ import {
   markPurgedTasksRevived,
   storeMissingChildren,
 } from './revived-tasks';
+
+/**
+ * A reset, a restamp and a repair each need a further round. The limit ends a sync that a faulty
+ * server or continuous editing would prolong. Later edits trigger their own sync.
+ */
+const MAX_ROUND_COUNT = 8;
 
 /** Reads the whole account with a cursor of its own, so the stored cursor still detects a reset. */
 async function downloadMissingChildren(context: SyncContext): Promise<void> {
@@ -42,12 +49,14 @@ async function finishPull(transaction: Transaction): Promise<void> {
 
 /** Syncs until the pull is finished and only rejected ops remain. It may be interrupted anywhere. */
 export async function runSync(context: SyncContext): Promise<void> {
-  while (true) {
-    const isPullFinished = await exchangePages(context);
+  let isPullFinished = false;
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    isPullFinished = await exchangePages(context);
     if (!isPullFinished) continue;
 
     await downloadMissingChildren(context);
     await context.write(finishPull);
     if (!(await context.read(hasPendingOps))) return;
   }
+  if (!isPullFinished) throw createInvalidResponseError();
 }

@@ -222,6 +222,13 @@ describe('transport', () => {
     expect(await deviceA.database.read(countPendingOps)).toBe(3);
   });
 
+  test('a server that resets every cursor fails the sync instead of prolonging it', async () => {
+    const { backend, deviceA } = await createSyncFixture();
+    backend.setFault(async (sendCall) => ({ ...(await sendCall()), reset: 'epoch_changed' }));
+
+    await expect(deviceA.client.syncNow()).rejects.toMatchObject({ code: 'invalid_response' });
+  });
+
   test('a child that arrives a page before its parent is kept', async () => {
     const { deviceA, addDevice, addSharedTask } = await createSyncFixture({ pageSize: 1 });
     const id = await addSharedTask({ subTasks: [{ title: 'Step' }] });
