@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
@@ -12,14 +12,18 @@ import type { TaskListItem } from './list-items';
 import { SectionHeading } from './SectionHeading';
 import { SubTaskCard } from './SubTaskCard';
 
+export type TaskListRef = FlashListRef<TaskListItem>;
+
 type Props = {
   query: TaskEntriesQuery;
   items: readonly TaskListItem[];
-  renderTask: (entry: TaskEntry) => ReactNode;
+  /** `index` is the entry's index in `items`. */
+  renderTask: (entry: TaskEntry, index: number) => ReactNode;
   emptyState: EmptyStateProps;
   header?: ReactElement;
   footer?: ReactElement;
   refreshControl?: ReactElement<RefreshControlProps>;
+  ref?: Ref<TaskListRef>;
 };
 
 /** Lets the last row scroll clear of the floating Add button and the home indicator. */
@@ -34,11 +38,12 @@ export function TaskList({
   header,
   footer,
   refreshControl,
+  ref,
 }: Props): ReactNode {
-  function renderItem(item: TaskListItem): ReactNode {
+  function renderItem(item: TaskListItem, index: number): ReactNode {
     if (item.type === 'heading') return <SectionHeading title={item.title} />;
     if (item.type === 'subTask') return <SubTaskCard subTask={item.subTask} />;
-    return renderTask(item);
+    return renderTask(item, index);
   }
 
   function loadNextPage(): void {
@@ -47,10 +52,11 @@ export function TaskList({
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={

@@ -5,7 +5,7 @@ import { Menu } from '@/components/ui/Menu';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTaskActions } from '@/lib/tasks/useTaskActions';
 
-import { closeTaskSheet, type MovableTask, useTaskSheet } from './task-sheets';
+import { closeTaskSheet, type MoveRequest, useTaskSheet } from './task-sheets';
 
 const NO_DUE: Due = { dueDate: null, dueTime: null };
 
@@ -19,24 +19,22 @@ export function TaskSheetHost(): ReactNode {
       {request.kind === 'menu' ? (
         <Menu items={request.items} onSelect={closeTaskSheet} />
       ) : (
-        <MovePicker tasks={request.tasks} />
+        <MovePicker {...request} />
       )}
     </Sheet>
   );
 }
 
-function MovePicker({ tasks }: { tasks: readonly MovableTask[] }): ReactNode {
+function MovePicker({ tasks, onMoved }: MoveRequest): ReactNode {
   const actions = useTaskActions();
   const singleTask = tasks.length === 1 ? tasks[0] : undefined;
 
-  function moveTasks({ dueDate, dueTime }: Due): void {
+  async function moveTasks({ dueDate, dueTime }: Due): Promise<void> {
     closeTaskSheet();
     // Several tasks keep their own times unless the user chose one for all.
     const target = singleTask || dueTime !== null ? { dueDate, dueTime } : { dueDate };
-    void actions.moveTasks(
-      tasks.map((task) => task.id),
-      target,
-    );
+    const taskIds = tasks.map((task) => task.id);
+    if (await actions.moveTasks(taskIds, target)) onMoved?.();
   }
 
   return <DuePicker value={singleTask ?? NO_DUE} onChange={moveTasks} />;

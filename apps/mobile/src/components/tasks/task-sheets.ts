@@ -5,9 +5,9 @@ import type { TaskSummary } from '@/lib/tasks/task-summaries';
 
 export type MovableTask = Pick<TaskSummary, 'id' | 'dueDate' | 'dueTime'>;
 
-type TaskSheetRequest =
-  | { kind: 'menu'; title: string; items: readonly MenuItem[] }
-  | { kind: 'move'; tasks: readonly MovableTask[] };
+export type MoveRequest = { kind: 'move'; tasks: readonly MovableTask[]; onMoved?: () => void };
+
+type TaskSheetRequest = { kind: 'menu'; title: string; items: readonly MenuItem[] } | MoveRequest;
 
 /** One host draws these sheets, because list rows are recycled and load before the sheet library. */
 export const useTaskSheet = create<{ request: TaskSheetRequest | null }>(() => ({ request: null }));
@@ -16,8 +16,9 @@ export function openMenu(title: string, items: readonly MenuItem[]): void {
   useTaskSheet.setState({ request: { kind: 'menu', title, items } });
 }
 
-export function openMoveSheet(tasks: readonly MovableTask[]): void {
-  useTaskSheet.setState({ request: { kind: 'move', tasks } });
+/** `onMoved` is called once the new date is stored. */
+export function openMoveSheet(tasks: readonly MovableTask[], onMoved?: () => void): void {
+  useTaskSheet.setState({ request: { kind: 'move', tasks, onMoved } });
 }
 
 export function closeTaskSheet(): void {

@@ -8,10 +8,17 @@ import { uniqBy } from 'es-toolkit';
 import { use } from 'react';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';
+import type { Orm } from '@/lib/db/orm';
 import type { TableName } from '@/lib/db/schema';
 import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 
-import { FIRST_PAGE, getTaskPage, type TaskEntry, type TaskPage } from './task-pages';
+import {
+  FIRST_PAGE,
+  getTaskPage,
+  type PageCursor,
+  type TaskEntry,
+  type TaskPage,
+} from './task-pages';
 import { TASK_SUMMARY_TABLES, type TaskSection } from './task-summaries';
 
 export type TaskEntriesQuery = UseInfiniteQueryResult<TaskEntry[]>;
@@ -33,10 +40,19 @@ export function useTaskEntries(
   sections: readonly TaskSection[],
   extraTables: TableName[] = [],
 ): TaskEntriesQuery {
+  return useTaskPages(queryKey, (orm, cursor) => getTaskPage(orm, sections, cursor), extraTables);
+}
+
+/** `useTaskEntries` for a list that reads its own pages. */
+export function useTaskPages(
+  queryKey: QueryKey,
+  readPage: (orm: Orm, cursor: PageCursor) => Promise<TaskPage>,
+  extraTables: TableName[] = [],
+): TaskEntriesQuery {
   const database = useDatabase();
   return useInfiniteQuery({
     queryKey: ['taskEntries', ...queryKey],
-    queryFn: ({ pageParam }) => database.read((orm) => getTaskPage(orm, sections, pageParam)),
+    queryFn: ({ pageParam }) => database.read((orm) => readPage(orm, pageParam)),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

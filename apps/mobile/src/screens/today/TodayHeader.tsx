@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { TaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -16,15 +17,13 @@ import { moveOverdueToToday } from '@/lib/tasks/reschedule-tasks';
 import { getTodayProgress, type TodayProgress } from '@/lib/today/queries';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 
+type Props = { today: CalendarDate; onSelectTasks: TaskSelection['selectTasks'] };
+
 const TodayNotices = createDeferredComponent<object>((module) => module.TodayNotices);
 
 const NO_PROGRESS: TodayProgress = { doneCount: 0, totalCount: 0, earlierOpenCount: 0 };
 
-export const TodayHeader = memo(function TodayHeader({
-  today,
-}: {
-  today: CalendarDate;
-}): ReactNode {
+export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: Props): ReactNode {
   const { runCommand } = useCommandRunner();
   const { data: progress = NO_PROGRESS } = useLiveQuery({
     queryKey: ['todayProgress', today],
@@ -61,6 +60,12 @@ export const TodayHeader = memo(function TodayHeader({
                 icon="time-outline"
                 label="Plan my day"
                 onPress={() => router.navigate('/plan')}
+              />
+              <Chip
+                icon="checkbox-outline"
+                label="Select"
+                accessibleName="Select tasks"
+                onPress={() => onSelectTasks([])}
               />
               {earlierOpenCount > 0 && (
                 <Chip

@@ -8,7 +8,9 @@ import {
   createTaskItems,
   type TaskListItem,
 } from '@/components/tasks/list-items';
-import { TaskCard } from '@/components/tasks/TaskCard';
+import { SelectableTaskCard } from '@/components/tasks/selection/SelectableTaskCard';
+import type { SelectionBarProps } from '@/components/tasks/selection/SelectionBar';
+import { useTaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { TaskList } from '@/components/tasks/TaskList';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -27,6 +29,7 @@ import { getTodaySections } from '@/lib/today/queries';
 
 import { TodayHeader } from './TodayHeader';
 
+const BulkActionBar = createDeferredComponent<SelectionBarProps>((module) => module.BulkActionBar);
 const TodaySuggestions = createDeferredComponent<object>((module) => module.TodaySuggestions);
 
 const SECTION_TITLES: Record<string, string> = { overdue: 'Overdue', today: 'To do', done: 'Done' };
@@ -41,7 +44,9 @@ const EMPTY_STATE: EmptyStateProps = {
 export function TodayScreen(): ReactNode {
   const now = useCurrentTime();
   const today = now.date;
-  const query = useTaskEntries(['today', today, now.time], getTodaySections(now));
+  const sections = getTodaySections(now);
+  const selection = useTaskSelection();
+  const query = useTaskEntries(['today', today, now.time], sections);
   const { data: subTasks } = useLiveQuery({
     queryKey: ['datedSubTasks', today],
     tables: DATED_SUB_TASK_TABLES,
@@ -56,13 +61,21 @@ export function TodayScreen(): ReactNode {
       <TaskList
         query={query}
         items={items}
-        renderTask={({ task }) => <TaskCard task={task} impliedDate={today} />}
-        header={<TodayHeader today={today} />}
+        renderTask={({ task }) => (
+          <SelectableTaskCard task={task} impliedDate={today} selection={selection} />
+        )}
+        header={<TodayHeader today={today} onSelectTasks={selection.selectTasks} />}
         footer={<Suspense>{isEmpty && <TodaySuggestions />}</Suspense>}
         emptyState={EMPTY_STATE}
         refreshControl={refreshControl}
       />
-      <AddTaskButton />
+      <Suspense>
+        {selection.isActive ? (
+          <BulkActionBar selection={selection} sections={sections} />
+        ) : (
+          <AddTaskButton />
+        )}
+      </Suspense>
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { noop } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { TaskCardLayout } from '@/components/tasks/TaskCardLayout';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Icon } from '@/components/ui/Icon';
+import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
+
+import type { RowDrag } from './row-drag';
+
+type Props = { drag: RowDrag; pointerY: SharedValue<number> };
+
+/** A copy of the dragged card that follows the pointer on the UI thread. It takes no input. */
+export function LiftedCard({ drag: { task, grabOffsetY }, pointerY }: Props): ReactNode {
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, pointerY.get() - grabOffsetY) }],
+  }));
+  return (
+    <Animated.View aria-hidden testID="lifted-card" style={[styles.card, positionStyle]}>
+      <TaskCardLayout
+        task={task}
+        isDone={false}
+        leading={<Checkbox label={task.title} isChecked={false} onChange={noop} />}
+        bodyProps={{ onPress: noop }}
+        trailing={
+          <View style={styles.handle}>
+            <Icon name="reorder-two-outline" />
+          </View>
+        }
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    // A row's layout includes the gap above its card.
+    top: spacing.sm,
+    left: PAGE_GUTTER,
+    right: PAGE_GUTTER,
+    borderRadius: radius.md,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  handle: { width: MIN_TARGET_SIZE, alignItems: 'center' },
+});
