@@ -7,6 +7,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { accountRoutes } from './accounts/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { backupRoutes } from './backups/routes';
+import { calendarFeedRoutes } from './calendar-feed/routes';
 import { MINUTE_MS } from './durations';
 import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './health/routes';
@@ -59,6 +60,7 @@ const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { services, extraA
   await api.register(attachmentRoutes, services);
   await api.register(backupRoutes, services);
   await api.register(exportRoutes, services);
+  await api.register(calendarFeedRoutes, services);
 };
 
 /** Builds the app on a migrated database. The caller listens, and closes `services` after it. */

@@ -1,6 +1,7 @@
 import type { Account } from '@fernday/core';
 import { eq, sql } from 'drizzle-orm';
 
+import { calendarFeeds } from '../calendar-feed/tables';
 import type { Database } from '../database/connection';
 import type { Services } from '../services';
 import { accounts, sessions } from './tables';
@@ -30,7 +31,7 @@ export async function deleteAccount({ database }: Services, accountId: string): 
 
 /**
  * Invalidates every cursor and credential. A restored dump reuses sequence numbers that devices
- * have already seen, and contains sessions and codes that were revoked after it was taken.
+ * have already seen, and contains credentials that were revoked after it was taken.
  */
 export async function invalidateClientState(database: Database): Promise<void> {
   await database.transaction(async (transaction) => {
@@ -38,5 +39,6 @@ export async function invalidateClientState(database: Database): Promise<void> {
     await transaction.delete(sessions);
     await transaction.delete(emailCodes);
     await transaction.delete(authorizationCodes);
+    await transaction.delete(calendarFeeds);
   });
 }
