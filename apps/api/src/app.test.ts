@@ -28,6 +28,7 @@ test('only the expected routes are public', () => {
     .map(({ method, path }) => `${method} ${path}`);
   expect(publicRoutes.sort()).toEqual([
     'get /auth/authorize',
+    'get /calendar-feed/{token}/fernday.ics',
     'get /health',
     'post /auth/authorize',
     'post /auth/session',
