@@ -3,7 +3,7 @@ import type { BackupConflict } from '@fernday/core/backup';
 import { ApiError } from '../api-error';
 import { getResetReason, parseCursor, type SyncState } from '../sync/cursor';
 
-export type BackupFacts = { day: string; cursor: string; taskCount: number };
+type BackupFacts = { day: string; cursor: string; taskCount: number };
 
 type Replacement = {
   candidate: BackupFacts;

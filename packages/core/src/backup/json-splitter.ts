@@ -1,7 +1,7 @@
 /** `json` is a complete JSON text when the document is well-formed. */
-export type JsonPart = { kind: 'header' | 'items'; json: string };
+type JsonPart = { kind: 'header' | 'items'; json: string };
 
-export type JsonSplitter = {
+type JsonSplitter = {
   /** Takes the next piece of the document, and returns the parts that it completes. */
   pushText(text: string): JsonPart[];
   /** Returns the text that is in no part yet. */

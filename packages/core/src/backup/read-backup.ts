@@ -13,7 +13,7 @@ import { createJsonSplitter } from './json-splitter';
 import { parsePayload } from '../contract';
 import { idSchema, timestampSchema } from '../records';
 
-export type BackupBatch = {
+type BackupBatch = {
   header: BackupHeader;
   records: BackupRecord[];
   /** The number of records read so far, this batch included. */

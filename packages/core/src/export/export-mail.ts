@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates';
 
 type FileInfo = { name: string; mimeType: string };
-export type ExportMail = { subject: string; body: string; csvFile: FileInfo; backupFile: FileInfo };
+type ExportMail = { subject: string; body: string; csvFile: FileInfo; backupFile: FileInfo };
 
 /** Describes an export, whether the app drafts the mail or the server sends it. */
 export function describeExportMail(date: CalendarDate): ExportMail {

@@ -7,14 +7,16 @@ import { useAccount } from '@/lib/sync/useSyncClient';
 import { ensureLocalFile } from './local-files';
 import { useAttachmentContext } from './useAttachmentContext';
 
-export type LocalFile = { path: string; uri: string };
+type LocalFile = { path: string; uri: string };
+
+export const LOCAL_FILE_QUERY_KEY = 'localFile';
 
 /** Loads this device's copy of an attachment's file, and downloads it first if there is none. */
 export function useLocalFile(attachmentId: string): UseQueryResult<LocalFile> {
   const context = useAttachmentContext();
   const account = useAccount();
   return useQuery({
-    queryKey: ['localFile', attachmentId, account?.id],
+    queryKey: [LOCAL_FILE_QUERY_KEY, attachmentId, account?.id],
     async queryFn() {
       const path = await ensureLocalFile(context, attachmentId);
       const uri = await context.fileStore.getUri(path);

@@ -19,9 +19,9 @@ import type { ProgressListener, Reader } from './snapshot';
 export type Difference = { record: BackupRecord; current: BackupRecord | undefined };
 
 /** A live record of this device that is absent or deleted in the backup. */
-export type SurplusRecord = { entity: BackupEntity; id: string; taskId: string | null };
+type SurplusRecord = { entity: BackupEntity; id: string; taskId: string | null };
 
-export type Comparison = {
+type Comparison = {
   createdAt: number;
   /** The ids of the tasks that are live in the backup. */
   taskIds: ReadonlySet<string>;
