@@ -90,6 +90,16 @@ describe('saving', () => {
     expect((await readTask()).title).toBe('Report');
   });
 
+  test('erasing a title does not undo an external rename', async () => {
+    const { readTask, updateExternally } = await renderTaskDetail();
+    await updateExternally({ title: 'Renamed elsewhere' });
+    await screen.findByDisplayValue('Renamed elsewhere');
+
+    await typeText('Task title', '');
+
+    expect((await readTask()).title).toBe('Renamed elsewhere');
+  });
+
   test('a title that is too long shows a message and does not block other fields', async () => {
     const { readTask } = await renderTaskDetail();
 

@@ -10,13 +10,17 @@ type Props = Omit<TextFieldProps, 'onChangeText'> & {
 /** A title that wraps, holds no line break, and is saved on each keystroke. */
 export function TitleField({ onEdit, ...props }: Props): ReactNode {
   const titleBeforeEditing = useRef(props.value);
+  const lastTypedText = useRef(props.value);
 
   function rememberTitle(): void {
     if (props.error === undefined) titleBeforeEditing.current = props.value;
   }
 
   function editTitle(input: string): void {
+    // A value that was not typed here came from sync, and is the title to fall back to.
+    if (props.value !== lastTypedText.current) rememberTitle();
     const text = input.replace(/[\r\n]+/g, ' ');
+    lastTypedText.current = text;
     // Erasing a title key by key would otherwise leave its first letter stored.
     onEdit(text, text.trim() === '' ? titleBeforeEditing.current : text);
   }
