@@ -1,1 +1,1 @@
-export {};
+export { PlanScreen } from '@/screens/plan/PlanScreen';

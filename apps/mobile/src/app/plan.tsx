@@ -1,0 +1,3 @@
+import { createDeferredComponent } from '@/deferred/load';
+
+export default createDeferredComponent((module) => module.PlanScreen);
