@@ -16,7 +16,10 @@ test.afterEach(({ server }) => server.clock.setTime(Date.now()));
 test('signed out, the calendar is saved as a file', async ({ page }) => {
   await openApp(page, { url: '/settings', tasks });
   await getButton(page, /^Calendar feed/).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, /^Save as an \.ics file/).click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /^Save as an \.ics file/).click(),
+  ]);
   expect(readEvents(await readFile(await download.path(), 'utf8'))).toMatchObject(expectedEvents);
 });
 
@@ -31,7 +34,9 @@ test('a copied link serves the calendar until it is revoked', async ({ page, ser
   await getButton(page, 'Copy link').click();
 
   const url = await page.evaluate(() => navigator.clipboard.readText());
-  await expect.poll(async () => readEvents(await (await fetch(url)).text())).toMatchObject(expectedEvents);
+  await expect
+    .poll(async () => readEvents(await (await fetch(url)).text()))
+    .toMatchObject(expectedEvents);
 
   await getButton(page, 'Revoke link').click();
   await getButton(page, 'Revoke').click();

@@ -10,13 +10,19 @@ const tasks = [
   { title: 'Paint the hall', dueDate: TODAY, durationMin: 180 },
 ];
 
-const getTimelineEntries = (page) => page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
+const getTimelineEntries = (page) =>
+  page.getByRole('list', { name: 'Timeline' }).getByRole('listitem');
 
 test('a plan opened from Today is previewed, applied and undone', async ({ page }) => {
   await openApp(page, { now, tasks });
   await getButton(page, 'Plan my day').click();
   await expect(page.getByText('8 h planned, 1 h free')).toBeVisible();
-  await expect(getTimelineEntries(page)).toHaveText([/^0?9:00Write the report/, /^11:00Workshop/, /^16:30Sort the post/, /^17:001 h free/]);
+  await expect(getTimelineEntries(page)).toHaveText([
+    /^0?9:00Write the report/,
+    /^11:00Workshop/,
+    /^16:30Sort the post/,
+    /^17:001 h free/,
+  ]);
   await expectNoAccessibilityViolations(page);
 
   await page.getByRole('switch', { name: /^Move to tomorrow/ }).click();

@@ -39,8 +39,10 @@ async function readFeedEvents() {
   return sortBy(readEvents(await response.text()), ['start', 'uid']);
 }
 
-const completeTask = (taskId) => database.runCommand((transaction) => completeTasks(transaction, [taskId]));
-const moveTask = (move) => database.runCommand((transaction) => rescheduleTasks(transaction, [move]));
+const completeTask = (taskId) =>
+  database.runCommand((transaction) => completeTasks(transaction, [taskId]));
+const moveTask = (move) =>
+  database.runCommand((transaction) => rescheduleTasks(transaction, [move]));
 
 async function addVariedTasks() {
   const addTask = (title, dueDate, fields = {}) => database.addTask({ title, dueDate, ...fields });
@@ -49,12 +51,20 @@ async function addVariedTasks() {
   for (const monthDay of [28, 29, 30, 31]) {
     await addTask(`Day ${monthDay}`, `2027-01-${monthDay}`, { repeat: { ...MONTHLY, monthDay } });
   }
-  await addTask('Last Friday', '2027-01-29', { repeat: { ...MONTHLY, nthWeekday: { n: -1, weekday: 5 } } });
-  await addTask('Fortnightly', '2027-03-02', { repeat: { ...WEEKLY, interval: 2, weekdays: [0, 2], weekStart: 0 } });
+  await addTask('Last Friday', '2027-01-29', {
+    repeat: { ...MONTHLY, nthWeekday: { n: -1, weekday: 5 } },
+  });
+  await addTask('Fortnightly', '2027-03-02', {
+    repeat: { ...WEEKLY, interval: 2, weekdays: [0, 2], weekStart: 0 },
+  });
   await addTask('Long overdue', '2025-06-01', { dueTime: '08:00', repeat: DAILY });
-  await addTask('Until March', TODAY, { repeat: { ...WEEKLY, endType: 'onDate', endDate: '2027-03-01' } });
+  await addTask('Until March', TODAY, {
+    repeat: { ...WEEKLY, endType: 'onDate', endDate: '2027-03-01' },
+  });
   await addTask('After completion', TODAY, { repeat: { ...DAILY, anchor: 'completion' } });
-  await completeTask(await addTask('Three times', TODAY, { repeat: { ...WEEKLY, endType: 'count', count: 3 } }));
+  await completeTask(
+    await addTask('Three times', TODAY, { repeat: { ...WEEKLY, endType: 'count', count: 3 } }),
+  );
 
   const subTasks = [
     { title: 'Pack', dueDate: '2027-02-09', dueTime: '18:00' },
@@ -82,7 +92,13 @@ async function addVariedTasks() {
 }
 
 function describeCalendarItem({ title, dueDate, dueTime, isDone, subTask }) {
-  return compact([dueDate, dueTime, isDone && '✓', title, subTask && `(${subTask.taskTitle})`]).join(' ');
+  return compact([
+    dueDate,
+    dueTime,
+    isDone && '✓',
+    title,
+    subTask && `(${subTask.taskTitle})`,
+  ]).join(' ');
 }
 
 test("the feed has the same dates and times as the app's calendar", async () => {
@@ -114,7 +130,8 @@ test('day 31 falls on the last day of shorter months', async () => {
 });
 
 test('stored tasks reach 3 months back, and have no end', async () => {
-  for (const dueDate of ['2026-10-06', '2026-10-07', '2040-01-01']) await database.addTask({ dueDate });
+  for (const dueDate of ['2026-10-06', '2026-10-07', '2040-01-01'])
+    await database.addTask({ dueDate });
   expect((await readFeedEvents()).map(({ start }) => start)).toEqual(['2026-10-07', '2040-01-01']);
 });
 

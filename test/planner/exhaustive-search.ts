@@ -1,6 +1,11 @@
 // A reference for the planner that shares no code with it.
 import { PRIORITIES } from '@fernday/core/constants';
-import { type PlannableTask, planDay, type PlanRequest, type TimeSpan } from '@fernday/core/planner';
+import {
+  type PlannableTask,
+  planDay,
+  type PlanRequest,
+  type TimeSpan,
+} from '@fernday/core/planner';
 import { isEqual, range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 
@@ -35,7 +40,9 @@ export function createRequestArbitrary(minTaskCount: number, maxTaskCount: numbe
 /** Returns the length of each run of free minutes in `window`. */
 export function measureFreeRuns(window: TimeSpan, spans: readonly TimeSpan[]): number[] {
   const isBusy = (minute: number) =>
-    spans.some(({ startMin, durationMin }) => minute >= startMin && minute < startMin + durationMin);
+    spans.some(
+      ({ startMin, durationMin }) => minute >= startMin && minute < startMin + durationMin,
+    );
   const runs = [0];
   for (const minute of range(window.startMin, window.startMin + window.durationMin)) {
     if (isBusy(minute)) runs.push(0);
@@ -85,7 +92,11 @@ function findBestScore({ tasks, busySpans, window }: Request): number[] {
 
 /** Returns the share of random days of 5 to 8 tasks on which no subset beats the planner's. */
 export function measureOptimalShare(seed: number, dayCount: number): number {
-  const requests = fc.sample(createRequestArbitrary(5, 8), { seed, numRuns: dayCount, unbiased: true });
+  const requests = fc.sample(createRequestArbitrary(5, 8), {
+    seed,
+    numRuns: dayCount,
+    unbiased: true,
+  });
   const optimalRequests = requests.filter((request) => {
     const placedTasks = planDay(request).placements.map(({ task }) => task);
     return isEqual(scoreTasks(placedTasks), findBestScore(request));

@@ -25,12 +25,18 @@ async function createLink(timeZone = 'Europe/London') {
 }
 
 const getToken = (url) => url.split('/').at(-2);
-const addTask = (fields) => createSyncDevice(session).sync([createTaskOp({ dueDate: FUTURE_DATE, ...fields })]);
+const addTask = (fields) =>
+  createSyncDevice(session).sync([createTaskOp({ dueDate: FUTURE_DATE, ...fields })]);
 const listStoredFeeds = () =>
-  server.services.database.select().from(calendarFeeds).where(eq(calendarFeeds.accountId, session.account.id));
+  server.services.database
+    .select()
+    .from(calendarFeeds)
+    .where(eq(calendarFeeds.accountId, session.account.id));
 
 async function downloadFeed(url, previous?) {
-  const response = await fetch(url, { headers: previous && { 'if-none-match': previous.headers.get('etag') } });
+  const response = await fetch(url, {
+    headers: previous && { 'if-none-match': previous.headers.get('etag') },
+  });
   return { status: response.status, headers: response.headers, text: await response.text() };
 }
 
@@ -88,7 +94,10 @@ test('the token is not a session', async () => {
 
 test('a new link revokes the previous one', async () => {
   const [oldUrl, newUrl] = [await createLink(), await createLink()];
-  expect([await downloadFeed(oldUrl), await downloadFeed(newUrl)]).toMatchObject([{ status: 404 }, { status: 200 }]);
+  expect([await downloadFeed(oldUrl), await downloadFeed(newUrl)]).toMatchObject([
+    { status: 404 },
+    { status: 200 },
+  ]);
 });
 
 test('a revoked link is not found, even with a current ETag', async () => {
@@ -128,6 +137,9 @@ test('the 61st download in an hour is refused', async () => {
   expect(statuses).toEqual([...Array(60).fill(200), 429]);
 });
 
-test.each(['Mars/Olympus', '', 'UTC\r\nX-NAME:1'])('the time zone %j is refused', async (timeZone) => {
-  expect((await session.sendRequest('POST', '/calendar-feed', { timeZone })).status).toBe(400);
-});
+test.each(['Mars/Olympus', '', 'UTC\r\nX-NAME:1'])(
+  'the time zone %j is refused',
+  async (timeZone) => {
+    expect((await session.sendRequest('POST', '/calendar-feed', { timeZone })).status).toBe(400);
+  },
+);

@@ -9,14 +9,19 @@ import {
   measureOptimalShare,
 } from '@test/planner/exhaustive-search';
 
-import { toTimeOfDay } from '../dates';
 import { getEndMin, getPlanningWindow, planDay, suggestDates } from '.';
+import { toTimeOfDay } from '../dates';
 
 const SEED = 20270107;
 const TODAY = '2027-01-07';
 const HOURS = { planningStartTime: '09:00', planningEndTime: '18:00' };
 
-const createTask = (durationMin, fields = {}) => ({ durationMin, priority: 'none', urgent: false, ...fields });
+const createTask = (durationMin, fields = {}) => ({
+  durationMin,
+  priority: 'none',
+  urgent: false,
+  ...fields,
+});
 const createSpan = (startMin, durationMin) => ({ startMin, durationMin });
 
 function checkPlans(assertPlan) {
@@ -31,7 +36,9 @@ function checkPlans(assertPlan) {
 describe('every plan', () => {
   test('has no overlapping placements', () => {
     checkPlans(({ placements }) => {
-      const overlaps = placements.slice(1).filter((span, index) => span.startMin < getEndMin(placements[index]));
+      const overlaps = placements
+        .slice(1)
+        .filter((span, index) => span.startMin < getEndMin(placements[index]));
       expect(overlaps).toEqual([]);
     });
   });
@@ -40,7 +47,9 @@ describe('every plan', () => {
     checkPlans(({ placements }, { window, busySpans }) => {
       const freeBeforeMin = sum(measureFreeRuns(window, busySpans));
       const freeAfterMin = sum(measureFreeRuns(window, [...busySpans, ...placements]));
-      expect(freeBeforeMin - freeAfterMin).toBe(sumBy(placements, ({ task }) => getDurationMin(task)));
+      expect(freeBeforeMin - freeAfterMin).toBe(
+        sumBy(placements, ({ task }) => getDurationMin(task)),
+      );
     });
   });
 
@@ -83,7 +92,12 @@ describe('every plan', () => {
     checkPlans(({ placements, unplacedTasks }) => {
       const tasks = [...placements.map(({ task }) => task), ...unplacedTasks];
       const misplacedTasks = tasks.filter((task, index) =>
-        tasks.slice(index).some((later) => getDurationMin(later) === getDurationMin(task) && getRank(later) < getRank(task)),
+        tasks
+          .slice(index)
+          .some(
+            (later) =>
+              getDurationMin(later) === getDurationMin(task) && getRank(later) < getRank(task),
+          ),
       );
       expect(misplacedTasks).toEqual([]);
     });
@@ -108,7 +122,12 @@ test('on days of up to 8 tasks it matches exhaustive search in at least 99% of c
 });
 
 test('urgency comes first, then priority, then the given order', () => {
-  const tasks = [createTask(60), createTask(15), createTask(45, { priority: 'high' }), createTask(null, { urgent: true })];
+  const tasks = [
+    createTask(60),
+    createTask(15),
+    createTask(45, { priority: 'high' }),
+    createTask(null, { urgent: true }),
+  ];
   const { placements } = planDay({ tasks, busySpans: [], window: createSpan(540, 540) });
   expect(placements).toEqual([
     { task: tasks[3], ...createSpan(540, 30) },
@@ -126,7 +145,11 @@ test('one important task outweighs several less important ones', () => {
 
 test('a short task leaves the only long gap to a long task', () => {
   const tasks = [createTask(30, { priority: 'high' }), createTask(60)];
-  const { placements } = planDay({ tasks, busySpans: [createSpan(600, 60)], window: createSpan(540, 150) });
+  const { placements } = planDay({
+    tasks,
+    busySpans: [createSpan(600, 60)],
+    window: createSpan(540, 150),
+  });
   expect(placements).toMatchObject([createSpan(540, 60), createSpan(660, 30)]);
 });
 
@@ -141,7 +164,12 @@ test.each([
 });
 
 describe('suggestDates', () => {
-  const createDay = (date, tasks = []) => ({ date, tasks, busySpans: [], window: createSpan(540, 60) });
+  const createDay = (date, tasks = []) => ({
+    date,
+    tasks,
+    busySpans: [],
+    window: createSpan(540, 60),
+  });
 
   test('skips a day that its own tasks fill', () => {
     const days = [createDay('2027-01-08', [createTask(45)]), createDay('2027-01-09')];
@@ -151,6 +179,10 @@ describe('suggestDates', () => {
   test('offers the same room to one task only', () => {
     const tasks = [createTask(60), createTask(60), createTask(60)];
     const datesByTask = suggestDates(tasks, [createDay('2027-01-08'), createDay('2027-01-09')]);
-    expect(tasks.map((task) => datesByTask.get(task))).toEqual(['2027-01-08', '2027-01-09', undefined]);
+    expect(tasks.map((task) => datesByTask.get(task))).toEqual([
+      '2027-01-08',
+      '2027-01-09',
+      undefined,
+    ]);
   });
 });

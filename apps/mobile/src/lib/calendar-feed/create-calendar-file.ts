@@ -1,5 +1,5 @@
-import { type CalendarDate, getWallClock } from '@fernday/core/dates';
 import { LIMITS } from '@fernday/core/constants';
+import { type CalendarDate, getWallClock } from '@fernday/core/dates';
 import { and, gte, sql } from 'drizzle-orm';
 
 import { loadParsers } from '@/deferred/load-parsers';

@@ -22,11 +22,16 @@ beforeEach(async () => {
 
 const addTask = (title, fields = {}) => database.addTask({ title, dueDate: TODAY, ...fields });
 const readTask = (taskId) => database.read((orm) => getTask(orm, taskId));
-const completeTask = (taskId) => database.runCommand((transaction) => completeTasks(transaction, [taskId]));
+const completeTask = (taskId) =>
+  database.runCommand((transaction) => completeTasks(transaction, [taskId]));
 
 async function previewPlan({ date = TODAY, time = '08:00', ...adjustments } = {}) {
   const source = await database.read((orm) => readPlanSource(orm, date, TODAY));
-  return buildPreview(source, { ...NO_ADJUSTMENTS, ...adjustments }, { hours: HOURS, now: { date: TODAY, time } });
+  return buildPreview(
+    source,
+    { ...NO_ADJUSTMENTS, ...adjustments },
+    { hours: HOURS, now: { date: TODAY, time } },
+  );
 }
 
 async function listPlacements(options?) {
@@ -53,9 +58,18 @@ describe('the preview', () => {
   test.each([
     ['a timed task', { dueTime: '09:00' }],
     ['a projected occurrence', { dueDate: YESTERDAY, dueTime: '09:00', repeat: DAILY }],
-    ['a timed sub-task', { dueDate: null, subTasks: [{ title: 'Step', dueDate: TODAY, dueTime: '09:00' }] }],
-    ['a timed sub-task of a task on the same day', { dueTime: '11:00', subTasks: [{ title: 'Step', dueDate: TODAY, dueTime: '09:00' }] }],
-    ['a task that runs on from yesterday', { dueDate: YESTERDAY, dueTime: '23:30', durationMin: 600 }],
+    [
+      'a timed sub-task',
+      { dueDate: null, subTasks: [{ title: 'Step', dueDate: TODAY, dueTime: '09:00' }] },
+    ],
+    [
+      'a timed sub-task of a task on the same day',
+      { dueTime: '11:00', subTasks: [{ title: 'Step', dueDate: TODAY, dueTime: '09:00' }] },
+    ],
+    [
+      'a task that runs on from yesterday',
+      { dueDate: YESTERDAY, dueTime: '23:30', durationMin: 600 },
+    ],
   ])('plans around %s', async (_, fields) => {
     await addTask('Fixed', fields);
     await addTask('Write');
@@ -115,7 +129,12 @@ describe('applying a plan', () => {
   test('saves the date, the time and a changed duration', async () => {
     const taskId = await addTask('Write', { dueDate: YESTERDAY });
     await savePlan({ durationsByTaskId: { [taskId]: 45 } });
-    expect(await readTask(taskId)).toMatchObject({ dueDate: TODAY, dueTime: '09:00', allDay: false, durationMin: 45 });
+    expect(await readTask(taskId)).toMatchObject({
+      dueDate: TODAY,
+      dueTime: '09:00',
+      allDay: false,
+      durationMin: 45,
+    });
   });
 
   test('leaves a dropped task unchanged', async () => {
@@ -139,7 +158,11 @@ describe('applying a plan', () => {
   });
 
   test.each([null, '15:00'])("keeps a series' time of %s", async (dueTime) => {
-    const taskId = await addTask('Review', { dueDate: YESTERDAY, dueTime, repeat: { freq: 'weekly', interval: 1 } });
+    const taskId = await addTask('Review', {
+      dueDate: YESTERDAY,
+      dueTime,
+      repeat: { freq: 'weekly', interval: 1 },
+    });
     await savePlan();
     const [{ task, successor }] = await completeTask(taskId);
     expect([task, await readTask(successor.id)]).toMatchObject([

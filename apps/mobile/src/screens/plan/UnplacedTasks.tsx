@@ -70,7 +70,10 @@ function MoveRow({ entry, actions }: { entry: UnplacedTask; actions: PlanActions
   const { task, suggestedDate, isMoved } = entry;
   if (suggestedDate === null) {
     return (
-      <Row label={`No room in the next ${LATER_DAY_COUNT} days`} description="Try a shorter duration" />
+      <Row
+        label={`No room in the next ${LATER_DAY_COUNT} days`}
+        description="Try a shorter duration"
+      />
     );
   }
   return (

@@ -18,7 +18,10 @@ async function openSignedInSettings() {
   const database = await openTestDatabase();
   const backend = createMemoryBackend({ getNow: database.clock.getNow });
   const getBackend = async () => backend;
-  await getSyncClient({ database, getBackend }).session.signIn(await backend.signIn(), async () => null);
+  await getSyncClient({ database, getBackend }).session.signIn(
+    await backend.signIn(),
+    async () => null,
+  );
   await renderApp(database, '/settings', { getBackend });
   return backend;
 }

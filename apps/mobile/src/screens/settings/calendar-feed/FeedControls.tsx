@@ -40,7 +40,12 @@ export function FeedControls(): ReactNode {
   const { createdAt, url } = query.data;
   if (createdAt === null) {
     return (
-      <Button icon="link-outline" label="Create private link" isBusy={isCreating} onPress={createLink} />
+      <Button
+        icon="link-outline"
+        label="Create private link"
+        isBusy={isCreating}
+        onPress={createLink}
+      />
     );
   }
 
