@@ -54,12 +54,14 @@ describe('every plan', () => {
   });
 
   test('leaves the timed tasks and the rest of its input unchanged', () => {
-    checkPlans((_, request) => {
-      const json = JSON.stringify({ ...request, busySpans: request.busySpans.toReversed() });
-      const copy = JSON.parse(json);
-      planDay(copy);
-      expect(JSON.stringify(copy)).toBe(json);
-    });
+    fc.assert(
+      fc.property(createRequestArbitrary(0, 12), (request) => {
+        const expected = structuredClone(request);
+        planDay(request);
+        expect(request).toEqual(expected);
+      }),
+      { seed: SEED },
+    );
   });
 
   test('is the same for the same input', () => {

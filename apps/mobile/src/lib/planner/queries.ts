@@ -1,11 +1,13 @@
 import { addDays, type CalendarDate } from '@fernday/core/dates';
-import { and, eq, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, lte, or } from 'drizzle-orm';
 
-import type { CalendarItem } from '@/lib/calendar/calendar-items';
+import { type CalendarItem, createSubTaskItem } from '@/lib/calendar/calendar-items';
+import type { DateRange } from '@/lib/calendar/periods';
 import { listCalendarDays, NO_LIMIT } from '@/lib/calendar/queries';
 import type { Orm } from '@/lib/db/orm';
-import { tasks } from '@/lib/db/schema';
+import { subTasks, tasks } from '@/lib/db/schema';
 import { IMPORTANCE_ORDER, IS_OPEN } from '@/lib/tasks/conditions';
+import { listOpenSubTasks } from '@/lib/tasks/dated-sub-tasks';
 import { listTaskSummaries, type TaskSummary } from '@/lib/tasks/task-summaries';
 
 export type PlanSource = {
@@ -22,6 +24,27 @@ export const LATER_DAY_COUNT = 14;
 
 const MAX_TASK_COUNT = 200;
 
+// The calendar omits these sub-tasks, but their time is taken.
+const IS_TIMED_ON_PARENT_DATE = and(
+  isNotNull(subTasks.dueTime),
+  eq(subTasks.dueDate, tasks.dueDate),
+);
+
+async function listOpenItems(
+  orm: Orm,
+  range: DateRange,
+  today: CalendarDate,
+): Promise<CalendarItem[]> {
+  const [days, hiddenSubTasks] = await Promise.all([
+    listCalendarDays(orm, { range, limits: { timed: NO_LIMIT, allDay: MAX_TASK_COUNT }, today }),
+    listOpenSubTasks(orm, range.start, range.end, IS_TIMED_ON_PARENT_DATE),
+  ]);
+  return [
+    ...days.flatMap((day) => day.items).filter((item) => !item.isDone),
+    ...hiddenSubTasks.map((subTask) => createSubTaskItem(subTask)),
+  ];
+}
+
 export async function readPlanSource(
   orm: Orm,
   date: CalendarDate,
@@ -35,19 +58,15 @@ export async function readPlanSource(
   );
   const where = and(IS_OPEN, lte(tasks.dueDate, date), or(isUntimed, isOverdue));
 
-  const [candidates, candidateCount, days] = await Promise.all([
+  const [candidates, candidateCount, items] = await Promise.all([
     listTaskSummaries(orm, { where, orderBy: IMPORTANCE_ORDER }, { limit: MAX_TASK_COUNT }),
     orm.$count(tasks, where),
-    listCalendarDays(orm, {
-      range: { start: addDays(date, -1), end: addDays(date, LATER_DAY_COUNT) },
-      limits: { timed: NO_LIMIT, allDay: MAX_TASK_COUNT },
-      today,
-    }),
+    listOpenItems(orm, { start: addDays(date, -1), end: addDays(date, LATER_DAY_COUNT) }, today),
   ]);
   return {
     date,
     tasks: candidates,
     omittedTaskCount: candidateCount - candidates.length,
-    items: days.flatMap((day) => day.items).filter((item) => !item.isDone),
+    items,
   };
 }

@@ -8,8 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { getErrorMessage } from '@/lib/api/backend-error';
 import { useCalendarFeed } from '@/lib/calendar-feed/useCalendarFeed';
 import { showDialog } from '@/lib/feedback/dialog';
-import { formatTimestamp } from '@/lib/format/timestamp';
-import { useCurrentTime } from '@/lib/time/current-time';
+import { useTimestampFormatter } from '@/lib/format/useTimestampFormatter';
 
 import { NewFeedLink } from './NewFeedLink';
 
@@ -23,7 +22,7 @@ async function confirmLinkChange(verb: 'Replace' | 'Revoke', onConfirm: () => vo
 }
 
 export function FeedControls(): ReactNode {
-  const now = useCurrentTime();
+  const formatTimestamp = useTimestampFormatter();
   const { query, isCreating, isRevoking, createLink, revokeLink } = useCalendarFeed();
   if (query.isPending) return <Spinner />;
   if (query.isError) {
@@ -59,7 +58,7 @@ export function FeedControls(): ReactNode {
           tone="accent"
           icon="checkmark-circle-outline"
           title="Your link is on"
-          message={`Created: ${formatTimestamp(createdAt, now)}. A link is shown only once, so replace it if you need it again.`}
+          message={`Created: ${formatTimestamp(createdAt)}. A link is shown only once, so replace it if you need it again.`}
         />
       )}
       <RowGroup>
