@@ -1,5 +1,5 @@
 import type { CalendarDate, TimeOfDay } from '@fernday/core/dates';
-import { and, between, eq, isNull, sql } from 'drizzle-orm';
+import { and, between, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/db/orm';
 import { subTasks, type TableName, tasks } from '@/lib/db/schema';
@@ -19,11 +19,12 @@ export type DatedSubTask = {
 
 export const DATED_SUB_TASK_TABLES: TableName[] = ['task', 'completion', 'subTask'];
 
-/** Lists the open sub-tasks due from `start` to `end` whose open parent is not due the same day. */
-export async function listDatedSubTasks(
+/** Lists the open sub-tasks of open tasks that are due from `start` to `end` and meet `condition`. */
+export async function listOpenSubTasks(
   orm: Orm,
   start: CalendarDate,
   end: CalendarDate,
+  condition: SQL | undefined,
 ): Promise<DatedSubTask[]> {
   // A cross join fixes the join order, so the date index drives the query.
   return orm
@@ -46,8 +47,17 @@ export async function listDatedSubTasks(
         isNull(subTasks.deletedAt),
         eq(tasks.id, subTasks.taskId),
         IS_OPEN,
-        sql`${tasks.dueDate} is not ${subTasks.dueDate}`,
+        condition,
       ),
     )
     .orderBy(subTasks.dueDate, sql`${subTasks.dueTime} nulls last`, subTasks.sortOrder);
+}
+
+/** Lists the open sub-tasks due from `start` to `end` whose open parent is not due the same day. */
+export function listDatedSubTasks(
+  orm: Orm,
+  start: CalendarDate,
+  end: CalendarDate,
+): Promise<DatedSubTask[]> {
+  return listOpenSubTasks(orm, start, end, sql`${tasks.dueDate} is not ${subTasks.dueDate}`);
 }
