@@ -153,7 +153,8 @@ export async function runHistory(harness: BackendHarness, seed: number) {
       await random.pickItem(STEPS)({ world, device: random.pickItem(activeDevices), dumps });
     }
     await syncUntilSettled(activeDevices);
-    await syncUntilSettled(allDevices.slice(3));
+    // The new device goes first, since its repair of successors can itself write.
+    await syncUntilSettled(allDevices.toReversed());
     await assertConvergence(world, allDevices);
   } finally {
     allDevices.forEach((device) => device.close());
