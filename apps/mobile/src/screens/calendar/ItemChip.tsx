@@ -72,12 +72,7 @@ export const ItemChip = memo(function ItemChip({
         style={[styles.body, fitsCheckbox && !isProjection && styles.bodyAfterCheckbox]}
         {...getAccessibilityActionProps(menuItems)}
       >
-        <ItemChipText
-          item={item}
-          density={density}
-          height={chipHeight}
-          hasCategoryName={fitsCheckbox}
-        />
+        <ItemChipText item={item} density={density} height={chipHeight} width={width} />
       </Touchable>
       {fitsMenu && menuItems.length > 0 && (
         <IconButton

@@ -6,28 +6,27 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CalendarItem } from '@/lib/calendar/calendar-items';
 import { formatItemTime } from '@/lib/calendar/labels';
+import { formatTime } from '@/lib/format/dates';
 import { useTheme } from '@/theme/ThemeProvider';
 import { textVariants } from '@/theme/tokens';
 
 import { type Density, getChipHeight } from './chip-metrics';
 import { getGridTextScale, GRID_MAX_TEXT_SCALE } from './grid-text';
 
-type Props = { item: CalendarItem; density: Density; height: number; hasCategoryName: boolean };
+type Props = { item: CalendarItem; density: Density; width: number; height: number };
 
 const VERTICAL_PADDING = 3;
+const MIN_WIDTHS = { startTime: 44, endTime: 110, categoryName: 200 };
 
 /** The title on as many lines as fit in `height`, then a line of details if there is room. */
-export function ItemChipText({ item, density, height, hasCategoryName }: Props): ReactNode {
+export function ItemChipText({ item, density, width, height }: Props): ReactNode {
   const { fontScale } = useTheme();
-  const lineHeight = textVariants.label.lineHeight * getGridTextScale(fontScale);
+  const textScale = getGridTextScale(fontScale);
+  const lineHeight = textVariants.label.lineHeight * textScale;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const isMultiline = lineCount >= 2;
   const icon = getTitleIcon(item);
-  const details = compact([
-    formatItemTime(item),
-    item.kind === 'subTask' && item.subTask.taskTitle,
-    hasCategoryName && item.category?.name,
-  ]);
+  const details = listDetails(item, width / textScale);
 
   return (
     <View style={[styles.texts, { minHeight: getChipHeight(density, fontScale) }]}>
@@ -49,6 +48,15 @@ export function ItemChipText({ item, density, height, hasCategoryName }: Props):
       )}
     </View>
   );
+}
+
+function listDetails(item: CalendarItem, width: number): string[] {
+  if (width < MIN_WIDTHS.startTime) return [];
+  return compact([
+    width >= MIN_WIDTHS.endTime ? formatItemTime(item) : item.dueTime && formatTime(item.dueTime),
+    item.kind === 'subTask' && item.subTask.taskTitle,
+    width >= MIN_WIDTHS.categoryName && item.category?.name,
+  ]);
 }
 
 function getTitleIcon(item: CalendarItem): ComponentProps<typeof Icon> | null {
