@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -36,6 +36,8 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
   });
   const [sheetName, setSheetName] = useState<FieldSheetName | null>(null);
   const scrollViewRef = useAnimatedRef<ScrollView>();
+  // The sections below the first screenful mount after the first paint.
+  const hasPainted = useDeferredValue(true, false);
   useDiscardConfirmation(form.hasUnsavedEdits);
 
   function discardAndClose(): void {
@@ -68,9 +70,13 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
         <SummaryCard task={task} rule={rule} form={form} onOpenSheet={openSheet} />
         <MemoizedSubTasks taskId={task.id} subTasks={subTasks} scrollViewRef={scrollViewRef} />
         <FieldRows task={task} rule={rule} form={form} onOpenSheet={openSheet} />
-        <MemoizedReminders taskId={task.id} dueDate={task.dueDate} dueTime={task.dueTime} />
-        <MemoizedAttachments taskId={task.id} />
-        <TaskFooter task={task} isRepeating={rule !== null} onDeleted={discardAndClose} />
+        {hasPainted && (
+          <>
+            <MemoizedReminders taskId={task.id} dueDate={task.dueDate} dueTime={task.dueTime} />
+            <MemoizedAttachments taskId={task.id} />
+            <TaskFooter task={task} isRepeating={rule !== null} onDeleted={discardAndClose} />
+          </>
+        )}
       </ScreenScrollView>
       {sheetName && (
         <FieldSheet
