@@ -46,15 +46,15 @@ test('dropping a task and shortening another makes room for it', async ({ page }
   await expect(getTimelineEntries(page).first()).toContainText('Write the report');
 });
 
-test('after the planning hours, it offers to plan tomorrow', async ({ page }) => {
+test("after the planning hours, today's tasks can be planned for tomorrow", async ({ page }) => {
   await openApp(page, {
     url: '/plan',
     now: `${TODAY}T21:00`,
-    tasks: [...tasks, { title: 'Book the train', dueDate: '2027-01-08' }],
+    tasks,
   });
   await expect(page.getByText('No time left today')).toBeVisible();
   await expect(getButton(page, 'Apply')).toBeDisabled();
 
   await getButton(page, 'Plan tomorrow').click();
-  await expect(getTimelineEntries(page).first()).toContainText('Book the train');
+  await expect(getTimelineEntries(page).first()).toContainText('Write the report');
 });

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
 import ICAL from 'ical.js';
 
+import { DEFAULT_DURATION_MIN } from '../constants';
 import { addDays, MINUTE_MS } from '../dates';
-import { DEFAULT_DURATION_MIN } from '../planner';
 import { type EventOptions, listEvents } from './events';
 import type { CalendarEvent, CalendarSource } from './source';
 

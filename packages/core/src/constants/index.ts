@@ -20,6 +20,9 @@ export const LIMITS = {
   maxDate: '2999-12-31',
 } as const;
 
+/** The length of a task that has no duration. */
+export const DEFAULT_DURATION_MIN = 30;
+
 export const TOMBSTONE_RETENTION_DAYS = 30;
 
 /** In ascending order. */

@@ -1,9 +1,9 @@
 import { difference, orderBy } from 'es-toolkit';
 
-import { PRIORITIES } from '../constants';
+import { DEFAULT_DURATION_MIN, PRIORITIES } from '../constants';
 import type { Task } from '../records';
 import { packItems } from './pack-items';
-import { DEFAULT_DURATION_MIN, listGaps, type TimeSpan } from './time-spans';
+import { listGaps, type TimeSpan } from './time-spans';
 
 export type PlannableTask = Pick<Task, 'durationMin' | 'priority' | 'urgent'>;
 

@@ -8,9 +8,6 @@ export type TimeSpan = { startMin: number; durationMin: number };
 
 export type PlanningHours = Pick<Settings, 'planningStartTime' | 'planningEndTime'>;
 
-/** The length of a task that has no duration. */
-export const DEFAULT_DURATION_MIN = 30;
-
 const START_STEP_MIN = 5;
 
 export function getEndMin({ startMin, durationMin }: TimeSpan): number {

@@ -26,7 +26,8 @@ const completeTask = (taskId) =>
   database.runCommand((transaction) => completeTasks(transaction, [taskId]));
 
 async function previewPlan({ date = TODAY, time = '08:00', ...adjustments } = {}) {
-  const source = await database.read((orm) => readPlanSource(orm, date, TODAY));
+  const request = { date, today: TODAY, isTodayOver: time >= HOURS.planningEndTime };
+  const source = await database.read((orm) => readPlanSource(orm, request));
   return buildPreview(
     source,
     { ...NO_ADJUSTMENTS, ...adjustments },
@@ -95,7 +96,13 @@ describe('the preview', () => {
     await addTask('Today');
     await addTask('Overdue', { dueDate: YESTERDAY });
     await addTask('Habit', { dueDate: YESTERDAY, repeat: DAILY });
-    expect(await listPlacements({ date: TOMORROW, time: '20:00' })).toEqual(['09:00 Overdue']);
+    expect(await listPlacements({ date: TOMORROW })).toEqual(['09:00 Overdue']);
+  });
+
+  test("of a future day takes today's untimed tasks after the planning hours", async () => {
+    await addTask('Untimed');
+    await addTask('Dinner', { dueTime: '21:00' });
+    expect(await listPlacements({ date: TOMORROW, time: '20:00' })).toEqual(['09:00 Untimed']);
   });
 
   test('counts overlapping timed tasks once in the load', async () => {
@@ -121,7 +128,8 @@ describe('the preview', () => {
   });
 
   test('reads no whole table', async () => {
-    expect(await findTableScans((orm) => readPlanSource(orm, TODAY, TODAY))).toEqual([]);
+    const request = { date: TOMORROW, today: TODAY, isTodayOver: true };
+    expect(await findTableScans((orm) => readPlanSource(orm, request))).toEqual([]);
   });
 });
 

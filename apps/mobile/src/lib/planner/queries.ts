@@ -12,12 +12,19 @@ import { listTaskSummaries, type TaskSummary } from '@/lib/tasks/task-summaries'
 
 export type PlanSource = {
   date: CalendarDate;
-  /** The untimed tasks of `date`, and the overdue tasks of days before today. */
+  /** The untimed tasks of `date`, and the overdue tasks of earlier days. */
   tasks: TaskSummary[];
   /** The number of less important tasks beyond `MAX_TASK_COUNT`. */
   omittedTaskCount: number;
   /** The open calendar items from the day before `date` to `LATER_DAY_COUNT` days after it. */
   items: CalendarItem[];
+};
+
+type SourceRequest = {
+  date: CalendarDate;
+  today: CalendarDate;
+  /** True after today's planning hours, when a future day also takes today's untimed tasks. */
+  isTodayOver: boolean;
 };
 
 export const LATER_DAY_COUNT = 14;
@@ -47,13 +54,13 @@ async function listOpenItems(
 
 export async function readPlanSource(
   orm: Orm,
-  date: CalendarDate,
-  today: CalendarDate,
+  { date, today, isTodayOver }: SourceRequest,
 ): Promise<PlanSource> {
   const isUntimed = and(eq(tasks.dueDate, date), isNull(tasks.dueTime));
+  const isUntimedToday = and(eq(tasks.dueDate, today), isNull(tasks.dueTime));
   // Moving an overdue occurrence to a future day would skip the occurrences in between.
   const isOverdue = and(
-    lt(tasks.dueDate, today),
+    or(lt(tasks.dueDate, today), isTodayOver ? isUntimedToday : undefined),
     date > today ? isNull(tasks.repeatRuleId) : undefined,
   );
   const where = and(IS_OPEN, lte(tasks.dueDate, date), or(isUntimed, isOverdue));

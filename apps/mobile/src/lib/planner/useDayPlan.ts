@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
+import { getPlanningWindow } from '@fernday/core/planner';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { difference, union } from 'es-toolkit';
 import { useMemo, useState } from 'react';
@@ -30,10 +31,12 @@ export function useDayPlan(date: CalendarDate): DayPlanState {
   const now = useCurrentTime();
   const hours = useSettings();
   const [adjustments, setAdjustments] = useState(NO_ADJUSTMENTS);
+  const isTodayOver = getPlanningWindow(now.date, hours, now).durationMin === 0;
+  const request = { date, today: now.date, isTodayOver };
   const query = useLiveQuery({
-    queryKey: ['planSource', date, now.date],
+    queryKey: ['planSource', request],
     tables: CALENDAR_TABLES,
-    query: (orm) => readPlanSource(orm, date, now.date),
+    query: (orm) => readPlanSource(orm, request),
   });
   const source = query.data;
   const preview = useMemo(

@@ -1,4 +1,4 @@
-import { DEFAULT_DURATION_MIN } from '@fernday/core/planner';
+import { DEFAULT_DURATION_MIN } from '@fernday/core/constants';
 import { isOverdue } from '@fernday/core/tasks';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -82,17 +82,24 @@ const useStyles = createStyles(({ fontScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
     paddingLeft: spacing.md,
     paddingVertical: spacing.xs,
   },
   texts: {
-    flexGrow: 1,
+    // The controls grow only after they have wrapped to a line of their own.
+    flexGrow: 1000,
     flexShrink: 1,
     flexBasis: 130 * fontScale,
     gap: 2,
     paddingVertical: spacing.xs,
   },
-  controls: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+  },
 }));

@@ -19,7 +19,7 @@ type Props = { entries: readonly TimelineEntry[]; actions: PlanActions };
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
 const CHARACTER_WIDTH = 8;
 /** "22:00" or "10:00 PM". */
-const TIME_COLUMN_WIDTH = formatMinute(22 * 60).length * CHARACTER_WIDTH;
+const TIME_COLUMN_WIDTH = formatMinute(22 * 60).length * CHARACTER_WIDTH + spacing.xs;
 
 function getEntryKey(entry: TimelineEntry): string {
   if (entry.kind === 'free') return `free/${entry.startMin}`;
@@ -75,7 +75,12 @@ const useStyles = createStyles(({ colors, fontScale }) => {
     row: { flexDirection: isStacked ? 'column' : 'row', columnGap: spacing.sm },
     timeColumn: isStacked
       ? {}
-      : { width: TIME_COLUMN_WIDTH * fontScale, alignItems: 'center', gap: spacing.xs },
+      : {
+          width: TIME_COLUMN_WIDTH * fontScale,
+          alignItems: 'center',
+          gap: spacing.xs,
+          paddingTop: spacing.sm,
+        },
     rail: { flexGrow: 1, width: 2, borderRadius: radius.pill, backgroundColor: colors.line },
     plannedRail: { backgroundColor: colors.accent },
     content: isStacked ? {} : { flex: 1 },
