@@ -4,6 +4,7 @@ import { purgeExpiredRecords } from '@/lib/sync/purge';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
 import { createMemoryBackend, dropRequest } from '@dev/backend';
 import { createFileDevice } from '@test/backup/file-device';
+import { createTestClock } from '@test/device/test-database';
 
 import { deletePurgedFiles, reconcileFileStore, startFileCleanup } from './file-cleanup';
 import { listAttachments } from './queries';
@@ -11,7 +12,7 @@ import { uploadDueFiles } from './uploads';
 
 let backend, session, device, taskId, attachmentId;
 beforeEach(async () => {
-  backend = createMemoryBackend({ getNow: () => device.database.clock.getNow() });
+  backend = createMemoryBackend({ getNow: createTestClock().getNow });
   session = await backend.signIn();
   device = await createFileDevice(backend, session);
   taskId = await device.database.addTask();
