@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { GestureRoot } from '@/lib/platform/GestureRoot';
 import { type Services, ServicesContext } from '@/lib/services/services';
 import { loadSettings } from '@/lib/settings/settings';
@@ -28,7 +29,10 @@ export function AppProviders({ services, children }: Props): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <RootErrorBoundary onError={services.crashReporter?.reportError}>
-              <Startup>{children}</Startup>
+              <Startup>
+                {children}
+                <FeedbackHost toastPlacement="bottom" />
+              </Startup>
             </RootErrorBoundary>
             <AppLock />
           </ThemeProvider>

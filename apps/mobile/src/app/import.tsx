@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.ImportScreen);
+export { ImportScreen as default } from '@/screens/import/ImportScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.PlanScreen);
+export { PlanScreen as default } from '@/screens/plan/PlanScreen';

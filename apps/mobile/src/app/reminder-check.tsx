@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.ReminderCheckScreen);
+export { ReminderCheckScreen as default } from '@/screens/reminder-check/ReminderCheckScreen';

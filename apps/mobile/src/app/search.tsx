@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.SearchScreen);
+export { SearchScreen as default } from '@/screens/search/SearchScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.SignedInScreen);
+export { SignedInScreen as default } from '@/screens/signed-in/SignedInScreen';

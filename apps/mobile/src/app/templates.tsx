@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.TemplatesScreen);
+export { TemplatesScreen as default } from '@/screens/templates/TemplatesScreen';

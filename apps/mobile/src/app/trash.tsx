@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.TrashScreen);
+export { TrashScreen as default } from '@/screens/trash/TrashScreen';

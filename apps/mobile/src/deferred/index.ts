@@ -1,17 +1,13 @@
+// What the start-up bundle refers to but does not contain. `AppRouter` brings every screen.
 export { parseFields } from '@fernday/core/records';
 
+export { AttachmentThumbnail } from '@/components/attachments/AttachmentThumbnail';
+export { BulkActionBar } from '@/components/tasks/selection/BulkActionBar';
 export { SwipeActions } from '@/components/tasks/SwipeActions';
-export { Sidebar } from '@/screens/shell/Sidebar';
-export { TodayNotices, TodaySuggestions } from '@/screens/today/TodayNotices';
+export { createHttpBackend } from '@/lib/api/backend';
+export { syncInBackground } from '@/lib/sync/app-sync-client';
+export { ImportOffer } from '@/screens/today/ImportOffer';
+export { NotificationNotice } from '@/screens/today/NotificationNotice';
+export { SyncNotice } from '@/screens/today/SyncNotice';
 
-export * from './account';
-export * from './attachments';
-export * from './calendar';
-export * from './import';
-export * from './insights';
-export * from './lists';
-export * from './planning';
-export * from './reminders';
-export * from './Runtime';
-export * from './settings';
-export * from './task-detail';
+export { AppRouter } from './AppRouter';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.CalendarScreen);
+export { CalendarScreen as default } from '@/screens/calendar/CalendarScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.InsightsScreen);
+export { InsightsScreen as default } from '@/screens/insights/InsightsScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.ListsScreen);
+export { ListsScreen as default } from '@/screens/lists/ListsScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.SettingsScreen);
+export { SettingsScreen as default } from '@/screens/settings/SettingsScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.TaskListScreen);
+export { TaskListScreen as default } from '@/screens/task-list/TaskListScreen';

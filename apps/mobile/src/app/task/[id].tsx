@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.TaskDetailScreen);
+export { TaskDetailScreen as default } from '@/screens/task-detail/TaskDetailScreen';

@@ -1,3 +1,1 @@
-import { createDeferredComponent } from '@/deferred/load';
-
-export default createDeferredComponent((module) => module.TemplateEditorScreen);
+export { TemplateEditorScreen as default } from '@/screens/templates/TemplateEditorScreen';

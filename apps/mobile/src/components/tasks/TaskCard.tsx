@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import { compact } from 'es-toolkit';
-import { memo, type ReactNode, Suspense, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 
 import { getAccessibilityActionProps } from '@/components/ui/accessibility-actions';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -81,14 +81,12 @@ export const TaskCard = memo(function TaskCard({
   );
 
   return (
-    <Suspense fallback={card}>
-      <SwipeActions
-        leadingAction={postpone}
-        trailingAction={remove}
-        onSwipeStart={() => (hasSwipedRef.current = true)}
-      >
-        {card}
-      </SwipeActions>
-    </Suspense>
+    <SwipeActions
+      leadingAction={postpone}
+      trailingAction={remove}
+      onSwipeStart={() => (hasSwipedRef.current = true)}
+    >
+      {card}
+    </SwipeActions>
   );
 });

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import { isOverdue } from '@fernday/core/tasks';
-import { type ReactNode, Suspense } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -79,11 +79,7 @@ export function TaskCardLayout({
           )}
           <MetadataLine items={metadata} />
         </View>
-        {task.imageId !== null && (
-          <Suspense>
-            <AttachmentThumbnail attachmentId={task.imageId} />
-          </Suspense>
-        )}
+        {task.imageId !== null && <AttachmentThumbnail attachmentId={task.imageId} />}
       </Touchable>
       {trailing}
     </Card>

@@ -1,16 +1,8 @@
 import type { Category } from '@fernday/core/records';
+import { use } from 'react';
 
-import { useLiveQuery } from '@/lib/db/useLiveQuery';
-
-import { listCategories } from './queries';
-
-const NO_CATEGORIES: Category[] = [];
+import { LabelsContext } from '@/lib/labels/LabelsProvider';
 
 export function useCategories(): Category[] {
-  const query = useLiveQuery({
-    queryKey: ['categories'],
-    tables: ['category'],
-    query: listCategories,
-  });
-  return query.data ?? NO_CATEGORIES;
+  return use(LabelsContext).categories;
 }

@@ -1,5 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { waitForDatabaseAccess } from '@/lib/platform/database-access';
+
 import type { SqliteDriver } from './driver';
 
 const DATABASE_NAME = 'fernday.db';
@@ -9,6 +11,7 @@ const DATABASE_NAME = 'fernday.db';
  * either wrapper closes both. Only the async API is used, because the sync API fails in browsers.
  */
 export async function openExpoDriver(): Promise<SqliteDriver> {
+  await waitForDatabaseAccess();
   const connection = await openDatabaseAsync(DATABASE_NAME);
   return {
     runScript: (sql) => connection.execAsync(sql),

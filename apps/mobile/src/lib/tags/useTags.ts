@@ -1,11 +1,8 @@
 import type { Tag } from '@fernday/core/records';
+import { use } from 'react';
 
-import { useLiveQuery } from '@/lib/db/useLiveQuery';
-
-import { listTags } from './queries';
-
-const NO_TAGS: Tag[] = [];
+import { LabelsContext } from '@/lib/labels/LabelsProvider';
 
 export function useTags(): Tag[] {
-  return useLiveQuery({ queryKey: ['tags'], tables: ['tag'], query: listTags }).data ?? NO_TAGS;
+  return use(LabelsContext).tags;
 }

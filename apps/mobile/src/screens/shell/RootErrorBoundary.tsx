@@ -1,6 +1,5 @@
 import { Component, type ReactNode } from 'react';
 
-import { resetDeferredModule } from '@/deferred/load';
 import { NewerDatabaseError } from '@/lib/db/migrate';
 
 import { MessageScreen } from './MessageScreen';
@@ -20,7 +19,6 @@ export class RootErrorBoundary extends Component<Props, State> {
   }
 
   private readonly retryRender = (): void => {
-    resetDeferredModule();
     this.setState({ failure: null });
   };
 

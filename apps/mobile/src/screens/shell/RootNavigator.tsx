@@ -1,17 +1,15 @@
-import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { DefaultTheme, router, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { type ReactNode, Suspense, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 
-import { FeedbackHost } from '@/components/ui/FeedbackHost';
-import { createDeferredComponent } from '@/deferred/load';
+import { runPendingRouterAction, useMountedRouter } from '@/lib/navigation/mounted-router';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { renderScreenLayout } from './ScreenBoundary';
+import { Sidebar } from './Sidebar';
 import { WideLayout } from './WideLayout';
 
-const Runtime = createDeferredComponent<object>((module) => module.Runtime);
-
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ pane }: { pane: ReactNode }): ReactNode {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -22,17 +20,23 @@ export function RootNavigator(): ReactNode {
     [colors, isDark],
   );
 
-  useEffect(() => hideSplashScreen(), []);
+  // A layout effect, so that the launch screen is replaced within one frame.
+  useLayoutEffect(() => {
+    useMountedRouter.setState({ router });
+    return () => useMountedRouter.setState({ router: null });
+  }, []);
+
+  useEffect(() => {
+    hideSplashScreen();
+    // The navigation container becomes ready in an effect that runs after this one.
+    queueMicrotask(() => runPendingRouterAction(router));
+  }, []);
 
   return (
     <NavigationThemeProvider value={navigationTheme}>
-      <WideLayout>
+      <WideLayout sidebar={<Sidebar />} pane={pane}>
         <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
       </WideLayout>
-      <FeedbackHost toastPlacement="bottom" />
-      <Suspense>
-        <Runtime />
-      </Suspense>
     </NavigationThemeProvider>
   );
 }

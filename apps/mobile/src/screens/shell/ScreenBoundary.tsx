@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, Suspense } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
-import { Spinner } from '@/components/ui/QueryStatus';
 import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
+import { useMountedRouter } from '@/lib/navigation/mounted-router';
 
 type Props = { children: ReactNode };
 
@@ -15,11 +15,12 @@ export function renderScreenLayout({ children }: Props): ReactElement {
 
 function ScreenBoundary({ children }: Props): ReactNode {
   const isFocused = useIsFocused();
+  // The first screen replaces the splash or launch screen, where a fade would look like a blink.
+  const [isFirstScreen] = useState(() => useMountedRouter.getState().router === null);
+  const Container = isFirstScreen ? View : FadeIn;
   return (
     <ScreenVisibilityContext value={isFocused}>
-      <FadeIn style={[styles.screen, !isFocused && styles.covered]}>
-        <Suspense fallback={<Spinner />}>{children}</Suspense>
-      </FadeIn>
+      <Container style={[styles.screen, !isFocused && styles.covered]}>{children}</Container>
     </ScreenVisibilityContext>
   );
 }

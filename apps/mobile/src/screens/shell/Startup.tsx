@@ -1,55 +1,38 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import type { Database } from '@/lib/db/database';
 import { DatabaseProvider } from '@/lib/db/DatabaseProvider';
+import { LabelsProvider } from '@/lib/labels/LabelsProvider';
 import { useDatabaseAccess } from '@/lib/platform/database-access';
 import { useServices } from '@/lib/services/services';
+import { useAsyncValue } from '@/lib/services/useAsyncValue';
 import { trackCurrentTime } from '@/lib/time/current-time';
-import { loadFonts } from '@/theme/load-fonts';
+import { useAreFontsReady } from '@/theme/useAreFontsReady';
 
 import { MessageScreen } from './MessageScreen';
 
-type Props = { children: ReactNode };
-type LoadState = { database: Database } | { error: unknown } | null;
-
 /** Renders `children` once the database is open. The splash screen stays until then. */
-export function Startup({ children }: Props): ReactNode {
-  const access = useDatabaseAccess();
-  const [fontsLoaded] = useState(loadFonts);
+export function Startup({ children }: { children: ReactNode }): ReactNode {
+  const { getDatabase, clock } = useServices();
+  const { requestTakeover } = useDatabaseAccess();
+  const database = useAsyncValue(getDatabase);
+  const areFontsReady = useAreFontsReady();
 
-  if (access.status === 'blocked') {
+  useEffect(() => trackCurrentTime(clock), [clock]);
+
+  if (requestTakeover) {
     return (
       <MessageScreen
         icon="browsers-outline"
         title="Fernday is open in another tab"
         message="It runs in one tab at a time, to keep your tasks safe."
-        action={{ label: 'Use Fernday here', onPress: access.requestTakeover }}
+        action={{ label: 'Use Fernday here', onPress: requestTakeover }}
       />
     );
   }
+  if (!database || !areFontsReady) return null;
   return (
-    access.status === 'granted' && (
-      <DatabaseLoader fontsLoaded={fontsLoaded}>{children}</DatabaseLoader>
-    )
+    <DatabaseProvider database={database}>
+      <LabelsProvider>{children}</LabelsProvider>
+    </DatabaseProvider>
   );
-}
-
-function DatabaseLoader({
-  fontsLoaded,
-  children,
-}: Props & { fontsLoaded: Promise<void> }): ReactNode {
-  const { getDatabase, clock } = useServices();
-  const [state, setState] = useState<LoadState>(null);
-
-  useEffect(() => trackCurrentTime(clock), [clock]);
-  useEffect(() => {
-    Promise.all([getDatabase(), fontsLoaded]).then(
-      ([database]) => setState({ database }),
-      (error: unknown) => setState({ error }),
-    );
-  }, [getDatabase, fontsLoaded]);
-
-  if (state === null) return null;
-  if ('error' in state) throw state.error;
-  return <DatabaseProvider database={state.database}>{children}</DatabaseProvider>;
 }

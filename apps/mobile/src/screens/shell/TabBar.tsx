@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -8,18 +8,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
 
-import { TABS } from './tabs';
+import { type Tab, TABS } from './tabs';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+type Props = { selectedRouteName: string | undefined; onSelect: (tab: Tab) => void };
+
+export function TabBar({ selectedRouteName, onSelect }: Props): ReactNode {
   const styles = useStyles();
-  const selectedName = state.routes[state.index]?.name;
+  const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ routeName, label, icon, selectedIcon }) => {
-        const isSelected = routeName === selectedName;
+      {TABS.map((tab) => {
+        const { routeName, label, icon, selectedIcon } = tab;
+        const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'quiet';
-        // A tab keeps its search parameters, such as the calendar's date.
-        const params = state.routes.find((route) => route.name === routeName)?.params;
         return (
           <Touchable
             key={routeName}
@@ -29,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             // Five labels cannot grow with the text size, so iOS enlarges one on a long press.
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(routeName, params)}
+            onPress={() => onSelect(tab)}
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>

@@ -1,13 +1,12 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 
-import { createDeferredComponent } from '@/deferred/load';
+import { OfflinePill } from '@/components/sync/OfflinePill';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { renderScreenLayout } from './ScreenBoundary';
 import { TabBar } from './TabBar';
-
-const OfflinePill = createDeferredComponent<object>((module) => module.OfflinePill);
+import type { Tab } from './tabs';
 
 export function TabNavigator(): ReactNode {
   return (
@@ -20,14 +19,18 @@ export function TabNavigator(): ReactNode {
   );
 }
 
-function BottomBar(props: BottomTabBarProps): ReactNode {
+function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
   if (useIsWideLayout()) return null;
+
+  // A tab keeps its search parameters, such as the calendar's date.
+  function selectTab({ routeName }: Tab): void {
+    navigation.navigate(routeName, state.routes.find(({ name }) => name === routeName)?.params);
+  }
+
   return (
     <>
-      <Suspense>
-        <OfflinePill />
-      </Suspense>
-      <TabBar {...props} />
+      <OfflinePill />
+      <TabBar selectedRouteName={state.routes[state.index]?.name} onSelect={selectTab} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import { router } from 'expo-router';
-import { memo, type ReactNode, Suspense } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TaskSelection } from '@/components/tasks/selection/useTaskSelection';
@@ -13,13 +12,15 @@ import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { formatDate } from '@/lib/format/dates';
 import { formatCount } from '@/lib/format/quantities';
+import { runWithRouter } from '@/lib/navigation/mounted-router';
 import { moveOverdueToToday } from '@/lib/tasks/reschedule-tasks';
 import { getTodayProgress, type TodayProgress } from '@/lib/today/queries';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 
 type Props = { today: CalendarDate; onSelectTasks: TaskSelection['selectTasks'] };
 
-const TodayNotices = createDeferredComponent<object>((module) => module.TodayNotices);
+const SyncNotice = createDeferredComponent<object>((module) => module.SyncNotice);
+const NotificationNotice = createDeferredComponent<object>((module) => module.NotificationNotice);
 
 const NO_PROGRESS: TodayProgress = { doneCount: 0, totalCount: 0, earlierOpenCount: 0 };
 
@@ -59,7 +60,7 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
               <Chip
                 icon="time-outline"
                 label="Plan my day"
-                onPress={() => router.navigate('/plan')}
+                onPress={() => runWithRouter((router) => router.navigate('/plan'))}
               />
               <Chip
                 icon="checkbox-outline"
@@ -78,9 +79,9 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
           </View>
         )}
       </HeaderCard>
-      <Suspense>
-        <TodayNotices />
-      </Suspense>
+
+      <SyncNotice />
+      <NotificationNotice />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { type ReactNode, Suspense, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { AddTaskButton } from '@/components/tasks/AddTaskButton';
@@ -30,7 +30,7 @@ import { getTodaySections } from '@/lib/today/queries';
 import { TodayHeader } from './TodayHeader';
 
 const BulkActionBar = createDeferredComponent<SelectionBarProps>((module) => module.BulkActionBar);
-const TodaySuggestions = createDeferredComponent<object>((module) => module.TodaySuggestions);
+const ImportOffer = createDeferredComponent<object>((module) => module.ImportOffer);
 
 const SECTION_TITLES: Record<string, string> = { overdue: 'Overdue', today: 'To do', done: 'Done' };
 
@@ -65,17 +65,16 @@ export function TodayScreen(): ReactNode {
           <SelectableTaskCard task={task} impliedDate={today} selection={selection} />
         )}
         header={<TodayHeader today={today} onSelectTasks={selection.selectTasks} />}
-        footer={<Suspense>{isEmpty && <TodaySuggestions />}</Suspense>}
+        footer={isEmpty ? <ImportOffer /> : undefined}
         emptyState={EMPTY_STATE}
         refreshControl={refreshControl}
       />
-      <Suspense>
-        {selection.isActive ? (
-          <BulkActionBar selection={selection} sections={sections} />
-        ) : (
-          <AddTaskButton />
-        )}
-      </Suspense>
+
+      {selection.isActive ? (
+        <BulkActionBar selection={selection} sections={sections} />
+      ) : (
+        <AddTaskButton />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { runWithRouter } from '@/lib/navigation/mounted-router';
+import { TabBar } from '@/screens/shell/TabBar';
+import type { Tab } from '@/screens/shell/tabs';
+import { WideLayout } from '@/screens/shell/WideLayout';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+import { useIsWideLayout } from '@/theme/useIsWideLayout';
+
+function selectTab({ path }: Tab): void {
+  runWithRouter((router) => router.navigate(path));
+}
+
+/** Today without the router. A browser shows it while the rest of the app downloads. */
+export function LaunchScreen(): ReactNode {
+  const isWide = useIsWideLayout();
+  return (
+    <WideLayout>
+      <TodayScreen />
+      {!isWide && <TabBar selectedRouteName="index" onSelect={selectTab} />}
+    </WideLayout>
+  );
+}

@@ -1,1 +1,0 @@
-export { AttachmentThumbnail } from '@/components/attachments/AttachmentThumbnail';

@@ -1,1 +1,0 @@
-export { CalendarScreen } from '@/screens/calendar/CalendarScreen';

@@ -1,1 +1,0 @@
-export { ReminderCheckScreen } from '@/screens/reminder-check/ReminderCheckScreen';

@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
+import { Spinner } from '@/components/ui/QueryStatus';
+import { browserKeyboard } from '@/lib/platform/browser-keyboard';
+import type { Services } from '@/lib/services/services';
+
+import { LaunchScreen } from './LaunchScreen';
+import { Root } from './Root';
+
+export function startBrowserApp(baseServices: Services): void {
+  const services = { ...baseServices, keyboard: browserKeyboard };
+  const launchScreen = location.pathname === '/' ? <LaunchScreen /> : <Spinner />;
+
+  // In the sign-in popup, this hands the redirect to the tab that opened it.
+  maybeCompleteAuthSession();
+  // The database opens in its worker during the first render. `Startup` reports a failure.
+  services.getDatabase().catch(() => undefined);
+  registerRootComponent(() => <Root services={services} launchScreen={launchScreen} />);
+}
