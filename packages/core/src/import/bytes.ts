@@ -1,8 +1,9 @@
-import { unzipSync } from 'fflate';
+import type { unzipSync } from 'fflate';
 
 import { ImportError } from './errors';
 import { assertImportSize } from './limits';
 
+export type Unzip = typeof unzipSync;
 export type ArchiveEntry = { path: string; bytes: Uint8Array };
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -31,10 +32,10 @@ export function isZip(bytes: Uint8Array): boolean {
 }
 
 /** Returns the entries that can hold tasks. fflate never writes past an entry's declared size. */
-export function unpackZip(bytes: Uint8Array): ArchiveEntry[] {
+export function unpackZip(bytes: Uint8Array, unzip: Unzip): ArchiveEntry[] {
   let unpackedSizeBytes = 0;
   try {
-    const entries = unzipSync(bytes, {
+    const entries = unzip(bytes, {
       filter({ name, originalSize }) {
         if (WORKBOOK_ENTRIES.includes(name)) {
           throw new ImportError(

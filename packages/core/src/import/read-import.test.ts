@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { formatCsv, IMPORT_OPTIONS, readJson, readLines } from '@test/import/read';
 
@@ -8,12 +8,13 @@ import { ImportError } from './errors';
 import { readImportFile } from './read-import';
 import { REASONS } from './reasons';
 
+const CONTEXT = { unzip: unzipSync, pause: async () => undefined };
 const MEGABYTE = 1024 * 1024;
 const TASK_ID = '00000000-0000-4000-8000-000000000001';
 const PROPERTY_OPTIONS = { seed: 7, numRuns: 200 };
 
 function readZip(entries) {
-  return readImportFile(zipSync(entries, { level: 1 }), IMPORT_OPTIONS);
+  return readImportFile(zipSync(entries, { level: 1 }), IMPORT_OPTIONS, CONTEXT);
 }
 
 function createProject(title) {
@@ -39,13 +40,13 @@ test.each([
   ['UTF-16', Buffer.from('\uFEFFtitle\nTea', 'utf16le')],
   ['UTF-16 without a byte-order mark', Buffer.from('title\nTea', 'utf16le')],
 ])('says how to save a file that is in %s', async (_, bytes) => {
-  await expect(readImportFile(bytes, IMPORT_OPTIONS)).rejects.toThrow('pick “CSV UTF-8”');
+  await expect(readImportFile(bytes, IMPORT_OPTIONS, CONTEXT)).rejects.toThrow('pick “CSV UTF-8”');
 });
 
 test('refuses a file above 50 MB', async () => {
-  await expect(readImportFile(new Uint8Array(50 * MEGABYTE + 1), IMPORT_OPTIONS)).rejects.toThrow(
-    'more than 50 MB',
-  );
+  await expect(
+    readImportFile(new Uint8Array(50 * MEGABYTE + 1), IMPORT_OPTIONS, CONTEXT),
+  ).rejects.toThrow('more than 50 MB');
 });
 
 test('refuses more than 200,000 tasks', () => {
@@ -55,7 +56,10 @@ test('refuses more than 200,000 tasks', () => {
 test('stops reading when the pause rejects', async () => {
   const bytes = strToU8(`title\n${'a\n'.repeat(1000)}`);
   await expect(
-    readImportFile(bytes, IMPORT_OPTIONS, () => Promise.reject(new Error('Cancelled'))),
+    readImportFile(bytes, IMPORT_OPTIONS, {
+      ...CONTEXT,
+      pause: () => Promise.reject(new Error('Cancelled')),
+    }),
   ).rejects.toThrow('Cancelled');
 });
 
@@ -99,7 +103,9 @@ describe('ZIP', () => {
 
   test('refuses a truncated archive', async () => {
     const bytes = zipSync({ 'Home.csv': createProject('Dust') }).slice(0, 40);
-    await expect(readImportFile(bytes, IMPORT_OPTIONS)).rejects.toThrow('ZIP file is damaged');
+    await expect(readImportFile(bytes, IMPORT_OPTIONS, CONTEXT)).rejects.toThrow(
+      'ZIP file is damaged',
+    );
   });
 
   test('says how to save an Excel workbook', async () => {
@@ -186,7 +192,7 @@ describe('properties', () => {
   test('random bytes are refused with an ImportError', async () => {
     await fc.assert(
       fc.asyncProperty(fc.uint8Array(), (bytes) =>
-        expect(readImportFile(bytes, IMPORT_OPTIONS)).rejects.toBeInstanceOf(ImportError),
+        expect(readImportFile(bytes, IMPORT_OPTIONS, CONTEXT)).rejects.toBeInstanceOf(ImportError),
       ),
       PROPERTY_OPTIONS,
     );

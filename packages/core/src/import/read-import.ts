@@ -1,4 +1,11 @@
-import { type ArchiveEntry, createEncodingError, decodeUtf8, isZip, unpackZip } from './bytes';
+import {
+  type ArchiveEntry,
+  createEncodingError,
+  decodeUtf8,
+  isZip,
+  unpackZip,
+  type Unzip,
+} from './bytes';
 import { ImportError } from './errors';
 import { buildTaskTrees, type TaskTree } from './fitting/hierarchy';
 import { fitTask } from './fitting/task';
@@ -88,11 +95,11 @@ function* readArchiveEntry(
   }
 }
 
-function* readArchive(bytes: Uint8Array, options: ImportOptions): Steps<ImportResult> {
+function* readArchive(entries: ArchiveEntry[], options: ImportOptions): Steps<ImportResult> {
   const totals = createTotals();
   const results: ImportResult[] = [];
   const fileNotices: ImportNotice[] = [];
-  for (const entry of unpackZip(bytes)) {
+  for (const entry of entries) {
     const result = yield* readArchiveEntry(entry, options, totals);
     if (result) {
       results.push(result);
@@ -121,18 +128,22 @@ export function readImport(text: string, options: ImportOptions): ImportResult {
   return runSteps(readText(text, options, createTotals()));
 }
 
-/**
- * Reads a UTF-8 export, or a ZIP of them. It awaits `pause` between small batches of work, so the
- * caller can keep its thread responsive. Rejects with `ImportError`.
- */
+type FileReadContext = {
+  /** Passed in because the app also uses fflate, and a module of two chunks loads at start-up. */
+  unzip: Unzip;
+  /** Awaited between small batches of work, so the caller can keep its thread responsive. */
+  pause: () => Promise<void>;
+};
+
+/** Reads a UTF-8 export, or a ZIP of them. Rejects with `ImportError`. */
 export async function readImportFile(
   bytes: Uint8Array,
   options: ImportOptions,
-  pause: () => Promise<void> = () => Promise.resolve(),
+  { unzip, pause }: FileReadContext,
 ): Promise<ImportResult> {
   assertImportSize(bytes.length);
   const steps = isZip(bytes)
-    ? readArchive(bytes, options)
+    ? readArchive(unpackZip(bytes, unzip), options)
     : readText(decodeUtf8(bytes), options, createTotals());
   return runStepsInBatches(steps, pause);
 }

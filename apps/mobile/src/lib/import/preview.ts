@@ -6,6 +6,7 @@ import type {
   ImportOptions,
 } from '@fernday/core/import';
 import { groupBy, sumBy } from 'es-toolkit';
+import { unzipSync } from 'fflate';
 
 import { loadParsers } from '@/deferred/load-parsers';
 import type { Database } from '@/lib/db/database';
@@ -79,7 +80,10 @@ export async function previewImport(
   };
   try {
     assertImportSize(file.sizeBytes);
-    const result = await readImportFile(await file.readBytes(), readOptions, pause);
+    const result = await readImportFile(await file.readBytes(), readOptions, {
+      unzip: unzipSync,
+      pause,
+    });
     const newTasks = await planTasks(database, result, pause);
     const preview = {
       fileName: file.name,
