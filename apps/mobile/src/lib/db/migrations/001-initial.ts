@@ -47,7 +47,10 @@ CREATE INDEX tasks_open_category ON tasks (category_id, sort_order)
   WHERE status = 'open' AND deleted_at IS NULL;
 CREATE INDEX tasks_open_repeating ON tasks (repeat_rule_id)
   WHERE status = 'open' AND deleted_at IS NULL AND repeat_rule_id IS NOT NULL;
-CREATE INDEX tasks_done ON tasks (completed_on, completed_at)
+CREATE INDEX tasks_open_undated ON tasks (due_date, sort_order, id)
+  WHERE status = 'open' AND deleted_at IS NULL AND due_date IS NULL;
+-- The last three columns let a search read the history from the index alone.
+CREATE INDEX tasks_done ON tasks (completed_on, completed_at, search_text, status, deleted_at)
   WHERE status = 'done' AND deleted_at IS NULL;
 CREATE INDEX tasks_series ON tasks (series_id, occurrence_index) WHERE series_id IS NOT NULL;
 CREATE INDEX tasks_deleted ON tasks (deleted_at) WHERE deleted_at IS NOT NULL;
