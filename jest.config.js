@@ -36,6 +36,8 @@ const nodeProject = {
   ...sharedConfig,
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
+  // Looking up a global through Jest's sandbox is slow, and Drizzle does it constantly.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
   transform: {
     [SOURCE_PATTERN]: [
       'babel-jest',
