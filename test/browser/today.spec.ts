@@ -136,3 +136,21 @@ test('a second tab takes over from the first', async ({ page, context }) => {
   await expect(getTaskCard(secondPage, 'Buy milk')).toBeVisible();
   await expect(page.getByText('Fernday is open in another tab')).toBeVisible();
 });
+
+test('a tap before the router has loaded opens the task afterwards', async ({ page }) => {
+  await openApp(page, { tasks });
+  const html = await (await page.request.get('/')).text();
+  const blockedRoutes = [];
+  await page.route('**/index-*.js', (route) =>
+    html.includes(new URL(route.request().url()).pathname)
+      ? route.continue()
+      : blockedRoutes.push(route),
+  );
+  await page.reload({ waitUntil: 'commit' });
+
+  await getTaskCard(page, 'Buy milk').click();
+  await expect.poll(() => blockedRoutes).toHaveLength(1);
+  await blockedRoutes[0].continue();
+
+  await expect(page.getByLabel('Task title')).toHaveValue('Buy milk');
+});
