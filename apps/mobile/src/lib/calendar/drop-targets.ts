@@ -1,5 +1,6 @@
+import { DEFAULT_DURATION_MIN } from '@fernday/core/constants';
 import type { CalendarDate } from '@fernday/core/dates';
-import { DEFAULT_DURATION_MIN, type TimeSpan } from '@fernday/core/planner';
+import type { TimeSpan } from '@fernday/core/planner';
 
 import type { TaskItem } from './calendar-items';
 import type { Point, Rect } from './geometry';

@@ -1,5 +1,6 @@
+import { DEFAULT_DURATION_MIN } from '@fernday/core/constants';
 import { type TimeOfDay, toMinuteOfDay } from '@fernday/core/dates';
-import { DEFAULT_DURATION_MIN, type TimeSpan } from '@fernday/core/planner';
+import type { TimeSpan } from '@fernday/core/planner';
 import { clamp } from 'es-toolkit';
 
 export const HOUR_MIN = 60;
