@@ -62,12 +62,6 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
                 label="Plan my day"
                 onPress={() => runWithRouter((router) => router.navigate('/plan'))}
               />
-              <Chip
-                icon="checkbox-outline"
-                label="Select"
-                accessibleName="Select tasks"
-                onPress={() => onSelectTasks([])}
-              />
               {earlierOpenCount > 0 && (
                 <Chip
                   icon="arrow-redo-outline"
@@ -75,6 +69,12 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
                   onPress={moveAllToToday}
                 />
               )}
+              <Chip
+                icon="checkbox-outline"
+                label="Select"
+                accessibleName="Select tasks"
+                onPress={() => onSelectTasks([])}
+              />
             </ChipGroup>
           </View>
         )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getSelectMenuItem } from '@/components/tasks/selection/SelectButton';
 import { SelectionCard } from '@/components/tasks/selection/SelectionCard';
@@ -9,6 +10,7 @@ import { getAccessibilityActionProps } from '@/components/ui/accessibility-actio
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/Menu';
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
+import { spacing } from '@/theme/tokens';
 
 type Props = { task: TaskSummary; selection: TaskSelection; restoreAction: MenuItem };
 
@@ -30,7 +32,9 @@ export function DeletedTaskCard({ task, selection, restoreAction }: Props): Reac
       trailing={
         <IconButton
           icon={restoreAction.icon}
+          variant="outlined"
           color="accent"
+          style={styles.restoreButton}
           label={`Restore ${task.title}`}
           onPress={restoreAction.onPress}
         />
@@ -38,3 +42,5 @@ export function DeletedTaskCard({ task, selection, restoreAction }: Props): Reac
     />
   );
 }
+
+const styles = StyleSheet.create({ restoreButton: { marginHorizontal: spacing.sm } });

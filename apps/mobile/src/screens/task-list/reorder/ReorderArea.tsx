@@ -1,6 +1,6 @@
 import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -39,30 +39,35 @@ export function ReorderArea({ listRef, order, isEnabled, children }: Props): Rea
     [isDragging],
   );
 
-  const pan = Gesture.Pan()
-    .withTestId('reorder-tasks')
-    .enabled(isEnabled)
-    .maxPointers(1)
-    .onBegin(({ y }) => {
-      'worklet';
-      pointerY.set(y);
-    })
-    .onStart(() => {
-      'worklet';
-      scheduleOnRN(startDrag, pointerY.get());
-    })
-    .onUpdate(({ y }) => {
-      'worklet';
-      pointerY.set(y);
-      scheduleOnRN(moveDrag, y);
-    })
-    .onEnd((_, isCompleted) => {
-      'worklet';
-      scheduleOnRN(endDrag, isCompleted);
-    });
-  const gesture = isMouse
-    ? pan.activeOffsetY(MOUSE_THRESHOLD).failOffsetX(MOUSE_THRESHOLD)
-    : pan.activateAfterLongPress(LONG_PRESS_MS);
+  function createPan(): PanGesture {
+    return Gesture.Pan()
+      .maxPointers(1)
+      .onBegin(({ y }) => {
+        'worklet';
+        pointerY.set(y);
+      })
+      .onStart(() => {
+        'worklet';
+        scheduleOnRN(startDrag, pointerY.get());
+      })
+      .onUpdate(({ y }) => {
+        'worklet';
+        pointerY.set(y);
+        scheduleOnRN(moveDrag, y);
+      })
+      .onEnd((_, isCompleted) => {
+        'worklet';
+        scheduleOnRN(endDrag, isCompleted);
+      });
+  }
+
+  const gesture = Gesture.Race(
+    createPan().enabled(isEnabled).activateAfterLongPress(LONG_PRESS_MS),
+    createPan()
+      .enabled(isEnabled && isMouse)
+      .activeOffsetY(MOUSE_THRESHOLD)
+      .failOffsetX(MOUSE_THRESHOLD),
+  );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
