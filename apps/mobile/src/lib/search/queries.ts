@@ -13,11 +13,12 @@ import { createExcerpt } from './excerpt';
 
 const NEWEST_FIRST = [desc(tasks.createdAt), desc(tasks.sortOrder), desc(tasks.id)];
 
-// Unlike `like`, `instr` has no wildcard characters.
+// Unlike `like`, `instr` has no wildcard characters. Unlike `id`, `rowid` is part of every index.
 function containsTerm(term: string): SQL {
-  return sql`(instr(${tasks.searchText}, ${term}) or ${tasks.id} in (
-    select task_id from sub_tasks
-    where instr(sub_tasks.search_text, ${term}) and sub_tasks.deleted_at is null))`;
+  return sql`(instr(tasks.search_text, ${term}) or tasks.rowid in (
+    select parent.rowid from sub_tasks child cross join tasks parent
+    where instr(child.search_text, ${term}) and child.deleted_at is null
+      and parent.id = child.task_id))`;
 }
 
 /** With no `terms` there are no sections, and so no results. */
