@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import { StyleSheet } from 'react-native';
 
 import { type Theme, useTheme } from './ThemeProvider';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object';
 import type { TextStyle } from 'react-native';
 
 import { createStyles } from './create-styles';

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array';
 import { memo, type ReactNode, useRef } from 'react';
 
 import { getAccessibilityActionProps } from '@/components/ui/accessibility-actions';

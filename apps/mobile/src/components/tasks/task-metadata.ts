@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import type { Category, Tag } from '@fernday/core/records';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array';
 
 import { type IconName, toIconName } from '@/components/ui/Icon';
 import { formatDue, formatTime } from '@/lib/format/dates';

@@ -1,7 +1,8 @@
 import { type CalendarDate, type Clock, type TimeOfDay, toWallClock } from '@fernday/core/dates';
 import type { Entity, Fields, FieldsInput, parseFields } from '@fernday/core/records';
 import { getNextUpdatedAt, isGeneratedVersion } from '@fernday/core/versions';
-import { chunk, isEqual } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
 import { clockOffsetMs } from './device-state';
 import type { Orm } from './orm';

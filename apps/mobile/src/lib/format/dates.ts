@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, countDaysBetween, type TimeOfDay } from '@fernday/core/dates';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 
 import { getDeviceHourCycle, getDeviceLocale } from '@/lib/platform/locale';
 

@@ -1,6 +1,6 @@
 // A browser lets one tab open the database files, and frees them only when that tab unloads.
 // A Web Lock decides which tab that is.
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import { create } from 'zustand';
 
 import type { DatabaseAccess } from './database-access';

@@ -5,7 +5,7 @@ import { countOccurrencesMade, getNextOccurrence } from '@fernday/core/repeats';
 import { createSchedule } from '@fernday/core/tasks';
 import { GENERATED_TIMESTAMP_LIMIT } from '@fernday/core/versions';
 import { and, eq, gt, gte, or } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
 
 import { tasks } from '@/lib/db/schema';
 import type { RecordInput, Transaction } from '@/lib/db/transaction';

@@ -1,9 +1,8 @@
-import { addDays, type CalendarDate } from '@fernday/core/dates';
 import { deriveRepeatRuleId, deriveSeriesId } from '@fernday/core/ids';
 import type { FieldsInput } from '@fernday/core/records';
-import { countOccurrencesMade, nextDueDate, type RepeatPattern } from '@fernday/core/repeats';
+import { countOccurrencesMade, getFirstDueDate, type RepeatPattern } from '@fernday/core/repeats';
 import { createSchedule, createSortOrder, SORT_ORDER_GAP } from '@fernday/core/tasks';
-import { omit, pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit/object';
 
 import type { RecordInput, Transaction } from '@/lib/db/transaction';
 
@@ -36,11 +35,6 @@ export type TaskDraft = OptionalId &
     /** Creates the task as done. */
     completion?: Omit<FieldsInput<'completion'>, 'status'> | null;
   };
-
-/** Returns the first date from `today` on that matches `pattern`. */
-export function getFirstDueDate(pattern: RepeatPattern, today: CalendarDate): CalendarDate {
-  return nextDueDate({ ...pattern, interval: 1, startDate: today }, addDays(today, -1)) ?? today;
-}
 
 /** Creates each task with its rule and children, and returns the task ids in order. */
 export async function createTasks(

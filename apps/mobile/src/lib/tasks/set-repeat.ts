@@ -1,13 +1,12 @@
 import { deriveRepeatRuleId, deriveSeriesId } from '@fernday/core/ids';
 import type { Task } from '@fernday/core/records';
-import type { RepeatPattern } from '@fernday/core/repeats';
+import { getFirstDueDate, type RepeatPattern } from '@fernday/core/repeats';
 import { createSchedule } from '@fernday/core/tasks';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate';
 
 import type { Transaction } from '@/lib/db/transaction';
 
 import { createSuccessor } from './create-successor';
-import { getFirstDueDate } from './create-tasks';
 import { getRepeatRule, getTask } from './queries';
 import { reconcileSuccessors } from './reconcile-successors';
 

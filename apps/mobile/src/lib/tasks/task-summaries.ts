@@ -1,6 +1,6 @@
 import type { Task } from '@fernday/core/records';
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object';
 
 import type { Orm } from '@/lib/db/orm';
 import { type TableName, tasks } from '@/lib/db/schema';

@@ -4,7 +4,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array';
 import { use } from 'react';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';

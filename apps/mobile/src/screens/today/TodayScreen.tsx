@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array';
 import { type ReactNode, useMemo } from 'react';
 
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
