@@ -35,7 +35,7 @@ export function StarterCategories({ categories }: { categories: readonly Categor
   return (
     <View>
       <Text variant="detail" color="quiet">
-        Add a starter with one tap, or make your own.
+        Tap a starter, or make your own.
       </Text>
       <ChipGroup>
         {unusedStarters.map((starter) => (

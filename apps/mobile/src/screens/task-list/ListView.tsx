@@ -61,7 +61,7 @@ export function ListView({ list }: { list: ListDefinition }): ReactNode {
       <ReorderArea
         listRef={listRef}
         order={order}
-        isEnabled={order.taskCount > 1 && !selection.isActive}
+        isEnabled={list.manualSection !== undefined && !selection.isActive}
       >
         <TaskList
           ref={listRef}
