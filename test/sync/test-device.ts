@@ -10,7 +10,7 @@ import { openTestDatabase } from '../device/test-database';
 
 type DeviceOptions = Partial<DatabaseOptions> & { tokenStorage?: TokenStorage };
 
-export function createMemoryTokenStorage(): TokenStorage {
+function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
   return {
     readToken: async () => storedToken,
