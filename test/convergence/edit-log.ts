@@ -53,7 +53,9 @@ export function createEditLog() {
       const key = formatKey(op.entity, op.entityId);
       const canExpire = op.op === 'delete' || op.entity === 'replacedEdit';
       if (canExpire && !purgeTimes.has(key)) {
-        purgeTimes.set(key, response.serverTime + TOMBSTONE_RETENTION_DAYS * DAY_MS);
+        const storedAt =
+          op.entity === 'replacedEdit' ? Number(op.payload.createdAt) : response.serverTime;
+        purgeTimes.set(key, storedAt + TOMBSTONE_RETENTION_DAYS * DAY_MS);
       }
     }
     for (const { entity, payload } of response.records) {
