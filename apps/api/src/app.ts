@@ -1,6 +1,7 @@
 import { constants as zlibConstants } from 'node:zlib';
 
 import fastifyCompress from '@fastify/compress';
+import { MINUTE_MS } from '@fernday/core';
 import fastify, { type FastifyInstance, type FastifyPluginAsync } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -8,7 +9,6 @@ import { accountRoutes } from './accounts/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { backupRoutes } from './backups/routes';
 import { calendarFeedRoutes } from './calendar-feed/routes';
-import { MINUTE_MS } from './durations';
 import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './health/routes';
 import { createLoggerOptions, type LogOptions } from './logging';

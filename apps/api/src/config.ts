@@ -17,7 +17,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 
-export type Config = z.output<typeof environmentSchema>;
+type Config = z.output<typeof environmentSchema>;
 
 /** Throws an error that names every missing or invalid variable and contains no value. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {

@@ -1,12 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 
+import { SECOND_MS } from '@fernday/core';
 import closeWithGrace from 'close-with-grace';
 
 import { buildApp } from './app';
 import { parseConfig } from './config';
 import { createDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
-import { SECOND_MS } from './durations';
 import { exitWithError } from './exit-with-error';
 import { createSmtpMailer } from './mail/mailer';
 

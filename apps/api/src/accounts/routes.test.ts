@@ -1,6 +1,7 @@
+import { DAY_MS } from '@fernday/core';
+
 import { createSyncDevice, createTaskOp, signIn, startTestServer } from '@test/api';
 
-import { DAY_MS } from '../durations';
 import { createSession } from './sessions';
 
 let server, phone, tablet, otherAccount;

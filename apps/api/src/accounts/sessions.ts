@@ -1,7 +1,6 @@
-import type { Account, DeviceSession } from '@fernday/core';
+import { type Account, DAY_MS, type DeviceSession, MINUTE_MS } from '@fernday/core';
 import { and, desc, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 
-import { DAY_MS, MINUTE_MS } from '../durations';
 import type { Services } from '../services';
 import { accounts, sessions } from './tables';
 import { generateToken, hashToken } from './tokens';

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DAY_MS } from '@fernday/core';
 import { sql } from 'drizzle-orm';
 
 import {
@@ -16,7 +17,6 @@ import { createBackupArchive, createTaskRecords } from '@test/backup/backup-file
 
 import { getAccountDirectory, getIncomingDirectory, listDirectory } from './paths';
 import { deleteAccount } from '../accounts/service';
-import { DAY_MS } from '../durations';
 
 const taskOp = createTaskOp();
 const attachmentOp = createOp('attachment', {

@@ -1,6 +1,7 @@
 import { rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
+import { DAY_MS } from '@fernday/core';
 import { and, eq, isNull, lt, notExists, sql } from 'drizzle-orm';
 
 import {
@@ -13,7 +14,6 @@ import {
 import { files } from './tables';
 import { accounts } from '../accounts/tables';
 import { backups } from '../backups/tables';
-import { DAY_MS } from '../durations';
 import type { Services } from '../services';
 import { records } from '../sync/tables';
 

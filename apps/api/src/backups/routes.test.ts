@@ -1,9 +1,10 @@
+import { DAY_MS } from '@fernday/core';
+
 import { createSyncDevice, createTaskOp, signIn, startTestServer } from '@test/api';
 import { putBackup } from '@test/api/transfers';
 import { createBackupArchive, createTaskRecords } from '@test/backup/backup-files';
 
 import { invalidateClientState } from '../accounts/service';
-import { DAY_MS } from '../durations';
 
 let server, session;
 beforeAll(async () => {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fernday/core';
 import { eq } from 'drizzle-orm';
 
 import { createOp, createSyncDevice, createTaskOp, signIn, startTestServer } from '@test/api';
@@ -6,7 +7,6 @@ import { readEvents } from '@test/calendar-feed/read-events';
 import { calendarFeeds } from './tables';
 import { invalidateClientState } from '../accounts/service';
 import { hashToken } from '../accounts/tokens';
-import { DAY_MS } from '../durations';
 
 const FUTURE_DATE = '2999-01-01';
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@fernday/core';
 import {
   createFeedRequestSchema,
   feedLinkSchema,
@@ -10,7 +11,6 @@ import { z } from 'zod';
 
 import { createFeedLink, findFeed, getFeedStatus, renderFeed, revokeFeedLink } from './service';
 import { ApiError } from '../api-error';
-import { HOUR_MS } from '../durations';
 import { consumeRateLimit, type RateLimitRule } from '../rate-limits/service';
 import type { Services } from '../services';
 

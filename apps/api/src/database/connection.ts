@@ -1,7 +1,6 @@
+import { SECOND_MS } from '@fernday/core';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
-
-import { SECOND_MS } from '../durations';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;

@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@fernday/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { sendExport } from './service';
-import { HOUR_MS } from '../durations';
 import { consumeRateLimit, type RateLimitRule, refundRateLimit } from '../rate-limits/service';
 import type { Services } from '../services';
 

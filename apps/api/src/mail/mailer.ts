@@ -1,7 +1,7 @@
+import { SECOND_MS } from '@fernday/core';
 import { createTransport } from 'nodemailer';
 
 import { ApiError } from '../api-error';
-import { SECOND_MS } from '../durations';
 
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 const SOCKET_TIMEOUT_MS = 30 * SECOND_MS;

@@ -1,6 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@fernday/core';
 import fastifyPlugin from 'fastify-plugin';
-
-import { HOUR_MS, MINUTE_MS } from '../durations';
 
 const FIRST_PURGE_DELAY_MS = 5 * MINUTE_MS;
 const PURGE_INTERVAL_MS = HOUR_MS;

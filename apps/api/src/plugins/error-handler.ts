@@ -1,9 +1,9 @@
+import { SECOND_MS } from '@fernday/core';
 import type { FastifyError, FastifyReply } from 'fastify';
 import fastifyPlugin from 'fastify-plugin';
 
 import { ApiError } from '../api-error';
 import { isDatabaseUnavailableError } from '../database/errors';
-import { SECOND_MS } from '../durations';
 import { RateLimitError } from '../rate-limits/service';
 
 function convertToApiError(error: FastifyError): ApiError {

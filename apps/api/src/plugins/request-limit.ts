@@ -1,7 +1,7 @@
 import fastifyRateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { MINUTE_MS } from '@fernday/core';
 import fastifyPlugin from 'fastify-plugin';
 
-import { MINUTE_MS } from '../durations';
 import { purgeExpiredRateLimits, RateLimitError } from '../rate-limits/service';
 import type { Services } from '../services';
 

@@ -1,9 +1,9 @@
 // Fixed-window counters in PostgreSQL, shared by all API processes.
+import { HOUR_MS, MINUTE_MS } from '@fernday/core';
 import { eq, lte, sql } from 'drizzle-orm';
 
 import { hashToken } from '../accounts/tokens';
 import { ApiError } from '../api-error';
-import { HOUR_MS, MINUTE_MS } from '../durations';
 import type { Services } from '../services';
 import { rateLimits } from './tables';
 

@@ -1,9 +1,8 @@
-import type { CreateSessionRequest } from '@fernday/core';
+import { type CreateSessionRequest, MINUTE_MS } from '@fernday/core';
 import { eq, lte } from 'drizzle-orm';
 
 import { generateToken, hashToken } from '../accounts/tokens';
 import { ApiError } from '../api-error';
-import { MINUTE_MS } from '../durations';
 import type { Services } from '../services';
 import { authorizationCodes } from './tables';
 

@@ -1,10 +1,10 @@
 // Nothing here reads the accounts table, so no reply can reveal who has an account.
 import { randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fernday/core';
 import { and, eq, gt, lte } from 'drizzle-orm';
 
 import { generateToken } from '../accounts/tokens';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../durations';
 import type { MailMessage } from '../mail/mailer';
 import {
   consumeRateLimit,

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@fernday/core';
+
 import {
   createClientAddress,
   createEmailAddress,
@@ -7,7 +9,6 @@ import {
   startTestServer,
 } from '@test/api';
 
-import { MINUTE_MS } from '../durations';
 import { emailCodes } from './tables';
 
 let server, email, flow;

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@fernday/core';
+
 import {
   authorizeDevice,
   createEmailAddress,
@@ -7,7 +9,6 @@ import {
 } from '@test/api';
 
 import { sessions } from '../accounts/tables';
-import { MINUTE_MS } from '../durations';
 import { authorizationCodes } from './tables';
 
 let server;

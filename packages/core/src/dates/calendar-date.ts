@@ -1,12 +1,12 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utcPlugin from 'dayjs/plugin/utc.js';
 
+import { DAYS_PER_WEEK } from './durations';
+
 dayjs.extend(utcPlugin);
 
 /** A calendar date, `YYYY-MM-DD`, with no time zone. Values sort correctly as strings. */
 export type CalendarDate = string;
-
-const DAYS_PER_WEEK = 7;
 
 // Arithmetic runs in UTC, where every day lasts 24 hours.
 function parseDate(date: CalendarDate): Dayjs {

@@ -1,8 +1,7 @@
+import { MINUTE_MS } from './durations';
+
 /** A 24-hour time, `HH:mm`, with no time zone. Values sort correctly as strings. */
 export type TimeOfDay = string;
-
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 86_400_000;
 
 export function toMinuteOfDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));

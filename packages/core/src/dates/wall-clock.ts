@@ -1,5 +1,6 @@
 import type { CalendarDate } from './calendar-date';
-import { DAY_MS, type TimeOfDay } from './time-of-day';
+import { DAY_MS } from './durations';
+import type { TimeOfDay } from './time-of-day';
 
 /** A local date and time with no time zone. */
 export type WallClock = { date: CalendarDate; time: TimeOfDay };

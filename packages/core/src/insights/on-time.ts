@@ -1,7 +1,11 @@
-import { type CalendarDate, countDaysBetween, toMinuteOfDay, type WallClock } from '../dates';
+import {
+  type CalendarDate,
+  countDaysBetween,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+  type WallClock,
+} from '../dates';
 import type { Task } from '../records';
-
-const MINUTES_PER_DAY = 1440;
 
 type DatedTask = Pick<Task, 'dueTime' | 'durationMin'> & { dueDate: CalendarDate };
 

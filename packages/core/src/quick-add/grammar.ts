@@ -27,8 +27,6 @@ export const DATE_LEAD = `(?:(?:is |are )?(?:due )?on|${RELATIVE_DATE_LEAD})`;
 export const PHRASE_START = '(?<=(?:^|\\s)\\(?)';
 export const PHRASE_END = '(?=[,.;:!?)]*(?:\\s|$))';
 
-export const MINUTES_PER_DAY = 1440;
-
 export const UNRESOLVABLE: Interpretation = { values: {}, ambiguity: 'unresolvable' };
 
 export function compilePattern(source: string, flags = 'i'): RegExp {

@@ -1,5 +1,12 @@
 import { LIMITS } from '../../constants';
-import { addDays, type CalendarDate, getMonthDay, getWeekday, toLocalDateTime } from '../../dates';
+import {
+  addDays,
+  type CalendarDate,
+  getMonthDay,
+  getWeekday,
+  MINUTES_PER_DAY,
+  toLocalDateTime,
+} from '../../dates';
 import type { Fields } from '../../records';
 import { nextDueDate, type RepeatPattern } from '../../repeats';
 import {
@@ -10,7 +17,7 @@ import {
   type SourceTask,
 } from '../source-task';
 import type { ImportedReminder } from '../types';
-import { addMinutes, countMinutesBetween, MINUTES_PER_DAY } from '../values/moment';
+import { addMinutes, countMinutesBetween } from '../values/moment';
 
 function createRule(pattern: RepeatPattern, due: Due): Fields<'repeatRule'> {
   const hasMonthDay = pattern.freq === 'monthly' && !pattern.nthWeekday;

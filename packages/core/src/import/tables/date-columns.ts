@@ -1,4 +1,4 @@
-import { isDayFirstLocale } from '../../dates/date-order';
+import { isDayFirstLocale } from '../../dates';
 import { addDetail, type Due, type ReadOptions, type SourceTask } from '../source-task';
 import type { Steps } from '../steps';
 import type { AmbiguousDate, DateOrder } from '../types';

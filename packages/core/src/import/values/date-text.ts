@@ -1,9 +1,15 @@
 import { casual as chrono } from 'chrono-node/en';
 
-import { addDays, type CalendarDate, MINUTE_MS, type TimeOfDay } from '../../dates';
+import {
+  addDays,
+  type CalendarDate,
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  type TimeOfDay,
+} from '../../dates';
 import { addDetail, type SourceTask } from '../source-task';
 import type { DateOrder } from '../types';
-import { addMinutes, isSupportedMoment, MINUTES_PER_DAY, type Moment } from './moment';
+import { addMinutes, isSupportedMoment, type Moment } from './moment';
 
 const YEAR_FIRST_DATE = /^(\d{4})[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})\.?(?:[T,\s]+(.+))?$/i;
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})(?:[T\s](.+))?$/i;

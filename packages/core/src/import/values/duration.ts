@@ -1,6 +1,13 @@
 import ICAL from 'ical.js';
 
-const MINUTES_PER_UNIT: Record<string, number> = { m: 1, h: 60, d: 1440, w: 10_080 };
+import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../dates';
+
+const MINUTES_PER_UNIT: Record<string, number> = {
+  m: 1,
+  h: MINUTES_PER_HOUR,
+  d: MINUTES_PER_DAY,
+  w: DAYS_PER_WEEK * MINUTES_PER_DAY,
+};
 const AMOUNT =
   /(\d{1,6}(?:[.,]\d{1,6})?) ?(?:(m)(?:in(?:ute)?s?)?|(h)(?:(?:ou)?rs?)?|(d)(?:ays?)?|(w)(?:eeks?)?)?/g;
 const THOUSANDS_SEPARATOR = /(?<=^[1-9])[.,\s](?=\d{3}(?: ?min|$))/;

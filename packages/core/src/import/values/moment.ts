@@ -13,8 +13,6 @@ import { memoize } from './memoize';
 /** A date as a file gives it: milliseconds since the Unix epoch, or a wall-clock value. */
 export type Moment = number | Due;
 
-export const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
-
 const MIN_TIMESTAMP = Date.parse(LIMITS.minDate) + DAY_MS;
 const MAX_TIMESTAMP = Date.parse(LIMITS.maxDate);
 const NOON = '12:00';

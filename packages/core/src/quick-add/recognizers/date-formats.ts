@@ -1,6 +1,5 @@
 import { LIMITS } from '../../constants';
-import { type CalendarDate, getMonthDay, setMonthDay } from '../../dates';
-import { isDayFirstLocale } from '../../dates/date-order';
+import { type CalendarDate, getMonthDay, isDayFirstLocale, setMonthDay } from '../../dates';
 import { parseDateComponents } from '../chrono';
 import { MONTH } from '../grammar';
 import type { ParseContext } from '../types';

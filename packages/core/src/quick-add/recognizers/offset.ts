@@ -1,6 +1,12 @@
 import { LIMITS } from '../../constants';
-import { addDays, type CalendarDate, toMinuteOfDay, toTimeOfDay } from '../../dates';
-import { createPhrasePattern, MINUTES_PER_DAY, parseWeekday, WEEKDAY } from '../grammar';
+import {
+  addDays,
+  type CalendarDate,
+  MINUTES_PER_DAY,
+  toMinuteOfDay,
+  toTimeOfDay,
+} from '../../dates';
+import { createPhrasePattern, parseWeekday, WEEKDAY } from '../grammar';
 import type { Recognizer } from '../types';
 import { addPeriod, parseTimeAmount, PERIOD, TIME_AMOUNT } from './amounts';
 import { findWeekday } from './weekday';

@@ -1,6 +1,6 @@
-import { toTimeOfDay } from '../../dates';
+import { MINUTES_PER_DAY, toTimeOfDay } from '../../dates';
 import { parseTimeComponents } from '../chrono';
-import { createPhrasePattern, MINUTES_PER_DAY } from '../grammar';
+import { createPhrasePattern } from '../grammar';
 import type { PhraseMatch, Recognizer } from '../types';
 import { endsWithWord, NUMBER_LABELS } from '../word-classes';
 import {

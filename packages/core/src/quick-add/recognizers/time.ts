@@ -1,10 +1,9 @@
-import { toTimeOfDay } from '../../dates';
+import { MINUTES_PER_DAY, toTimeOfDay } from '../../dates';
 import { parseTimeComponents } from '../chrono';
 import {
   compilePattern,
   createPhrasePattern,
   DEADLINE_LEAD,
-  MINUTES_PER_DAY,
   NUMBER_WORD,
   parseNumber,
   WEEKDAY,
