@@ -16,6 +16,7 @@ import { createSmtpMailer } from '../../apps/api/src/mail/mailer';
 const FILES_DIRECTORY = path.join(__dirname, '../../.data/files');
 /** Metro serves the app in development. The sign-in page needs only its icon from here. */
 const PUBLIC_DIRECTORY = path.join(__dirname, '../../apps/mobile/public');
+const UNKNOWN_ROLE_SQLSTATE = '28000';
 
 function printMail({ to, subject, text }: CaughtMail): void {
   console.log(`Mail to ${to}: ${subject}\n${text}`);
@@ -23,8 +24,12 @@ function printMail({ to, subject, text }: CaughtMail): void {
 
 async function startDevApi(): Promise<void> {
   await ensureDevDatabase().catch((error: NodeJS.ErrnoException) => {
+    const remedy =
+      error.code === UNKNOWN_ROLE_SQLSTATE
+        ? 'run "sudo -u postgres createuser --createdb $USER"'
+        : 'start it';
     throw new Error(
-      `Cannot use PostgreSQL (${error.message || error.code}): start it or set DATABASE_URL, then run "npm run dev" again. Until then the app works signed out at ${APP_URL}.`,
+      `Cannot use PostgreSQL (${error.message || error.code}): ${remedy} or set DATABASE_URL, then run "npm run dev" again. Until then the app works signed out at ${APP_URL}.`,
     );
   });
   const database = createDatabase(DEV_DATABASE_URL);

@@ -4,7 +4,6 @@ import { createServices } from '@/lib/services/create-services';
 import { startBrowserApp } from '@/start-browser-app';
 
 import { silentPushChannel } from './silent-push-channel';
+import { API_URL } from '../api/addresses';
 
-const DEV_API_URL = 'http://localhost:3000';
-
-startBrowserApp({ ...createServices(DEV_API_URL), pushChannel: silentPushChannel });
+startBrowserApp({ ...createServices(API_URL), pushChannel: silentPushChannel });

@@ -2,16 +2,23 @@ import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 
+/** A host that starts with a slash is the directory of a Unix socket. */
+function connectToDatabase(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  const host = decodeURIComponent(url.hostname);
+  const port = Number(url.port || 5432);
+  return host.startsWith('/') ? connect(`${host}/.s.PGSQL.${port}`) : connect(port, host);
+}
+
 /** Starts a TCP proxy to the test's database, so an outage affects no other test. */
 export async function startDatabaseProxy(databaseUrl: string) {
-  const target = new URL(databaseUrl);
   const sockets: Socket[] = [];
   let acceptsConnections = true;
 
   const server = createServer((socket) => {
     if (!acceptsConnections) return void socket.destroy();
     sockets.push(socket);
-    const upstream = connect(Number(target.port || 5432), target.hostname);
+    const upstream = connectToDatabase(databaseUrl);
     pipeline(socket, upstream, socket, () => upstream.destroy());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

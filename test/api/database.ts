@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { getDatabaseUrl, runAdminQuery } from '../../dev/api/local-postgres';
 
-export type TestDatabase = { url: string; drop(): Promise<void> };
+type TestDatabase = { url: string; drop(): Promise<void> };
 
 /** Creates an empty database with a random name. */
 export async function createTestDatabase(): Promise<TestDatabase> {
