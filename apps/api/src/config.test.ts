@@ -13,6 +13,10 @@ test('PUBLIC_URL is reduced to its origin', () => {
   expect(parseConfig(environment).PUBLIC_URL).toBe('https://tasks.example.com');
 });
 
+test.each(['http://localhost:3000', 'http://[::1]:3000'])('PUBLIC_URL can be %s', (url) => {
+  expect(parseConfig({ ...environment, PUBLIC_URL: url }).PUBLIC_URL).toBe(url);
+});
+
 test('by default the API listens on loopback and trusts no proxy', () => {
   const { HOST, TRUST_PROXY } = parseConfig(environment);
   expect([HOST, TRUST_PROXY]).toEqual(['localhost', undefined]);
@@ -27,6 +31,11 @@ test.each([
   ['SMTP_URL', 'mail.example.com', 'must be an smtp:// or smtps:// URL'],
   ['PUBLIC_URL', 'tasks.example.com', 'must be an http:// or https:// URL'],
   ['PUBLIC_URL', 'https://example.com/tasks', 'must not have a path'],
+  [
+    'PUBLIC_URL',
+    'http://tasks.example.com',
+    'must use https://, because browsers run the app over http:// only on localhost',
+  ],
   ['PORT', '70000', 'must be a number from 0 to 65535'],
 ])('%s=%s is reported without its value', (name, value, problem) => {
   expect(() => parseConfig({ ...environment, [name]: value })).toThrow(

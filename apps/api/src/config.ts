@@ -2,6 +2,14 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+/** Outside a secure context, browsers withhold the storage APIs that the web app needs to start. */
+function isSecureContext(url: string): boolean {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -9,6 +17,10 @@ const environmentSchema = z.object({
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true })
     .refine((url) => new URL(url).pathname === '/', 'must not have a path')
+    .refine(
+      isSecureContext,
+      'must use https://, because browsers run the app over http:// only on localhost',
+    )
     .transform((url) => new URL(url).origin),
   PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65_535),
   FILES_DIR: z.string().transform((directory) => path.resolve(directory)),
