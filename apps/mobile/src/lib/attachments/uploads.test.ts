@@ -21,10 +21,10 @@ async function getUploadState() {
   return attachment.uploadState;
 }
 
-/** Runs the queue until it has no retry left, and returns the delays that it asked for. */
+/** Runs the queue until the file is uploaded or failed, and returns the delays in between. */
 async function exhaustRetries() {
   const delayMs = await uploadDueFiles(device);
-  if (delayMs === null) return [];
+  if ((await getUploadState()) !== 'uploading') return [];
   device.database.clock.advanceBy(delayMs);
   return [delayMs, ...(await exhaustRetries())];
 }
@@ -48,6 +48,14 @@ test('backs off, and fails after the fifth attempt', async () => {
   expect(await getUploadState()).toBe('failed');
 });
 
+test('a failed upload succeeds by itself once the server accepts it', async () => {
+  backend.queueFaults(...Array(5).fill(refuseRequest(507)));
+  await exhaustRetries();
+  device.database.clock.advanceBy(await uploadDueFiles(device));
+  await uploadDueFiles(device);
+  expect(await getUploadState()).toBe('uploaded');
+});
+
 test('waits for as long as the server asks', async () => {
   backend.queueFaults(refuseRequest(429, 60_000));
   expect(await exhaustRetries()).toEqual([60_000]);
@@ -55,7 +63,7 @@ test('waits for as long as the server asks', async () => {
 
 test('does not repeat an upload that the server refused for its size', async () => {
   backend.setFault(refuseRequest(413));
-  expect([await exhaustRetries(), await getUploadState()]).toEqual([[], 'failed']);
+  expect([await uploadDueFiles(device), await getUploadState()]).toEqual([null, 'failed']);
 });
 
 test('repeats an upload whose reply was lost', async () => {

@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { HOUR_MS } from '@fernday/core/dates';
+import { and, eq, inArray, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
 import { BackendError, getErrorMessage, hasStatus } from '@/lib/api/backend-error';
@@ -10,8 +11,9 @@ import type { AttachmentContext } from './context';
 
 type FileRow = typeof attachmentFiles.$inferSelect;
 
-const MAX_ATTEMPTS = 5;
+const ATTEMPTS_UNTIL_FAILED = 5;
 const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 const NO_ATTEMPTS = { attemptCount: 0, nextAttemptAt: null, errorMessage: null };
 
@@ -59,26 +61,31 @@ export async function queueMissingUploads({ database, client }: AttachmentContex
 }
 
 async function findNextUpload(orm: Orm): Promise<FileRow | undefined> {
+  const isQueued = or(
+    eq(attachmentFiles.uploadState, 'uploading'),
+    isNotNull(attachmentFiles.nextAttemptAt),
+  );
   const [row] = await orm
     .select({ file: attachmentFiles })
     .from(attachmentFiles)
     .innerJoin(attachments, eq(attachments.id, attachmentFiles.attachmentId))
-    .where(and(eq(attachmentFiles.uploadState, 'uploading'), isNull(attachments.deletedAt)))
+    .where(and(isQueued, isNull(attachments.deletedAt)))
     .orderBy(attachmentFiles.nextAttemptAt, attachments.sizeBytes)
     .limit(1);
   return row?.file;
 }
 
+/** A file that shows as failed keeps its backoff, so it uploads by itself when an outage ends. */
 function getFailurePatch(file: FileRow, error: unknown, now: number): Partial<FileRow> {
   const attemptCount = file.attemptCount + 1;
+  const failure = { uploadState: 'failed', errorMessage: getErrorMessage(error) } as const;
   const isRefused = hasStatus(error, 403) || hasStatus(error, 413);
-  if (isRefused || attemptCount >= MAX_ATTEMPTS) {
-    const errorMessage = getErrorMessage(error);
-    return { uploadState: 'failed', attemptCount, nextAttemptAt: null, errorMessage };
-  }
-  const backoffMs = FIRST_RETRY_DELAY_MS * 2 ** file.attemptCount;
+  if (isRefused) return { ...failure, attemptCount, nextAttemptAt: null };
+
+  const backoffMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** file.attemptCount, MAX_RETRY_DELAY_MS);
   const requestedMs = error instanceof BackendError ? error.retryAfterMs : 0;
-  return { attemptCount, nextAttemptAt: now + Math.max(backoffMs, requestedMs) };
+  const retry = { attemptCount, nextAttemptAt: now + Math.max(backoffMs, requestedMs) };
+  return attemptCount >= ATTEMPTS_UNTIL_FAILED ? { ...retry, ...failure } : retry;
 }
 
 async function attemptUpload(context: AttachmentContext, file: FileRow): Promise<void> {
