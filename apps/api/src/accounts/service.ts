@@ -2,7 +2,7 @@ import type { Account } from '@fernday/core';
 import { eq, sql } from 'drizzle-orm';
 
 import { calendarFeeds } from '../calendar-feed/tables';
-import type { Database } from '../database/connection';
+import { type Database, runTransaction } from '../database/connection';
 import type { Services } from '../services';
 import { accounts, sessions } from './tables';
 import { authorizationCodes, emailCodes } from '../sign-in/tables';
@@ -22,7 +22,7 @@ export async function findOrCreateAccount(
 }
 
 export async function deleteAccount({ database }: Services, accountId: string): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // The account goes first: its row lock waits for a running sync and stops any later one.
     await transaction.delete(accounts).where(eq(accounts.id, accountId));
     await transaction.delete(records).where(eq(records.accountId, accountId));
@@ -34,7 +34,7 @@ export async function deleteAccount({ database }: Services, accountId: string): 
  * have already seen, and contains credentials that were revoked after it was taken.
  */
 export async function invalidateClientState(database: Database): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction.update(accounts).set({ epoch: sql`gen_random_uuid()` });
     await transaction.delete(sessions);
     await transaction.delete(emailCodes);

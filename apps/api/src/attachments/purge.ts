@@ -14,6 +14,7 @@ import {
 import { files } from './tables';
 import { accounts } from '../accounts/tables';
 import { backups } from '../backups/tables';
+import { runTransaction } from '../database/connection';
 import type { Services } from '../services';
 import { records } from '../sync/tables';
 
@@ -59,7 +60,7 @@ export async function purgeUnreferencedFiles(services: Services): Promise<void> 
     );
 
   // The row locks keep a new upload of the same file waiting until the old one is off the disk.
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const deletedFiles = await transaction
       .delete(files)
       .where(

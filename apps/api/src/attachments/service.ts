@@ -17,7 +17,7 @@ import {
 import { files } from './tables';
 import { lockAccount } from '../accounts/lock';
 import { ApiError } from '../api-error';
-import type { Transaction } from '../database/connection';
+import { runTransaction, type Transaction } from '../database/connection';
 import type { Services } from '../services';
 
 type StoredFile = { mimeType: string; sizeBytes: number; content: Readable };
@@ -45,7 +45,7 @@ async function commitFile(services: Services, key: FileKey, incomingPath: string
     sizeBytes: (await stat(incomingPath)).size,
     uploadedAt: services.clock.now(),
   };
-  await services.database.transaction(async (transaction) => {
+  await runTransaction(services.database, async (transaction) => {
     await lockAccount(transaction, key.accountId);
     await assertWithinQuota(transaction, key, details.sizeBytes);
     await transaction

@@ -33,6 +33,12 @@ test('repeated backups on one day displace no earlier day', async () => {
   expect(await listTaskCounts()).toEqual([3, 20]);
 });
 
+test('an account can send 60 backups an hour', async () => {
+  const records = createTaskRecords(1);
+  const responses = await Promise.all(Array.from({ length: 61 }, () => saveRecords(records)));
+  expect(responses.filter(({ ok }) => !ok).map(({ status }) => status)).toEqual([429]);
+});
+
 test('unchanged records take no second slot', async () => {
   const records = createTaskRecords(2);
   await saveRecords(records);

@@ -1,4 +1,4 @@
-import { dateSchema } from '@fernday/core';
+import { dateSchema, HOUR_MS } from '@fernday/core';
 import {
   ARCHIVE_MIME_TYPE,
   backupListSchema,
@@ -10,9 +10,12 @@ import { z } from 'zod';
 
 import { findArchive, listBackups, saveBackup } from './service';
 import { ApiError } from '../api-error';
+import { consumeRateLimit, type RateLimitRule } from '../rate-limits/service';
 import type { Services } from '../services';
 
 const MAX_ARCHIVE_BYTES = 48 * 1024 * 1024;
+/** Validating an archive takes seconds of CPU time, even a small one that unpacks to the limit. */
+const BACKUP_LIMIT: RateLimitRule = { name: 'backup', max: 60, windowMs: HOUR_MS };
 
 const archiveSchema = z
   .custom<Buffer>(Buffer.isBuffer, `Expected an ${ARCHIVE_MIME_TYPE} body.`)
@@ -28,6 +31,7 @@ export const backupRoutes: FastifyPluginAsyncZod<Services> = async (app, service
     '/backup',
     {
       bodyLimit: MAX_ARCHIVE_BYTES,
+      decompress: false,
       schema: {
         summary: "Store a gzip-compressed JSON snapshot as today's backup",
         consumes: [ARCHIVE_MIME_TYPE],
@@ -36,7 +40,10 @@ export const backupRoutes: FastifyPluginAsyncZod<Services> = async (app, service
         response: { 200: backupSummarySchema },
       },
     },
-    ({ session, body, query }) => saveBackup(services, session.account.id, body, query),
+    async ({ session, body, query }) => {
+      await consumeRateLimit(services, BACKUP_LIMIT, session.account.id);
+      return saveBackup(services, session.account.id, body, query);
+    },
   );
 
   app.get(

@@ -6,7 +6,7 @@ import { inspectArchive } from './inspect-archive';
 import { assertBackupAllowed } from './policy';
 import { backups } from './tables';
 import { lockAccount } from '../accounts/lock';
-import type { Transaction } from '../database/connection';
+import { runTransaction, type Transaction } from '../database/connection';
 import type { Services } from '../services';
 
 const SUMMARY_COLUMNS = {
@@ -36,7 +36,7 @@ export async function saveBackup(
 ): Promise<BackupSummary> {
   const contents = await inspectArchive(archive);
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const syncState = await lockAccount(transaction, accountId);
     const [latest] = await transaction
       .select({ ...SUMMARY_COLUMNS, cursor: backups.cursor, contentHash: backups.contentHash })

@@ -9,6 +9,7 @@ import { readCalendarSource } from './read-source';
 import { calendarFeeds } from './tables';
 import { accounts } from '../accounts/tables';
 import { generateToken, hashToken } from '../accounts/tokens';
+import { runTransaction } from '../database/connection';
 import type { Services } from '../services';
 
 type Feed = {
@@ -65,7 +66,8 @@ export async function findFeed({ database, clock }: Services, token: string): Pr
 
 export async function renderFeed({ database, clock }: Services, feed: Feed): Promise<string> {
   const { accountId, timeZone, today } = feed;
-  const source = await database.transaction(
+  const source = await runTransaction(
+    database,
     (transaction) => readCalendarSource({ transaction, accountId }, today),
     // One snapshot, so that a concurrent tick cannot drop or duplicate an occurrence.
     { isolationLevel: 'repeatable read', accessMode: 'read only' },

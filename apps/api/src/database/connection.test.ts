@@ -11,6 +11,8 @@ import {
 } from '@test/api';
 import { startDatabaseProxy } from '@test/api/database-proxy';
 
+import { runTransaction } from './connection';
+
 const OUTAGE_MESSAGE = 'The server cannot use its database just now. Try again in a few minutes.';
 
 let testDatabase, proxy, server, session;
@@ -49,6 +51,15 @@ describe('while PostgreSQL is down', () => {
     const response = await createSignInFlow(server.url).requestCode(createEmailAddress());
     expect(await response.text()).toContain(OUTAGE_MESSAGE);
   });
+});
+
+test('a connection that is lost as its transaction begins is released', async () => {
+  const { database } = server.services;
+  database.$client.once('acquire', () => proxy.setAvailable(false));
+
+  await expect(runTransaction(database, async () => {})).rejects.toThrow('begin');
+
+  expect(database.$client.totalCount).toBe(database.$client.idleCount);
 });
 
 test('syncs and change notices resume after an outage', async () => {
