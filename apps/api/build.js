@@ -19,6 +19,7 @@ function bundleServer() {
     entryPoints: ['src/server.ts', 'src/after-restore.ts'],
     outdir: 'dist',
     bundle: true,
+    sourcemap: true,
     platform: 'node',
     target: 'node20',
     // @fernday/core is TypeScript source, so it is bundled.

@@ -10,6 +10,7 @@ const FILES = {
   'index.html': '<title>Fernday</title>',
   'sw.js': 'worker',
   [BUNDLE_NAME]: 'bundle',
+  [`${BUNDLE_NAME}.map`]: '{}',
   [`${BUNDLE_NAME}.br`]: brotliCompressSync('bundle'),
 };
 
@@ -37,6 +38,10 @@ test.each(['/', '/lists/inbox', '/signed-in?code=1'])('%s serves the app', async
 test('a missing script is a 404, not the app page', async () => {
   const response = await fetch(`${server.url}/missing.js`);
   expect([response.status, (await response.json()).error]).toEqual([404, 'not_found']);
+});
+
+test('a source map is not served', async () => {
+  expect((await fetch(`${server.url}/${BUNDLE_NAME}.map`)).status).toBe(404);
 });
 
 test.each([

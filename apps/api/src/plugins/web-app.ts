@@ -21,6 +21,7 @@ export const webAppPlugin: FastifyPluginAsync<{ directory: string }> = async (
 ) => {
   await app.register(fastifyStatic, {
     root: directory,
+    allowedPath: (pathname) => !pathname.endsWith('.map'),
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, filePath) {
