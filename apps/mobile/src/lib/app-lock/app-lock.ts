@@ -1,10 +1,15 @@
-import { AppState, type AppStateStatus, Keyboard } from 'react-native';
+import { MINUTE_MS } from '@fernday/core/dates';
+import { AppState, Keyboard } from 'react-native';
 
 import { showToast } from '@/lib/feedback/toast';
 import type { AuthenticationResult, Authenticator } from '@/lib/services/phone-services';
 import { saveSettings } from '@/lib/settings/save-settings';
 
 import { useLockState } from './lock-state';
+import { isSystemScreenOpen } from './system-screen';
+
+/** The user can leave the phone on a picker or share sheet, so the lock waits only this long. */
+const SYSTEM_SCREEN_TIMEOUT_MS = 2 * MINUTE_MS;
 
 async function promptUser(
   authenticator: Authenticator,
@@ -35,24 +40,43 @@ export async function setAppLockEnabled(
   }
 }
 
+function lockApp(): void {
+  useLockState.setState({ isAuthenticated: false });
+  Keyboard.dismiss();
+}
+
 /** Locks in the background and prompts on each return. Returns a function that stops it. */
 export function startAutoLock(authenticator: Authenticator): () => void {
   let shouldPrompt = !useLockState.getState().isAuthenticated;
+  /** When the unlocked app entered the background behind a system screen that it opened. */
+  let lockDeferredAt: number | null = null;
 
-  function handleAppState(appState: AppStateStatus): void {
-    if (appState === 'background') {
-      // On Android the passcode prompt can itself send the app to the background. Prompting again
-      // after it is cancelled would loop.
-      shouldPrompt = !useLockState.getState().isPromptOpen;
-      useLockState.setState({ isAuthenticated: false });
-      Keyboard.dismiss();
-    } else if (appState === 'active' && shouldPrompt) {
-      shouldPrompt = false;
-      void unlockApp(authenticator);
+  function handleBackground(): void {
+    const { isAuthenticated, isPromptOpen } = useLockState.getState();
+    if (isAuthenticated && isSystemScreenOpen()) {
+      lockDeferredAt ??= Date.now();
+      return;
     }
+    // On Android the passcode prompt can itself send the app to the background. Prompting again
+    // after it is cancelled would loop.
+    shouldPrompt = !isPromptOpen;
+    lockApp();
   }
 
-  if (AppState.currentState === 'active') handleAppState('active');
-  const subscription = AppState.addEventListener('change', handleAppState);
+  function handleForeground(): void {
+    // The absolute value keeps a clock that was set back from extending the timeout.
+    const deferredMs = lockDeferredAt === null ? 0 : Math.abs(Date.now() - lockDeferredAt);
+    const hasTimedOut = deferredMs > SYSTEM_SCREEN_TIMEOUT_MS;
+    if (hasTimedOut) lockApp();
+    if (hasTimedOut || shouldPrompt) void unlockApp(authenticator);
+    shouldPrompt = false;
+    lockDeferredAt = null;
+  }
+
+  if (AppState.currentState === 'active') handleForeground();
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') handleBackground();
+    if (appState === 'active') handleForeground();
+  });
   return () => subscription.remove();
 }

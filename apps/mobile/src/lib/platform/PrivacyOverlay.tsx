@@ -7,8 +7,8 @@ export type PrivacyOverlayProps = { isVisible: boolean; children: ReactNode };
 
 /** Draws `children` above everything that is open, and hides the app in the app switcher. */
 export function PrivacyOverlay({ isVisible, children }: PrivacyOverlayProps): ReactNode {
-  // iOS shows a live, inactive app in the switcher.
-  const isInactive = useAppState() === 'inactive';
+  // The switcher shows an inactive app live, and a snapshot of one that is in the background.
+  const isActive = useAppState() === 'active';
   // A root-level Modal cannot be presented while a sheet is open.
-  return (isVisible || isInactive) && <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (isVisible || !isActive) && <FullWindowOverlay>{children}</FullWindowOverlay>;
 }

@@ -2,13 +2,17 @@ import { LIMITS } from '@fernday/core/constants';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-export type PickedImage = { uri: string; name: string | null };
+import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+
+type PickedImage = { uri: string; name: string | null };
 
 const JPEG_QUALITY = 0.8;
 
 /** The system picker needs no permission. Resolves with no images when the user cancels. */
 export async function pickImages(): Promise<PickedImage[]> {
-  const { assets } = await launchImageLibraryAsync({ allowsMultipleSelection: true });
+  const { assets } = await runWithSystemScreen(() =>
+    launchImageLibraryAsync({ allowsMultipleSelection: true }),
+  );
   return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
 }
 

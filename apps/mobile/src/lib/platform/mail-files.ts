@@ -1,5 +1,7 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 
+import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+
 import type { MailDelivery, MailDraft } from './mail-files.types';
 import { writeOutgoingFile } from './outgoing-files';
 import { saveFile } from './save-file';
@@ -7,7 +9,8 @@ import { saveFile } from './save-file';
 /** Opens a mail draft. Without a mail account, it opens the share sheet for each file in turn. */
 export async function mailFiles({ subject, body, files }: MailDraft): Promise<MailDelivery> {
   if (await isAvailableAsync()) {
-    await composeAsync({ subject, body, attachments: files.map(writeOutgoingFile) });
+    const attachments = files.map(writeOutgoingFile);
+    await runWithSystemScreen(() => composeAsync({ subject, body, attachments }));
     return 'draft';
   }
   for (const file of files) await saveFile(file);

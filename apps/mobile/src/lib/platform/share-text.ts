@@ -1,4 +1,6 @@
 import { Share } from 'react-native';
 
+import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+
 export const shareText: ((text: string) => Promise<unknown>) | null = (message) =>
-  Share.share({ message });
+  runWithSystemScreen(() => Share.share({ message }));

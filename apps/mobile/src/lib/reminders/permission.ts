@@ -1,3 +1,4 @@
+import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
 import { defineDeviceValue } from '@/lib/db/device-state';
 import { showToast } from '@/lib/feedback/toast';
 import { notifier } from '@/lib/platform/notifications/notifier';
@@ -8,7 +9,7 @@ import { refreshReminders } from './refresh-reminders';
 const wasPermissionRequested = defineDeviceValue('wasNotificationPermissionRequested', false);
 
 export async function requestNotificationPermission(services: Services): Promise<void> {
-  await notifier.requestPermission();
+  await runWithSystemScreen(notifier.requestPermission);
   await refreshReminders(services);
 }
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { deviceAuthenticator } from '@/lib/app-lock/device-authenticator';
 import { useLockState } from '@/lib/app-lock/lock-state';
+import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
 import { closeQuickAdd, useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
 import { updateSettings, useSettings } from '@/lib/settings/settings';
 import { setAppState } from '@test/phone/app-state';
@@ -20,10 +21,10 @@ jest.mock('expo-local-authentication', () => ({
 const SUCCESS = { success: true };
 const CANCELLED = { success: false, error: 'user_cancel' };
 
-let database;
+let clock, database;
 
 beforeEach(async () => {
-  ({ database } = await createTestPhone());
+  ({ clock, database } = await createTestPhone());
   useLockState.setState(useLockState.getInitialState());
   closeQuickAdd();
   authenticateAsync.mockReset().mockResolvedValue(CANCELLED);
@@ -56,6 +57,23 @@ test('the app locks again in the background', async () => {
 
   await expectLocked(true);
   expect(authenticateAsync).toHaveBeenCalledTimes(2);
+});
+
+test.each([
+  [false, '2027-01-07T10:01'],
+  [true, '2027-01-07T10:03'],
+])('isLocked is %s when a picker opened at 10:00 closes at %s', async (isLocked, closeTime) => {
+  authenticateAsync.mockResolvedValueOnce(SUCCESS);
+  await launchApp();
+  await expectLocked(false);
+
+  await runWithSystemScreen(async () => {
+    await setAppState('background');
+    clock.setLocalTime(closeTime);
+  });
+  await setAppState('active');
+
+  await expectLocked(isLocked);
 });
 
 test('the app is hidden in the app switcher', async () => {
