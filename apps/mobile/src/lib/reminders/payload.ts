@@ -2,12 +2,18 @@ import type { Alert, ReminderSource } from '@fernday/core/reminders';
 
 import type { ReminderPayload } from '@/lib/platform/notifications/notifier.types';
 
+export type RequestOptions = Pick<ReminderPayload, 'timeZone' | 'hidesTitle'>;
+
 function getScheduleKey({ task, reminder }: ReminderSource): string {
   return [task.dueDate, task.dueTime, reminder.offsetMin, reminder.fireAt].join('/');
 }
 
-export function createPayload({ source, timestamp }: Alert): ReminderPayload {
+export function createPayload(
+  { source, timestamp }: Alert,
+  options: RequestOptions,
+): ReminderPayload {
   return {
+    ...options,
     taskId: source.task.id,
     reminderId: source.reminder.id,
     timestamp,

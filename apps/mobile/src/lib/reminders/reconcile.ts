@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@fernday/core/dates';
 import type { Settings } from '@fernday/core/records';
 import type { ReminderPlan } from '@fernday/core/reminders';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, partition } from 'es-toolkit';
 
 import type { Database } from '@/lib/db/database';
 import type { Notifier, ReminderNotification } from '@/lib/platform/notifications/notifier.types';
 
+import { isAwaitingDelivery, isSkippedByZoneChange, prependMissedAlerts } from './missed-alerts';
 import { createNotificationRequests } from './notification-requests';
 import { isPayloadCurrent } from './payload';
 import { getReminderPlan, getReminderSources } from './queries';
@@ -17,9 +18,6 @@ type ReconcileOptions = Pick<Settings, 'allDayReminderTime' | 'appLock'> & {
 
 /** `errors` holds the rejections of single notifier calls. One rejection does not stop the rest. */
 type ReconcileResult = { plan: ReminderPlan; errors: unknown[] };
-
-/** Android can hold a notification back for up to an hour to save power. */
-const MAX_DELIVERY_DELAY_MS = 60 * MINUTE_MS;
 
 async function collectErrors(operations: Promise<void>[]): Promise<unknown[]> {
   const results = await Promise.allSettled(operations);
@@ -43,15 +41,29 @@ export async function reconcileNotifications(
     plan: await getReminderPlan(orm, { now, timeZone, allDayReminderTime }),
     sources: await getReminderSources(orm, reminderIds),
   }));
-  const requests = createNotificationRequests(plan, { timeZone, hidesTitles: appLock });
-
-  const isAwaitingDelivery = ({ payload }: ReminderNotification): boolean =>
-    payload.timestamp <= now &&
-    payload.timestamp > now - MAX_DELIVERY_DELAY_MS &&
+  const isCurrent = ({ payload }: ReminderNotification): boolean =>
     isPayloadCurrent(payload, sources);
-  const unplanned = differenceBy(pending, requests, ({ id }) => id);
-  const obsoletePending = unplanned.filter((notification) => !isAwaitingDelivery(notification));
-  const obsoletePresented = presented.filter(({ payload }) => !isPayloadCurrent(payload, sources));
+
+  // A request that is a minute late when the pending list cannot be trusted has lost its alarm.
+  const [missed, otherPending] = partition(
+    pending.filter(isCurrent),
+    ({ payload }) =>
+      isSkippedByZoneChange(payload, plan, { now, timeZone }) ||
+      (reschedulesAll && isAwaitingDelivery(payload, now - MINUTE_MS)),
+  );
+  const missedSources = sources.filter(({ reminder }) =>
+    missed.some(({ payload }) => payload.reminderId === reminder.id),
+  );
+  const requests = createNotificationRequests(prependMissedAlerts(plan, missedSources, now), {
+    timeZone,
+    hidesTitle: appLock,
+  });
+
+  const awaitingDelivery = otherPending.filter(({ payload }) => isAwaitingDelivery(payload, now));
+  const obsoletePending = differenceBy(pending, [...requests, ...awaitingDelivery], ({ id }) => id);
+  const obsoletePresented = presented.filter(
+    (notification) => !isCurrent(notification) || (appLock && !notification.payload.hidesTitle),
+  );
   const newRequests = reschedulesAll ? requests : differenceBy(requests, pending, ({ id }) => id);
 
   // Removal comes first, to stay within the iOS limit on pending notifications.

@@ -151,6 +151,30 @@ describe('reconciliation', () => {
     expect(listPendingTimes()[0]).toBe('2027-01-07T16:00');
   });
 
+  test('fires a reminder once, immediately, when travel eastward skips its time', async () => {
+    await scheduleTask({ reminders: [{ offsetMin: 0, ringAgain: true }, { offsetMin: 10 }] });
+    clock.setTimeZone('Asia/Tokyo');
+    await refreshReminders(services);
+    await refreshReminders(services);
+    expect(listPendingTimes()).toEqual(['2027-01-07T10:00']);
+  });
+
+  test('keeps the instant of a snooze after travel eastward', async () => {
+    const snoozedUntil = Date.parse('2027-01-07T10:08Z');
+    await scheduleTask({ dueTime: '09:55', reminders: [{ offsetMin: 0, snoozedUntil }] });
+    clock.setTimeZone('Asia/Tokyo');
+    await refreshReminders(services);
+    expect(listPendingTimes()).toEqual(['2027-01-07T10:08']);
+  });
+
+  test('fires a reminder at launch when a force stop dropped its alarm', async () => {
+    await scheduleTask();
+    clock.setLocalTime('2027-01-07T11:20');
+    restartProcess();
+    await refreshReminders(services);
+    expect(listPendingTimes()).toEqual(['2027-01-07T11:20']);
+  });
+
   test('keeps a request that the system is late to deliver', async () => {
     await scheduleTask();
     clock.setLocalTime('2027-01-07T11:05');
@@ -199,4 +223,22 @@ describe('the tray', () => {
 
     expect(system.presented.size).toBe(expectedCount);
   });
+
+  test.each([
+    [0, false],
+    [1, true],
+  ])(
+    'holds %i notifications under app lock that fired with appLock %s',
+    async (expectedCount, appLock) => {
+      await updateSettings({ appLock });
+      await scheduleTask();
+      clock.setLocalTime('2027-01-07T11:00');
+      fireNextRequest();
+
+      await updateSettings({ appLock: true });
+      await refreshReminders(services);
+
+      expect(system.presented.size).toBe(expectedCount);
+    },
+  );
 });

@@ -8,8 +8,11 @@ export type ReminderPayload = {
   taskId: string;
   reminderId: string;
   timestamp: number;
+  /** The zone in which `timestamp` was computed. */
+  timeZone: string;
   /** Changes when the task or the reminder is moved. */
   scheduleKey: string;
+  hidesTitle: boolean;
 };
 
 export type ReminderNotification = { id: string; payload: ReminderPayload };
