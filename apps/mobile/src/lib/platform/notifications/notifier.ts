@@ -83,7 +83,8 @@ export const notifier: Notifier = {
 
     const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
     const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
+    // The caller subscribes in an effect, and the router becomes ready in a later one.
+    if (launchResponse) queueMicrotask(() => handleResponse(launchResponse));
     return () => subscription.remove();
   },
 };
