@@ -2,11 +2,11 @@ import { MINUTE_MS } from '@fernday/core/dates';
 import { AppState, Keyboard } from 'react-native';
 
 import { showToast } from '@/lib/feedback/toast';
+import { isSystemScreenOpen } from '@/lib/platform/system-screen';
 import type { AuthenticationResult, Authenticator } from '@/lib/services/phone-services';
 import { saveSettings } from '@/lib/settings/save-settings';
 
 import { useLockState } from './lock-state';
-import { isSystemScreenOpen } from './system-screen';
 
 /** The user can leave the phone on a picker or share sheet, so the lock waits only this long. */
 const SYSTEM_SCREEN_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -2,7 +2,7 @@ import { LIMITS } from '@fernday/core/constants';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+import { runWithSystemScreen } from './system-screen';
 
 type PickedImage = { uri: string; name: string | null };
 

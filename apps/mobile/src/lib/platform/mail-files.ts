@@ -1,10 +1,9 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
-
 import type { MailDelivery, MailDraft } from './mail-files.types';
 import { writeOutgoingFile } from './outgoing-files';
 import { saveFile } from './save-file';
+import { runWithSystemScreen } from './system-screen';
 
 /** Opens a mail draft. Without a mail account, it opens the share sheet for each file in turn. */
 export async function mailFiles({ subject, body, files }: MailDraft): Promise<MailDelivery> {

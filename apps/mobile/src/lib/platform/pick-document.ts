@@ -1,9 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
-
 import type { PickedDocument } from './pick-document.types';
+import { runWithSystemScreen } from './system-screen';
 
 /** Resolves with null when the user cancels. */
 export async function pickDocument(): Promise<PickedDocument | null> {

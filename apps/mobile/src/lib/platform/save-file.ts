@@ -1,9 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
-
 import { writeOutgoingFile } from './outgoing-files';
 import type { OutgoingFile } from './save-file.types';
+import { runWithSystemScreen } from './system-screen';
 
 /** Opens the share sheet, and resolves when it closes. On Android, overlapping calls reject. */
 export async function saveFile(file: OutgoingFile): Promise<void> {

@@ -1,6 +1,6 @@
 import { Share } from 'react-native';
 
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+import { runWithSystemScreen } from './system-screen';
 
 export const shareText: ((text: string) => Promise<unknown>) | null = (message) =>
   runWithSystemScreen(() => Share.share({ message }));

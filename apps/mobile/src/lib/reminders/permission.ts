@@ -1,7 +1,7 @@
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
 import { defineDeviceValue } from '@/lib/db/device-state';
 import { showToast } from '@/lib/feedback/toast';
 import { notifier } from '@/lib/platform/notifications/notifier';
+import { runWithSystemScreen } from '@/lib/platform/system-screen';
 import type { Services } from '@/lib/services/services';
 
 import { refreshReminders } from './refresh-reminders';

@@ -22,10 +22,9 @@ export const useSettings = create<Settings>(() => ({
 }));
 
 /** Reads the stored settings into `useSettings`. Headless tasks call this too. */
-export async function loadSettings(): Promise<Settings> {
+export async function loadSettings(): Promise<void> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
   if (json !== null) useSettings.setState(JSON.parse(json) as Partial<Settings>);
-  return useSettings.getState();
 }
 
 /** Applies `patch` at once. Rejects if it could not be stored. */

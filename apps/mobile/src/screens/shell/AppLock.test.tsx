@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { deviceAuthenticator } from '@/lib/app-lock/device-authenticator';
 import { useLockState } from '@/lib/app-lock/lock-state';
-import { runWithSystemScreen } from '@/lib/app-lock/system-screen';
+import { runWithSystemScreen } from '@/lib/platform/system-screen';
 import { closeQuickAdd, useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
 import { updateSettings, useSettings } from '@/lib/settings/settings';
 import { setAppState } from '@test/phone/app-state';
