@@ -11,6 +11,7 @@ import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 import type { TaskListItem } from './list-items';
 import { SectionHeading } from './SectionHeading';
 import { SubTaskCard } from './SubTaskCard';
+import { useDrawDistance } from './useDrawDistance';
 
 export type TaskListRef = FlashListRef<TaskListItem>;
 
@@ -40,6 +41,8 @@ export function TaskList({
   refreshControl,
   ref,
 }: Props): ReactNode {
+  const drawDistance = useDrawDistance(items.length > 0);
+
   function renderItem(item: TaskListItem, index: number): ReactNode {
     if (item.type === 'heading') return <SectionHeading title={item.title} />;
     if (item.type === 'subTask') return <SubTaskCard subTask={item.subTask} />;
@@ -54,6 +57,7 @@ export function TaskList({
     <FlashList
       ref={ref}
       data={items}
+      drawDistance={drawDistance}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}
