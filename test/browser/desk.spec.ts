@@ -48,6 +48,27 @@ test('back and forward move between the visited screens', async ({ page }) => {
   await expect(getPageHeading(page, 'Settings')).toBeVisible();
 });
 
+test('the sidebar keeps a bounded number of screens mounted', async ({ page }) => {
+  await openApp(page);
+
+  for (const name of Array(4).fill(['Inbox', 'Upcoming']).flat()) {
+    await page.getByRole('navigation').getByRole('button', { name }).click();
+    await getPageHeading(page, name).waitFor();
+  }
+
+  await expect(page.getByRole('heading', { level: 1, includeHidden: true })).toHaveCount(5);
+});
+
+test('the open task moves to its own screen when the window narrows', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCard(page, 'Buy milk').click();
+  await getPane(page).waitFor();
+
+  await page.setViewportSize({ width: 800, height: 1280 });
+
+  await expect(page.getByRole('main').getByLabel('Task title')).toHaveValue('Buy milk');
+});
+
 test('a day runs by keyboard alone', async ({ page }) => {
   await openApp(page, { tasks });
   const { keyboard } = page;
@@ -70,6 +91,18 @@ test('a day runs by keyboard alone', async ({ page }) => {
 
   await keyboard.press('Enter');
   await expect(getPane(page).getByLabel('Task title')).toHaveValue('Water plants');
+  await keyboard.press('ArrowRight');
+  await keyboard.type(' twice');
+  await keyboard.press('Escape');
+  await expect(getPane(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Water plants twice/ })).toBeFocused();
+
+  await keyboard.press('/');
+  await expect(page.getByLabel('Search tasks')).toBeFocused();
+  await keyboard.type('letter');
+  await getTaskCard(page, 'Post letter').waitFor();
+  await keyboard.press('ArrowDown');
+  await expect(page.getByRole('button', { name: /^Post letter/ })).toBeFocused();
 });
 
 test('the question mark lists the shortcuts', async ({ page }) => {

@@ -1,55 +1,40 @@
-export type Shortcut = 'addTask' | 'search' | 'undo' | 'listShortcuts';
+import {
+  closePane,
+  focusAdjacentCard,
+  focusPaneTitle,
+  focusSearchField,
+  SEARCH_FIELD_SELECTOR,
+  tickFocusedCard,
+} from './browser-focus';
+
+type Shortcut = 'addTask' | 'search' | 'undo' | 'listShortcuts';
 
 export type HardwareKeyboard = {
   /** Returns a function that unsubscribes. */
   subscribe(handlers: Record<Shortcut, () => void>): () => void;
 };
 
-/** The `testID` of a task card: its first checkbox ticks the task, and its first button opens it. */
-const CARD_SELECTOR = '[data-testid="task-card"]';
-
 const SHORTCUTS_BY_KEY: Record<string, Shortcut> = {
   q: 'addTask',
   '/': 'search',
   '?': 'listShortcuts',
 };
-const STEPS_BY_KEY: Record<string, number> = { arrowdown: 1, arrowup: -1 };
-
-/** Returns the visible cards from top to bottom. A recycling list does not keep the DOM in order. */
-function listCards(): Element[] {
-  return [...document.querySelectorAll(CARD_SELECTOR)]
-    .filter((card) => card.checkVisibility({ visibilityProperty: true }))
-    .sort(
-      (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
-    );
-}
-
-function focusAdjacentCard(currentCard: Element | null, step: number): boolean {
-  const cards = listCards();
-  const card = currentCard
-    ? cards[cards.indexOf(currentCard) + step]
-    : cards.find((candidate) => candidate.getBoundingClientRect().top >= 0);
-  card?.querySelector('button')?.focus({ preventScroll: true });
-  card?.scrollIntoView({ block: 'center' });
-  return card !== undefined;
-}
-
-function tickFocusedCard(target: Element): boolean {
-  const card = target.closest(CARD_SELECTOR);
-  const checkbox = card?.querySelector<HTMLElement>('[role="checkbox"]');
-  if (!card || !checkbox || target !== card.querySelector('button')) return false;
-
-  // The ticked card leaves its position, so the focus goes to a neighbor first.
-  if (!focusAdjacentCard(card, 1)) focusAdjacentCard(card, -1);
-  checkbox.click();
-  return true;
-}
 
 /** Returns true when the key had an effect. */
 function handleKey(event: KeyboardEvent, handlers: Record<Shortcut, () => void>): boolean {
   const target = event.target as Element;
-  const isTyping = target.matches('input, textarea');
-  if (isTyping || event.altKey || document.querySelector('[aria-modal="true"]')) return false;
+  if (event.altKey || event.isComposing || document.querySelector('[aria-modal="true"]')) {
+    return false;
+  }
+  if (event.key === 'Escape') {
+    // Releasing Escape closes a dialog, so one that opened on the press would not stay.
+    document.addEventListener('keyup', closePane, { capture: true, once: true });
+    return false;
+  }
+  if (target.matches('input, textarea')) {
+    const isLeavingSearch = event.key === 'ArrowDown' && target.matches(SEARCH_FIELD_SELECTOR);
+    return isLeavingSearch && focusAdjacentCard(target, 1);
+  }
 
   const key = event.key.toLowerCase();
   if (event.ctrlKey || event.metaKey) {
@@ -58,9 +43,10 @@ function handleKey(event: KeyboardEvent, handlers: Record<Shortcut, () => void>)
     return true;
   }
   if (key === ' ') return tickFocusedCard(target);
-
-  const step = STEPS_BY_KEY[key];
-  if (step) return focusAdjacentCard(target.closest(CARD_SELECTOR), step);
+  if (key === 'arrowdown') return focusAdjacentCard(target, 1);
+  if (key === 'arrowup') return focusAdjacentCard(target, -1);
+  if (key === 'arrowright') return focusPaneTitle();
+  if (key === '/' && focusSearchField()) return true;
 
   const shortcut = SHORTCUTS_BY_KEY[key];
   if (shortcut) handlers[shortcut]();

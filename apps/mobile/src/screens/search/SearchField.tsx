@@ -22,6 +22,7 @@ export function SearchField({ value, onChange }: PickerProps<string>): ReactNode
     <View style={styles.container}>
       <TextField
         ref={inputRef}
+        testID="search-field"
         appearance="plain"
         label="Search tasks"
         placeholder="Titles, notes and sub-tasks"

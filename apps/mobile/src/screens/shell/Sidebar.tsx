@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,11 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/theme/tokens';
 
-import { SidebarItem } from './SidebarItem';
 import { SidebarLists } from './SidebarLists';
-import { TABS } from './tabs';
+import { SidebarTabs } from './SidebarTabs';
 
 /** Replaces the tab bar in the wide layout. */
 export function Sidebar(): ReactNode {
-  const pathname = usePathname();
   const { top, bottom, left } = useSafeAreaInsets();
   return (
     <View style={[styles.sidebar, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}>
@@ -35,18 +33,7 @@ export function Sidebar(): ReactNode {
         />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
-        <View role="tablist">
-          {TABS.map(({ path, label, icon, selectedIcon }) => (
-            <SidebarItem
-              key={path}
-              role="tab"
-              label={label}
-              icon={path === pathname ? selectedIcon : icon}
-              isSelected={path === pathname}
-              onPress={() => router.navigate(path)}
-            />
-          ))}
-        </View>
+        <SidebarTabs />
         <SidebarLists />
       </ScrollView>
       <OfflinePill />

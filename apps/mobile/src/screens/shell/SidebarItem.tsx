@@ -33,6 +33,7 @@ export function SidebarItem({
       role={role}
       label={openCount ? `${label}, ${openCount} open` : label}
       aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-current={role === 'button' && isSelected ? 'page' : undefined}
       onPress={onPress}
       style={[styles.item, isSelected && styles.selected]}
     >
