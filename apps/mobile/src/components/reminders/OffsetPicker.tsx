@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@fernday/core/dates';
 import { reminderFieldsSchema } from '@fernday/core/records';
 import { type ReactNode, useState } from 'react';
 
@@ -7,23 +8,36 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { formatReminderOffset } from '@/lib/format/reminder';
 
-type Props = { value: number | null; onChange: (offsetMin: number) => void };
+type Props = {
+  value: number | null;
+  onChange: (offsetMin: number) => void;
+  /** Adds a None choice. */
+  onClear?: () => void;
+};
 
-const PRESETS_MIN = [0, 5, 10, 30, 60, 1440];
+const PRESETS_MIN = [0, 5, 10, 30, MINUTES_PER_HOUR, MINUTES_PER_DAY];
 
 /** Each value is the unit's length in minutes. */
 const UNITS = [
   { label: 'Minutes', value: 1 },
-  { label: 'Hours', value: 60 },
-  { label: 'Days', value: 1440 },
+  { label: 'Hours', value: MINUTES_PER_HOUR },
+  { label: 'Days', value: MINUTES_PER_DAY },
 ];
 
 /** The value is the number of minutes before the due time. */
-export function OffsetPicker({ value, onChange }: Props): ReactNode {
+export function OffsetPicker({ value, onChange, onClear }: Props): ReactNode {
   const [isCustom, setIsCustom] = useState(value !== null && !PRESETS_MIN.includes(value));
   return (
     <>
       <ChipGroup>
+        {onClear && (
+          <Chip
+            role="radio"
+            label="None"
+            isSelected={!isCustom && value === null}
+            onPress={onClear}
+          />
+        )}
         {PRESETS_MIN.map((offsetMin) => (
           <Chip
             key={offsetMin}

@@ -1,21 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { HeaderCard } from '@/components/ui/HeaderCard';
-import { Panel } from '@/components/ui/Panel';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 
-import { AccountCard } from './AccountCard';
-import { AccountPanel } from './AccountPanel';
-import { AppearancePanel } from './AppearancePanel';
-import { BackupPanel } from './BackupPanel';
-import { CalendarFeedRow } from './CalendarFeedRow';
-import { ExportRows } from './ExportRows';
-import { ImportRow } from './ImportRow';
-import { PlanningPanel } from './PlanningPanel';
-import { PrivacyPanel } from './PrivacyPanel';
-import { RemindersPanel } from './RemindersPanel';
-import { SyncPanel } from './SyncPanel';
+import { AboutPanel } from './AboutPanel';
+import { AccountCard } from './account/AccountCard';
+import { AccountPanel } from './account/AccountPanel';
+import { SyncPanel } from './account/SyncPanel';
+import { DataPanel } from './data/DataPanel';
+import { AppearancePanel } from './preferences/AppearancePanel';
+import { PlanningPanel } from './preferences/PlanningPanel';
+import { PrivacyPanel } from './preferences/PrivacyPanel';
+import { RemindersPanel } from './preferences/RemindersPanel';
 
 export function SettingsScreen(): ReactNode {
   return (
@@ -27,16 +23,10 @@ export function SettingsScreen(): ReactNode {
         <AppearancePanel />
         <PlanningPanel />
         <RemindersPanel />
-        <BackupPanel />
-        <Panel title="Import and export">
-          <RowGroup>
-            <ImportRow />
-            <ExportRows />
-            <CalendarFeedRow />
-          </RowGroup>
-        </Panel>
         <PrivacyPanel />
+        <DataPanel />
         <AccountPanel />
+        <AboutPanel />
       </ScreenScrollView>
     </Screen>
   );

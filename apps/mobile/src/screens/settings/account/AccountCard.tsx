@@ -34,11 +34,11 @@ export function AccountCard(): ReactNode {
         </View>
         <View style={styles.texts}>
           <Text role="heading" aria-level={2} variant="heading">
-            {account ? account.email : 'Not signed in'}
+            {account ? 'Signed in' : 'Not signed in'}
           </Text>
           <Text variant="detail" color="quiet">
             {account
-              ? 'Sync and backup are on.'
+              ? account.email
               : 'Sign in to back up your tasks and sync them between devices.'}
           </Text>
         </View>

@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { formatWeekday } from '@/lib/format/dates';
 import { saveSettings } from '@/lib/settings/save-settings';
 import { useSettings } from '@/lib/settings/settings';
@@ -61,6 +62,9 @@ export function PlanningPanel(): ReactNode {
       <FieldError
         message={isValidRange(hours) ? undefined : 'Your planning hours must end after they start.'}
       />
+      <Text variant="detail" color="quiet">
+        Plan my day fits your tasks between these hours.
+      </Text>
       {isWeekStartOpen && (
         <Sheet title={WEEK_START_LABEL} onClose={() => setIsWeekStartOpen(false)}>
           <RowGroup role="radiogroup" aria-label={WEEK_START_LABEL}>

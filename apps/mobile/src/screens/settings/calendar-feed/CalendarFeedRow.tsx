@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 
 import { Row } from '@/components/ui/Row';
 
-import { CalendarFeedSheet } from './calendar-feed/CalendarFeedSheet';
+import { CalendarFeedSheet } from './CalendarFeedSheet';
 
 export function CalendarFeedRow(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Row
-        icon="calendar-outline"
+        icon="link-outline"
         label="Calendar feed"
         description="See your tasks in Apple, Google or Outlook calendars"
         onPress={() => setIsOpen(true)}

@@ -2,19 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Row } from '@/components/ui/Row';
-import { getErrorMessage } from '@/lib/api/backend-error';
 import { useProgress } from '@/lib/backup/useProgress';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { createExport } from '@/lib/export/create-export';
+import { showErrorToast } from '@/lib/feedback/error-toast';
 import { showToast } from '@/lib/feedback/toast';
 import { mailFiles } from '@/lib/platform/mail-files';
 import { useAccount, useSyncClient } from '@/lib/sync/useSyncClient';
 
-import { ProgressRow } from './ProgressRow';
-
-function showFailure(error: unknown): void {
-  showToast({ message: getErrorMessage(error), isError: true });
-}
+import { ProgressRow } from '../ProgressRow';
 
 export function ExportRows(): ReactNode {
   const account = useAccount();
@@ -35,7 +31,7 @@ function MailDraftRow(): ReactNode {
       const delivery = await mailFiles(await createExport(database, onProgress));
       if (delivery === 'download') showToast({ message: 'Downloaded 2 files, ready to e-mail' });
     },
-    onError: showFailure,
+    onError: showErrorToast,
   });
   return (
     <ProgressRow
@@ -57,7 +53,7 @@ function ServerMailRow({ email }: { email: string }): ReactNode {
       await client.session.callBackend((backend, credentials) => backend.sendExport(credentials));
       showToast({ message: `Sent to ${email}` });
     },
-    onError: showFailure,
+    onError: showErrorToast,
   });
   return (
     <Row

@@ -14,6 +14,8 @@ import type { SyncStatus } from '@/lib/sync/sync-client';
 import { usePendingCount, useRejectedCount } from '@/lib/sync/useOutboxCounts';
 import { useAccount, useSyncStatus } from '@/lib/sync/useSyncClient';
 
+import { BackupNowRow } from './BackupNowRow';
+
 export function SyncPanel(): ReactNode {
   return useAccount() && <SignedInSyncPanel />;
 }
@@ -35,14 +37,9 @@ function SignedInSyncPanel(): ReactNode {
   });
 
   return (
-    <Panel title="Sync">
+    <Panel title="Sync and backup">
       <RowGroup>
         <Row label="Status" {...describeStatus(status, pendingCount + rejectedCount)} />
-        <Row
-          icon="time-outline"
-          label="Last synced"
-          value={syncedAt ? formatTimestamp(syncedAt) : 'Not yet'}
-        />
         {rejectedCount > 0 && (
           <Row
             icon="alert-circle-outline"
@@ -61,9 +58,11 @@ function SignedInSyncPanel(): ReactNode {
         <Row
           icon="sync-outline"
           label="Sync now"
+          description={syncedAt ? `Last synced: ${formatTimestamp(syncedAt)}` : undefined}
           indicator={null}
           onPress={() => void runManualSync?.()}
         />
+        <BackupNowRow />
       </RowGroup>
       {isSheetOpen && <RejectedChangesSheet onClose={() => setIsSheetOpen(false)} />}
     </Panel>

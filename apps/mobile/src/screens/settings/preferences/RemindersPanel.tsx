@@ -30,6 +30,19 @@ export function RemindersPanel(): ReactNode {
     <Panel title="Reminders">
       <RowGroup>
         <Row
+          icon="notifications-outline"
+          label="Default reminder"
+          value={defaultReminderMin === null ? 'None' : formatReminderOffset(defaultReminderMin)}
+          onPress={() => setOpenSheet('offset')}
+        />
+        <DateTimeRow
+          mode="time"
+          icon="today-outline"
+          label="All-day tasks ring at"
+          value={allDayReminderTime}
+          onChange={(time) => saveSettings({ allDayReminderTime: time })}
+        />
+        <Row
           icon="musical-notes-outline"
           label="Default tone"
           value={TONE_LABELS[defaultTone]}
@@ -41,19 +54,6 @@ export function RemindersPanel(): ReactNode {
           description={`New reminders ring for ${ALARM_DURATION_SEC} seconds`}
           isOn={defaultAlarm}
           onChange={(isOn) => saveSettings({ defaultAlarm: isOn })}
-        />
-        <Row
-          icon="notifications-outline"
-          label="Default reminder"
-          value={defaultReminderMin === null ? 'None' : formatReminderOffset(defaultReminderMin)}
-          onPress={() => setOpenSheet('offset')}
-        />
-        <DateTimeRow
-          mode="time"
-          icon="sunny-outline"
-          label="All-day reminders"
-          value={allDayReminderTime}
-          onChange={(time) => saveSettings({ allDayReminderTime: time })}
         />
         <Row
           icon="pulse-outline"
@@ -76,11 +76,10 @@ export function RemindersPanel(): ReactNode {
           <Text variant="detail" color="quiet">
             A task gets this reminder when you give it a time.
           </Text>
-          <OffsetPicker value={defaultReminderMin} onChange={selectDefaultOffset} />
-          <Button
-            label="No default reminder"
-            variant="text"
-            onPress={() => selectDefaultOffset(null)}
+          <OffsetPicker
+            value={defaultReminderMin}
+            onChange={selectDefaultOffset}
+            onClear={() => selectDefaultOffset(null)}
           />
         </Sheet>
       )}
