@@ -8,7 +8,7 @@ import type { Orm } from '@/lib/db/orm';
 import { categories, completions, type TableName, tasks } from '@/lib/db/schema';
 import { IS_DONE, IS_LIVE } from '@/lib/tasks/conditions';
 
-export type Period = { today: CalendarDate; dayCount: number; timeZone: string };
+type Period = { today: CalendarDate; dayCount: number; timeZone: string };
 
 export type Ratio = { count: number; total: number };
 export type DailyCount = { date: CalendarDate; count: number };

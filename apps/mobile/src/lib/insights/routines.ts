@@ -17,7 +17,7 @@ export type Routine = Occurrence & {
   rule: RepeatRule;
 };
 
-export type RoutineHistory = RoutineSummary & { completionDates: CalendarDate[] };
+type RoutineHistory = RoutineSummary & { completionDates: CalendarDate[] };
 
 export const ROUTINE_TABLES: TableName[] = ['task', 'completion', 'repeatRule'];
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Line, Rect } from 'react-native-svg';
 
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,7 @@ import { spacing } from '@/theme/tokens';
 
 const CHART_HEIGHT = 120;
 const EMPTY_BAR_HEIGHT = 3;
+const LABEL_MAX_SCALE = 1.3;
 /** The share of its column that a bar fills. */
 const BAR_FILL = 0.62;
 
@@ -21,6 +22,9 @@ export function DailyChartPanel({ dailyCounts }: { dailyCounts: DailyCount[] }):
   const busiestDay = dailyCounts.reduce((busiest, day) =>
     day.count >= busiest.count ? day : busiest,
   );
+  const axisMaximum = Math.max(busiestDay.count, 1);
+  const getBarHeight = (count: number): number =>
+    Math.max((count / axisMaximum) * CHART_HEIGHT, EMPTY_BAR_HEIGHT);
   const columnPercent = 100 / dailyCounts.length;
   const description = dailyCounts
     .map(({ date, count }) => `${formatDate(date, 'long')}: ${count}`)
@@ -34,13 +38,27 @@ export function DailyChartPanel({ dailyCounts }: { dailyCounts: DailyCount[] }):
         aria-label={`Completed per day. ${description}`}
         style={styles.chart}
       >
-        {isWeek && <AxisLabels labels={dailyCounts.map(({ count }) => String(count))} isCentered />}
+        {isWeek ? (
+          <View style={styles.axis}>
+            {dailyCounts.map(({ date, count }) => (
+              <Text
+                key={date}
+                variant="label"
+                color={count > 0 ? 'text' : 'quiet'}
+                maxScale={LABEL_MAX_SCALE}
+                style={[styles.centeredLabel, { top: CHART_HEIGHT - getBarHeight(count) }]}
+              >
+                {count}
+              </Text>
+            ))}
+          </View>
+        ) : (
+          <AxisLabels labels={[formatCount(axisMaximum, 'task')]} isCentered={false} />
+        )}
         <Svg width="100%" height={CHART_HEIGHT}>
+          {!isWeek && <Line x2="100%" y1={0.5} y2={0.5} stroke={colors.line} />}
           {dailyCounts.map(({ date, count }, index) => {
-            const height = Math.max(
-              (count / (busiestDay.count || 1)) * CHART_HEIGHT,
-              EMPTY_BAR_HEIGHT,
-            );
+            const height = getBarHeight(count);
             return (
               <Rect
                 key={date}
@@ -80,7 +98,7 @@ function AxisLabels({ labels, isCentered }: { labels: string[]; isCentered: bool
           key={index}
           variant="caption"
           color="quiet"
-          maxScale={1.3}
+          maxScale={LABEL_MAX_SCALE}
           style={isCentered && styles.centeredLabel}
         >
           {label}

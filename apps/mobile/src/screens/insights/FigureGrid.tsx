@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatPercentage } from '@/lib/format/quantities';
-import type { PeriodInsights } from '@/lib/insights/period-insights';
+import type { PeriodInsights, Ratio } from '@/lib/insights/period-insights';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
 
@@ -23,17 +23,17 @@ export function FigureGrid({ insights }: { insights: PeriodInsights }): ReactNod
     {
       label: 'Completion rate',
       value: formatPercentage(completionRatio.count, completionRatio.total),
-      detail: `${completionRatio.count} of ${completionRatio.total} due`,
+      detail: describeRatio(completionRatio, 'due'),
     },
     {
       label: 'Current streak',
       value: formatCount(streakDays, 'day'),
-      detail: hasCompletionToday ? 'Including today' : 'None yet today',
+      detail: describeStreak(streakDays, hasCompletionToday),
     },
     {
       label: 'On-time rate',
       value: formatPercentage(onTimeRatio.count, onTimeRatio.total),
-      detail: `${onTimeRatio.count} of ${onTimeRatio.total} with a date`,
+      detail: describeRatio(onTimeRatio, 'with a date'),
     },
   ];
 
@@ -58,6 +58,15 @@ export function FigureGrid({ insights }: { insights: PeriodInsights }): ReactNod
       ))}
     </View>
   );
+}
+
+function describeRatio({ count, total }: Ratio, qualifier: string): string {
+  return total === 0 ? `No tasks ${qualifier}` : `${count} of ${total} ${qualifier}`;
+}
+
+function describeStreak(streakDays: number, hasCompletionToday: boolean): string {
+  if (hasCompletionToday) return 'Including today';
+  return streakDays > 0 ? 'Tick a task to keep it' : 'Tick a task to start one';
 }
 
 const useStyles = createStyles(({ fontScale }) => ({

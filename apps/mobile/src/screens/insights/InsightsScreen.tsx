@@ -54,6 +54,7 @@ export function InsightsScreen(): ReactNode {
             icon="stats-chart-outline"
             title="Complete tasks to see insights"
             message="Your streak, your pace and your routines will show up here."
+            action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
           />
         )}
         {insights?.hasCompletions && (

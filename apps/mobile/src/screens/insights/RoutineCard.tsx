@@ -68,12 +68,12 @@ const useStyles = createStyles(({ fontScale }) => ({
   history: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xl,
+    columnGap: spacing.lg,
     rowGap: spacing.md,
     padding: spacing.md,
     paddingTop: spacing.xs,
   },
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale, gap: spacing.sm },
+  figures: { flexGrow: 1, flexShrink: 1, flexBasis: 104 * fontScale, gap: spacing.sm },
   figure: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figureLabel: { flex: 1 },
 }));

@@ -12,8 +12,8 @@ import { useTheme } from '@/theme/ThemeProvider';
 type Props = { completionDates: CalendarDate[]; today: CalendarDate };
 
 const WEEK_COUNT = 12;
-const CELL_SIZE = 12;
-const DOT_SIZE = 9;
+const CELL_SIZE = 10;
+const DOT_SIZE = 8;
 
 /** One column per week and one row per weekday. A filled dot is a day with a completion. */
 export function RoutineGrid({ completionDates, today }: Props): ReactNode {
