@@ -1,7 +1,6 @@
+import { MINUTES_PER_DAY } from '@fernday/core/dates';
 import type { TimeSpan } from '@fernday/core/planner';
 import { sortBy } from 'es-toolkit';
-
-import { DAY_MIN } from './time-spans';
 
 /** A shorter span is drawn at this length, so that its block stays large enough to press. */
 export const MIN_BLOCK_MIN = 30;
@@ -18,13 +17,13 @@ export type Block<Entry> = Interval<Entry> & {
 };
 
 /** Counts the entries that found no column. Each marker is `MIN_BLOCK_MIN` long. */
-export type OverflowMarker = { startMin: number; entryCount: number };
+type OverflowMarker = { startMin: number; entryCount: number };
 
-export type BlockLayout<Entry> = { blocks: Block<Entry>[]; overflowMarkers: OverflowMarker[] };
+type BlockLayout<Entry> = { blocks: Block<Entry>[]; overflowMarkers: OverflowMarker[] };
 
 function toInterval<Entry extends TimeSpan>(entry: Entry): Interval<Entry> {
   const { startMin, durationMin } = entry;
-  const visibleMin = Math.min(durationMin, DAY_MIN - startMin);
+  const visibleMin = Math.min(durationMin, MINUTES_PER_DAY - startMin);
   return { entry, startMin, endMin: startMin + Math.max(visibleMin, MIN_BLOCK_MIN) };
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate, TimeOfDay } from '@fernday/core/dates';
 import type { Category } from '@fernday/core/records';
+import { sortBy } from 'es-toolkit';
 
 import type { DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
@@ -61,4 +62,14 @@ export function createSubTaskItem(subTask: DatedSubTask, category?: Category): S
 export function createProjectionItem(projection: Projection, category?: Category): ProjectionItem {
   const key = `${projection.taskId}/${projection.dueDate}`;
   return { ...projection, kind: 'projection', key, category, isDone: false };
+}
+
+/**
+ * Keeps up to `limit` items, in their given order. Done items are dropped first, then projections,
+ * so that a daily habit never hides a one-off task.
+ */
+export function limitItems(items: readonly CalendarItem[], limit: number): CalendarItem[] {
+  const rankedItems = sortBy(items, ['isDone', (item) => item.kind === 'projection']);
+  const keptItems = new Set(rankedItems.slice(0, limit));
+  return items.filter((item) => keptItems.has(item));
 }

@@ -1,4 +1,4 @@
-import { type CalendarDate, toTimeOfDay } from '@fernday/core/dates';
+import { type CalendarDate, MINUTES_PER_DAY, toTimeOfDay } from '@fernday/core/dates';
 import type { TimeSpan } from '@fernday/core/planner';
 import { compact } from 'es-toolkit';
 
@@ -8,11 +8,11 @@ import { formatCount } from '@/lib/format/quantities';
 import type { CalendarItem } from './calendar-items';
 import type { DaySummary } from './day-summary';
 import type { DropTarget } from './drop-targets';
-import { DAY_MIN, getTimeSpan } from './time-spans';
+import { getTimeSpan } from './time-spans';
 
 /** `minute` counts from midnight, and wraps into the next day. */
 export function formatMinute(minute: number): string {
-  return formatTime(toTimeOfDay(minute % DAY_MIN));
+  return formatTime(toTimeOfDay(minute % MINUTES_PER_DAY));
 }
 
 export function formatTimeSpan({ startMin, durationMin }: TimeSpan): string {

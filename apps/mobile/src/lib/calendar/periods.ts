@@ -4,6 +4,7 @@ import {
   addMonths,
   type CalendarDate,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getEndOfMonth,
   getStartOfMonth,
   getStartOfWeek,
@@ -11,8 +12,6 @@ import {
 } from '@fernday/core/dates';
 import { dateSchema } from '@fernday/core/records';
 import { z } from 'zod';
-
-export const DAYS_PER_WEEK = 7;
 
 const viewSchema = z.enum(['day', 'agenda', 'week', 'month']);
 

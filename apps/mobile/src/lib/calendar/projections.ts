@@ -10,7 +10,7 @@ import { IS_OPEN } from '@/lib/tasks/conditions';
 /** `taskId` identifies the current task of a series. */
 type SeriesContent = Pick<Task, 'title' | 'durationMin' | 'categoryId'> & { taskId: string };
 
-export type ActiveSeries = SeriesContent &
+type ActiveSeries = SeriesContent &
   Pick<Task, 'dueDate' | 'occurrenceIndex' | 'skippedCount'> & { rule: RepeatRule };
 
 /** A future occurrence, which is not stored. */

@@ -169,3 +169,14 @@ test('no query scans a table of task data', async () => {
   const request = { range: JANUARY, limits: NO_LIMITS, today: TODAY };
   expect(await findTableScans((orm) => listCalendarDays(orm, request))).toEqual([]);
 });
+
+test('a limited day keeps a stored task before an earlier projection', async () => {
+  await addTasks(
+    { title: 'Stretch', dueTime: '07:00', repeat: WEEKLY },
+    { title: 'Flight', dueDate: '2027-01-14', dueTime: '18:00' },
+  );
+
+  const day = await readDay('2027-01-14', { timed: 1, allDay: 1 });
+
+  expect(day.items.map((item) => item.title)).toEqual(['Flight']);
+});

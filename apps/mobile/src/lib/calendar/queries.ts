@@ -19,6 +19,7 @@ import {
   createProjectionItem,
   createSubTaskItem,
   createTaskItem,
+  limitItems,
 } from './calendar-items';
 import { type DaySummary, type ItemGroup, summarizeDay } from './day-summary';
 import { type DateRange, listRangeDates } from './periods';
@@ -75,8 +76,8 @@ async function listTasks(orm: Orm, range: DateRange, limits: ItemLimits): Promis
 function selectDayItems(items: readonly CalendarItem[], limits: ItemLimits): CalendarItem[] {
   const [allDayItems, timedItems] = partition(items, (item) => item.dueTime === null);
   const selectedItems = [
-    ...sortBy(timedItems, ['isDone', 'dueTime']).slice(0, limits.timed),
-    ...sortBy(allDayItems, ['isDone']).slice(0, limits.allDay),
+    ...limitItems(sortBy(timedItems, ['dueTime']), limits.timed),
+    ...limitItems(allDayItems, limits.allDay),
   ];
   return sortBy(selectedItems, ['isDone']);
 }

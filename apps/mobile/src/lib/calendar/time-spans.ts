@@ -1,10 +1,8 @@
 import { DEFAULT_DURATION_MIN } from '@fernday/core/constants';
-import { type TimeOfDay, toMinuteOfDay } from '@fernday/core/dates';
+import { MINUTES_PER_DAY, type TimeOfDay, toMinuteOfDay } from '@fernday/core/dates';
 import type { TimeSpan } from '@fernday/core/planner';
 import { clamp } from 'es-toolkit';
 
-export const HOUR_MIN = 60;
-export const DAY_MIN = 24 * HOUR_MIN;
 export const STEP_MIN = 15;
 
 /** Returns null for an all-day item. */
@@ -25,10 +23,10 @@ export function roundToStep(minute: number): number {
 
 /** Keeps the start within the day. */
 export function moveSpan(span: TimeSpan, startMin: number): TimeSpan {
-  return { ...span, startMin: clamp(startMin, 0, DAY_MIN - STEP_MIN) };
+  return { ...span, startMin: clamp(startMin, 0, MINUTES_PER_DAY - STEP_MIN) };
 }
 
 /** Keeps the duration between one step and 24 hours. */
 export function resizeSpan(span: TimeSpan, durationMin: number): TimeSpan {
-  return { ...span, durationMin: clamp(durationMin, STEP_MIN, DAY_MIN) };
+  return { ...span, durationMin: clamp(durationMin, STEP_MIN, MINUTES_PER_DAY) };
 }

@@ -6,7 +6,7 @@ import { useToday } from '@/lib/time/current-time';
 import type { DateRange } from './periods';
 import { CALENDAR_TABLES, type CalendarDay, type ItemLimits, listCalendarDays } from './queries';
 
-export type CalendarDaysQuery = UseQueryResult<CalendarDay[]>;
+type CalendarDaysQuery = UseQueryResult<CalendarDay[]>;
 
 /** The data is that of the previous `range` until the new one has loaded. */
 export function useCalendarDays(range: DateRange, limits: ItemLimits): CalendarDaysQuery {

@@ -2,6 +2,7 @@ import {
   addDays,
   type CalendarDate,
   listDates,
+  MINUTES_PER_DAY,
   toMinuteOfDay,
   type WallClock,
 } from '@fernday/core/dates';
@@ -17,7 +18,7 @@ import {
 import { partition, sortBy, sumBy } from 'es-toolkit';
 
 import type { CalendarItem } from '@/lib/calendar/calendar-items';
-import { DAY_MIN, getTimeSpan } from '@/lib/calendar/time-spans';
+import { getTimeSpan } from '@/lib/calendar/time-spans';
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
 
 import { LATER_DAY_COUNT, type PlanSource } from './queries';
@@ -65,7 +66,7 @@ export const NO_ADJUSTMENTS: PlanAdjustments = {
 
 /** An item that runs past midnight into `date` has a negative `startMin`. */
 function listFixedEntries(items: readonly CalendarItem[], date: CalendarDate): FixedEntry[] {
-  const offsetsByDate = { [addDays(date, -1)]: -DAY_MIN, [date]: 0 };
+  const offsetsByDate = { [addDays(date, -1)]: -MINUTES_PER_DAY, [date]: 0 };
   return items
     .flatMap((item): FixedEntry[] => {
       const offsetMin = offsetsByDate[item.dueDate];

@@ -1,9 +1,10 @@
+import { DAYS_PER_WEEK } from '@fernday/core/dates';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { QueryStatus } from '@/components/ui/QueryStatus';
-import { DAYS_PER_WEEK, getDayRange, getWeekRange } from '@/lib/calendar/periods';
+import { getDayRange, getWeekRange } from '@/lib/calendar/periods';
 import { NO_LIMIT } from '@/lib/calendar/queries';
 import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
 import { useTheme } from '@/theme/ThemeProvider';

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, toIconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CalendarItem } from '@/lib/calendar/calendar-items';
 import { formatItemTime } from '@/lib/calendar/labels';
@@ -25,6 +25,7 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
   const lineHeight = textVariants.label.lineHeight * textScale;
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const isMultiline = lineCount >= 2;
+  const { category } = item;
   const icon = getTitleIcon(item);
   const details = listDetails(item, width / textScale);
 
@@ -38,7 +39,10 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
         style={item.isDone && styles.doneTitle}
       >
         {icon && <Icon {...icon} size={12} />}
-        {icon && ' '}
+        {category && (
+          <Icon name={toIconName(category.icon)} labelColor={category.color} size={12} />
+        )}
+        {(icon ?? category) && ' '}
         {item.title}
       </Text>
       {isMultiline && details.length > 0 && (

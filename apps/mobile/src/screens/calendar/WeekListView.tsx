@@ -1,12 +1,13 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { type AgendaRow, createAgendaRows } from '@/lib/calendar/agenda-rows';
 import { getWeekRange } from '@/lib/calendar/periods';
 import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
+import { useToday } from '@/lib/time/current-time';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
@@ -31,13 +32,24 @@ export function WeekListView({
     () => query.data?.flatMap((day) => createAgendaRows(day, ITEMS_PER_DAY)) ?? [],
     [query.data],
   );
+  const today = useToday();
+  const todayIndex = rows.findIndex((row) => row.date === today);
+  const hasShownTodayRef = useRef(false);
+  const isGridPinned = header === null;
 
   function scrollToDay(date: CalendarDate): void {
     const index = rows.findIndex((row) => row.date === date);
     if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
-  const isGridPinned = header === null;
+  // The current week opens at today, once, so that a later change to the rows does not scroll.
+  useEffect(() => {
+    if (todayIndex > 0 && isGridPinned && !hasShownTodayRef.current) {
+      void listRef.current?.scrollToIndex({ index: todayIndex, animated: false });
+    }
+    hasShownTodayRef.current = todayIndex !== -1;
+  }, [todayIndex, isGridPinned]);
+
   const weekGrid = (
     <DateGrid location={location} navigation={navigation} range={range} onDatePress={scrollToDay} />
   );

@@ -1,9 +1,10 @@
+import { MINUTES_PER_DAY } from '@fernday/core/dates';
 import { compact } from 'es-toolkit';
 
 import { getTaskMenuItems } from '@/components/tasks/task-menu';
 import type { MenuItem } from '@/components/ui/Menu';
 import type { CalendarItem, TaskItem } from '@/lib/calendar/calendar-items';
-import { DAY_MIN, getTimeSpan, resizeSpan, STEP_MIN } from '@/lib/calendar/time-spans';
+import { getTimeSpan, resizeSpan, STEP_MIN } from '@/lib/calendar/time-spans';
 import { type ItemActions, useItemActions } from '@/lib/calendar/useItemActions';
 import { formatDuration } from '@/lib/format/quantities';
 import { useTaskActions } from '@/lib/tasks/useTaskActions';
@@ -46,12 +47,12 @@ function getTimeMenuItems(item: TaskItem, { moveTask, resizeTask }: ItemActions)
       icon: 'arrow-up-outline',
       onPress: () => shiftStart(-STEP_MIN),
     },
-    startMin + STEP_MIN < DAY_MIN && {
+    startMin + STEP_MIN < MINUTES_PER_DAY && {
       label: `Start ${STEP_TEXT} later`,
       icon: 'arrow-down-outline',
       onPress: () => shiftStart(STEP_MIN),
     },
-    durationMin < DAY_MIN && {
+    durationMin < MINUTES_PER_DAY && {
       label: `Lengthen by ${STEP_TEXT}`,
       icon: 'add-circle-outline',
       onPress: () => changeDuration(STEP_MIN),

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@fernday/core/dates';
 import { clamp } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { limitItems } from '@/lib/calendar/calendar-items';
 import { describeDay } from '@/lib/calendar/labels';
-import { DAYS_PER_WEEK, listRangeDates } from '@/lib/calendar/periods';
+import { listRangeDates } from '@/lib/calendar/periods';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
@@ -82,7 +84,7 @@ const TitledDateCell = memo(function TitledDateCell({
   ...state
 }: CellProps): ReactNode {
   const styles = useStyles();
-  const items = day?.items.slice(0, titleCount) ?? [];
+  const items = limitItems(day?.items ?? [], titleCount);
   const hiddenCount = (day?.itemCount ?? 0) - items.length;
   return (
     <View style={[styles.cell, state.isOutsideMonth && styles.outsideMonth]}>

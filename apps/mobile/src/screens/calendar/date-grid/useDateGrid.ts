@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@fernday/core/dates';
+import { type CalendarDate, DAYS_PER_WEEK } from '@fernday/core/dates';
 import { chunk } from 'es-toolkit';
 import { type RefObject, useRef } from 'react';
 import type { View } from 'react-native';
 
 import { findCell } from '@/lib/calendar/geometry';
-import { type DateRange, DAYS_PER_WEEK, listRangeDates } from '@/lib/calendar/periods';
+import { type DateRange, listRangeDates } from '@/lib/calendar/periods';
 import type { CalendarDay } from '@/lib/calendar/queries';
 import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
 import { useToday } from '@/lib/time/current-time';

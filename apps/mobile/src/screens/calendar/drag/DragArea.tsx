@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { createDragController, type DragController } from '@/lib/calendar/drag-controller';
+import { createDragController } from '@/lib/calendar/drag-controller';
 import { attachDragInputGuard } from '@/lib/platform/drag-input';
 import { playHapticFeedback } from '@/lib/platform/haptics';
+import { startFrameLoop } from '@/lib/time/frame-loop';
 
 import { DragContext } from './drag-context';
 import { DragPreview } from './DragPreview';
@@ -26,7 +27,10 @@ export function DragArea({ children }: { children: ReactNode }): ReactNode {
   // The state changes when a task is lifted, when it reaches another target and when it is dropped.
   useEffect(() => controller.store.subscribe(playHapticFeedback), [controller]);
 
-  useEffect(() => (drag ? startAutoScroll(controller) : undefined), [controller, drag]);
+  useEffect(
+    () => (drag ? startFrameLoop(controller.runAutoScroll) : undefined),
+    [controller, drag],
+  );
 
   return (
     <DragContext value={context}>
@@ -36,20 +40,6 @@ export function DragArea({ children }: { children: ReactNode }): ReactNode {
       </View>
     </DragContext>
   );
-}
-
-/** Returns a function that stops it. */
-function startAutoScroll(controller: DragController): () => void {
-  let previousTime: number | undefined;
-  let frameId = requestAnimationFrame(runFrame);
-
-  function runFrame(time: number): void {
-    controller.runAutoScroll(time - (previousTime ?? time));
-    previousTime = time;
-    frameId = requestAnimationFrame(runFrame);
-  }
-
-  return () => cancelAnimationFrame(frameId);
 }
 
 const styles = StyleSheet.create({ area: { flex: 1 } });

@@ -1,10 +1,14 @@
-import { type CalendarDate, type TimeOfDay, toTimeOfDay } from '@fernday/core/dates';
+import {
+  type CalendarDate,
+  MINUTES_PER_DAY,
+  type TimeOfDay,
+  toTimeOfDay,
+} from '@fernday/core/dates';
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { DAY_MIN } from '@/lib/calendar/time-spans';
 import { formatDate } from '@/lib/format/dates';
 import { openQuickAdd } from '@/lib/quick-add/quick-add-request';
 
@@ -20,7 +24,9 @@ export function EmptySlots({ date, minuteHeight }: Props): ReactNode {
 
   function recordPressedTime({ nativeEvent }: GestureResponderEvent): boolean {
     const slotIndex = Math.floor(nativeEvent.locationY / minuteHeight / SLOT_MIN);
-    pressedTimeRef.current = toTimeOfDay(clamp(slotIndex * SLOT_MIN, 0, DAY_MIN - SLOT_MIN));
+    pressedTimeRef.current = toTimeOfDay(
+      clamp(slotIndex * SLOT_MIN, 0, MINUTES_PER_DAY - SLOT_MIN),
+    );
     return false;
   }
 

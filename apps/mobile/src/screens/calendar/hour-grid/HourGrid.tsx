@@ -1,4 +1,9 @@
-import { toMinuteOfDay, type WallClock } from '@fernday/core/dates';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  toMinuteOfDay,
+  type WallClock,
+} from '@fernday/core/dates';
 import { clamp, compact } from 'es-toolkit';
 import { type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,7 +12,6 @@ import { MIN_BLOCK_MIN } from '@/lib/calendar/block-layout';
 import { getSlotTarget } from '@/lib/calendar/drop-targets';
 import type { CalendarLocation } from '@/lib/calendar/periods';
 import type { CalendarDay } from '@/lib/calendar/queries';
-import { DAY_MIN, HOUR_MIN } from '@/lib/calendar/time-spans';
 import { useSettings } from '@/lib/settings/settings';
 import { useCurrentTime } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
@@ -33,14 +37,14 @@ export function HourGrid({ days, metrics, navigation, location }: Props): ReactN
   const scrollRef = useRef<ScrollView>(null);
   const columnsRef = useRef<View>(null);
   // A block that starts just before midnight extends below the last line.
-  const columnsHeight = (DAY_MIN + MIN_BLOCK_MIN) * minuteHeight;
+  const columnsHeight = (MINUTES_PER_DAY + MIN_BLOCK_MIN) * minuteHeight;
 
   function scrollToOffset(y: number): void {
     scrollRef.current?.scrollTo({ y, animated: false });
   }
 
   function getFirstHourOffset(): number {
-    return getFirstVisibleHour(days, useCurrentTime.getState()) * HOUR_MIN * minuteHeight;
+    return getFirstVisibleHour(days, useCurrentTime.getState()) * MINUTES_PER_HOUR * minuteHeight;
   }
 
   // A phone applies `contentOffset` as it mounts the view, when a scroll command can be too early.
@@ -100,7 +104,7 @@ function getFirstVisibleHour(days: readonly CalendarDay[], now: WallClock): numb
   const time = days.some((day) => day.date === now.date)
     ? now.time
     : (firstItemTime ?? useSettings.getState().planningStartTime);
-  return Math.max(Math.floor(toMinuteOfDay(time) / HOUR_MIN) - 1, 0);
+  return Math.max(Math.floor(toMinuteOfDay(time) / MINUTES_PER_HOUR) - 1, 0);
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,17 +1,17 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@fernday/core/dates';
 import { range } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { formatMinute } from '@/lib/calendar/labels';
-import { DAY_MIN, HOUR_MIN } from '@/lib/calendar/time-spans';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
 
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
 import type { GridMetrics } from './grid-metrics';
 
-const LINE_MINUTES = range(0, DAY_MIN + 1, HOUR_MIN);
+const LINE_MINUTES = range(0, MINUTES_PER_DAY + 1, MINUTES_PER_HOUR);
 const ROW_HEIGHT = 30;
 /** Each line extends this far into the gutter, toward its label. */
 const TICK_WIDTH = spacing.xs;

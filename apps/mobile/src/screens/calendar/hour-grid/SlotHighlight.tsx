@@ -1,10 +1,10 @@
-import type { CalendarDate } from '@fernday/core/dates';
+import { type CalendarDate, MINUTES_PER_DAY } from '@fernday/core/dates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { formatTimeSpan } from '@/lib/calendar/labels';
-import { DAY_MIN, getTimeSpan } from '@/lib/calendar/time-spans';
+import { getTimeSpan } from '@/lib/calendar/time-spans';
 import { useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
@@ -28,7 +28,7 @@ export function SlotHighlight({ date, minuteHeight }: Props): ReactNode {
   if (span === null) return null;
 
   const top = span.startMin * minuteHeight;
-  const height = Math.min(span.durationMin, DAY_MIN - span.startMin) * minuteHeight;
+  const height = Math.min(span.durationMin, MINUTES_PER_DAY - span.startMin) * minuteHeight;
   return (
     <View testID="slot-highlight" style={[styles.highlight, { top, minHeight: height }]}>
       <Text variant="label" color="accent" maxScale={GRID_MAX_TEXT_SCALE} numberOfLines={1}>
