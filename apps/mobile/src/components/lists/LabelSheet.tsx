@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { confirmDiscard } from '@/lib/forms/discard-confirmation';
 
 import { ColorField, IconField } from './AppearanceFields';
 import type { LabelEntity, LabelTarget } from './label-target';
@@ -33,6 +34,7 @@ export function LabelSheet({
   onClose,
 }: Props): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
+  const [reopenCount, setReopenCount] = useState(0);
   const deleteLabel = useDeleteLabel();
   const form = useLabelForm(entity, label, onClose);
   const { values, errors, setFieldValue } = form;
@@ -41,6 +43,11 @@ export function LabelSheet({
     if (!(await deleteLabel(target))) return;
     onClose();
     onDeleted?.();
+  }
+
+  async function closeForm(): Promise<void> {
+    if (!form.dirty || (await confirmDiscard())) onClose();
+    else setReopenCount(reopenCount + 1);
   }
 
   function submitForm(): void {
@@ -74,9 +81,11 @@ export function LabelSheet({
 
   return (
     <Sheet
+      // Reopens a dismissed sheet whose edits the user chose to keep.
+      key={reopenCount}
       title={`${label ? 'Edit' : 'New'} ${entity}`}
       footer={<Button label="Save" onPress={submitForm} />}
-      onClose={onClose}
+      onClose={closeForm}
     >
       <TextField
         label="Name"

@@ -15,7 +15,7 @@ import { useLabels } from '@/lib/lists/useLabels';
 import type { LabelEntity, LabelTarget } from './label-target';
 
 /** A tag has the same form, and its schema drops `icon`. */
-export type LabelForm = ReturnType<typeof useFormik<CategoryDraft>>;
+type LabelForm = ReturnType<typeof useFormik<CategoryDraft>>;
 
 /** Edits `label`, or creates a record when it is undefined. */
 export function useLabelForm(

@@ -40,7 +40,7 @@ export function LoadSummary({ preview }: { preview: PlanPreview }): ReactNode {
       <Text variant="label" color="quiet">
         {formatDate(date, 'long')} · {formatTimeSpan(window)}
       </Text>
-      <Text variant="title" maxScale={2} aria-live="polite">
+      <Text variant="heading" aria-live="polite">
         {formatDuration(plannedMin)} planned, {freeText} free
       </Text>
       <ProgressBar label="Time planned" fraction={plannedMin / window.durationMin} />

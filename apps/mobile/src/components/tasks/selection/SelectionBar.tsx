@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,9 +9,11 @@ import type { MenuItem } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
+import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 import { showToast } from '@/lib/feedback/toast';
 import { formatCount } from '@/lib/format/quantities';
 import { listSelectableTasks } from '@/lib/lists/selectable-tasks';
+import { subscribeToBackKey } from '@/lib/platform/back-key';
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 import { createStyles } from '@/theme/create-styles';
 import { PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
@@ -41,6 +43,12 @@ export function SelectionBar({
   const [totalCount, setTotalCount] = useState<number>();
   const selectedCount = selection.tasksById.size;
   const areAllSelected = selectedCount === totalCount;
+  const isScreenVisible = use(ScreenVisibilityContext);
+
+  useEffect(
+    () => (isScreenVisible ? subscribeToBackKey(selection.endSelection) : undefined),
+    [isScreenVisible, selection.endSelection],
+  );
 
   async function selectAll(): Promise<void> {
     try {

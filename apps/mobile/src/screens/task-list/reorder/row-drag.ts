@@ -2,7 +2,7 @@ import { createContext } from 'react';
 
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
 
-export type RowLayout = { y: number; height: number };
+type RowLayout = { y: number; height: number };
 
 export type RowDrag = {
   task: TaskSummary;

@@ -9,7 +9,7 @@ import { findRowIndex, type RowDrag } from './row-drag';
 import type { ManualOrder } from './useManualOrder';
 
 /** Each `y` is measured from the top of the list's viewport. */
-export type RowDragControls = {
+type RowDragControls = {
   drag: RowDrag | null;
   /** Keeps its identity across renders. */
   isDragging(): boolean;
