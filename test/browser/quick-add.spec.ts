@@ -8,11 +8,11 @@ import {
   openApp,
   test,
 } from './support';
+import { getButton } from './support/controls';
 
 const PARSER_CHUNK = '**/parsers-*.js';
 
 const getField = (page) => page.getByRole('textbox', { name: 'Task title' });
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openSheet(page, options = {}) {
   await openApp(page, options);

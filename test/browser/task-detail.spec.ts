@@ -128,13 +128,15 @@ test('Close asks once before it drops a title that is too long', async ({ page }
   await expect(getTaskCard(page, 'Report')).toBeVisible();
 });
 
-test('sub-tasks typed in quick succession are all added in order', async ({ page }) => {
+test('sub-tasks typed in quick succession or pasted are all added in order', async ({ page }) => {
   await openTaskDetail(page);
   const titles = ['A1', 'B2', 'C3', 'D4', 'E5', 'F6'];
 
   await getTextField(page, 'New sub-task').pressSequentially(`${titles.join('\n')}\n`);
+  await page.keyboard.insertText('- G7\n- H8');
+  await page.keyboard.press('Enter');
 
-  await expect.poll(() => listSubTaskTitles(page)).toEqual(titles);
+  await expect.poll(() => listSubTaskTitles(page)).toEqual([...titles, 'G7', 'H8']);
 });
 
 test('a sub-task is renamed and dated in its sheet', async ({ page }) => {

@@ -1,6 +1,7 @@
 import {
   dragPointer,
   expect,
+  expectNoAccessibilityViolations,
   getCenter,
   getTaskCard,
   getTaskCheckbox,
@@ -95,9 +96,25 @@ test('Escape closes a sheet and returns the focus', async ({ page }) => {
   await expect(menuButton).toBeFocused();
 });
 
+test('opening and closing a sheet does not prolong a toast', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCheckbox(page, 'Buy milk').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+  await page.clock.fastForward(6000);
+
+  await page.getByRole('button', { name: 'Actions for Buy milk' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.clock.fastForward(4000);
+
+  // A restarted timer would also expire within the default timeout.
+  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 4000 });
+});
+
 test('Move all to today brings earlier tasks into the ring', async ({ page }) => {
   await openApp(page, { tasks: [...tasks, { title: 'Post letter', dueDate: '2027-01-04' }] });
   await expect(page.getByText('1 overdue')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
 
   await page.getByRole('button', { name: 'Move all to today' }).click();
 

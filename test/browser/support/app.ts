@@ -59,9 +59,35 @@ export async function listTaskTitles(page: Page) {
     );
 }
 
+/** Inverts the system's color scheme, and waits until the page has been notified. */
+async function toggleColorScheme(page: Page) {
+  const scheme = await page.evaluateHandle(() => {
+    const query = matchMedia('(prefers-color-scheme: dark)');
+    const change = new Promise((resolve) => (query.onchange = () => resolve(null)));
+    return { isDark: query.matches, change };
+  });
+  const isDark = await scheme.evaluate((state) => state.isDark);
+  await page.emulateMedia({ colorScheme: isDark ? 'light' : 'dark' });
+  await scheme.evaluate((state) => state.change);
+}
+
+/** Checks WCAG 2.2 AA, and then contrast alone in the other color scheme. */
 export async function expectNoAccessibilityViolations(page: Page) {
   const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-  const { violations } = await new AxeBuilder({ page }).withTags(tags).setLegacyMode().analyze();
+  const results = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withTags(tags)
+    .setLegacyMode()
+    .analyze();
+
+  await toggleColorScheme(page);
+  // Injecting axe is the slow part of `analyze`, so this run uses the copy that is in the page.
+  const contrastViolations = await page.evaluate<typeof results.violations>(
+    "axe.run({ runOnly: ['color-contrast'], resultTypes: ['violations'] }).then((run) => run.violations)",
+  );
+  await toggleColorScheme(page);
+
+  const violations = [...results.violations, ...contrastViolations];
   expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual(
     [],
   );

@@ -27,6 +27,8 @@ export const textVariants = {
 export type TextVariant = keyof typeof textVariants;
 
 export const MIN_TARGET_SIZE = 44;
+/** From this `fontScale` on, layouts drop decoration and padding to keep words whole. */
+export const LARGE_TEXT_SCALE = 2.5;
 export const PAGE_GUTTER = spacing.md;
 export const PAGE_MAX_WIDTH = 760;
 export const ENTER_DURATION_MS = 260;

@@ -3,13 +3,17 @@ import { taskFieldsSchema } from '@fernday/core/records';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { TextField } from '@/components/ui/TextField';
 import { formatDuration } from '@/lib/format/quantities';
+import { parseWholeNumber } from '@/lib/forms/parse-whole-number';
 
 import type { PickerProps } from './picker-props';
 
-const PRESETS_MIN = [15, 30, 45, 60, 90, 120, 180, 240];
+const PRESETS = [15, 30, 45, 60, 90, 120, 180, 240].map((durationMin) => ({
+  value: durationMin,
+  label: formatDuration(durationMin),
+}));
 
 /** The value is in minutes. */
 export function DurationPicker({ value, onChange }: PickerProps<number | null>): ReactNode {
@@ -17,24 +21,14 @@ export function DurationPicker({ value, onChange }: PickerProps<number | null>):
   const [error, setError] = useState<string>();
 
   function submitMinutes(): void {
-    const parsed = taskFieldsSchema.shape.durationMin.safeParse(Number(minutesText));
+    const parsed = taskFieldsSchema.shape.durationMin.safeParse(parseWholeNumber(minutesText));
     if (parsed.success) onChange(parsed.data);
     else setError(`Enter a whole number of minutes from 1 to ${LIMITS.durationMin}.`);
   }
 
   return (
     <>
-      <ChipGroup>
-        {PRESETS_MIN.map((durationMin) => (
-          <Chip
-            key={durationMin}
-            role="radio"
-            label={formatDuration(durationMin)}
-            isSelected={durationMin === value}
-            onPress={() => onChange(durationMin)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioChips label="Suggested lengths" options={PRESETS} value={value} onChange={onChange} />
       <TextField
         label="Minutes"
         inputMode="numeric"

@@ -14,6 +14,7 @@ export function PriorityPicker({ value, onChange }: PickerProps<Priority>): Reac
         <ChoiceRow
           key={priority}
           icon={PRIORITY_DISPLAY[priority].icon}
+          iconColor={PRIORITY_DISPLAY[priority].color}
           label={PRIORITY_DISPLAY[priority].label}
           isSelected={priority === value}
           onPress={() => onChange(priority)}

@@ -13,11 +13,11 @@ export function MetadataLine({ items }: { items: readonly MetadataItem[] }): Rea
   if (items.length === 0) return null;
   return (
     <View style={styles.line}>
-      {items.map(({ icon, text, color = 'quiet', labelColor }, index) => (
+      {items.map(({ icon, text, maxLineCount, color = 'quiet', labelColor }, index) => (
         <View key={index} style={styles.item}>
           <Icon name={icon} size={iconSize} color={color} labelColor={labelColor} />
           {text !== undefined && (
-            <Text variant="caption" color={color} style={styles.text}>
+            <Text variant="caption" color={color} numberOfLines={maxLineCount} style={styles.text}>
               {text}
             </Text>
           )}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/lib/format/dates';
 import { openTask } from '@/lib/navigation/open-task';
@@ -11,6 +10,7 @@ import type { DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
 import { useTaskActions } from '@/lib/tasks/useTaskActions';
 import { spacing } from '@/theme/tokens';
 
+import { CardTitle } from './CardTitle';
 import { MetadataLine } from './MetadataLine';
 import type { MetadataItem } from './task-metadata';
 import { useOptimisticValue } from './useOptimisticValue';
@@ -26,6 +26,7 @@ export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
     {
       icon: 'return-down-forward',
       text: subTask.taskTitle,
+      maxLineCount: 1,
       description: `Sub-task of ${subTask.taskTitle}`,
     },
   ];
@@ -42,7 +43,7 @@ export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
         onPress={() => openTask(subTask.taskId)}
         style={styles.body}
       >
-        <Text numberOfLines={2}>{subTask.title}</Text>
+        <CardTitle title={subTask.title} isDone={isDone} />
         <MetadataLine items={metadata} />
       </Touchable>
     </Card>
@@ -50,6 +51,12 @@ export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 60, flexDirection: 'row', paddingLeft: 2, paddingRight: spacing.md },
-  body: { flex: 1, justifyContent: 'center', gap: 2, paddingVertical: spacing.sm },
+  card: { minHeight: 60, flexDirection: 'row', paddingRight: spacing.md },
+  body: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingLeft: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

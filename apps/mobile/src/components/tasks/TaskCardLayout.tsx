@@ -8,12 +8,14 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { createDeferredComponent } from '@/deferred/load';
 import { useCategories } from '@/lib/categories/useCategories';
+import { usePaneTaskId } from '@/lib/navigation/usePaneTaskId';
 import { useTags } from '@/lib/tags/useTags';
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
 import { useCurrentTime, useToday } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
 
+import { CardTitle } from './CardTitle';
 import { MetadataLine } from './MetadataLine';
 import { getTaskMetadata } from './task-metadata';
 
@@ -50,28 +52,29 @@ export function TaskCardLayout({
     tags: useTags(),
     impliedDate,
   });
+  const isInPane = usePaneTaskId((id) => id === task.id);
   const [notesLine = ''] = task.notesPreview.trim().split('\n');
 
   return (
     <Card
       testID="task-card"
       onPointerDown={onPointerDown}
-      style={[styles.card, task.urgent && styles.urgent, isDone && styles.done]}
+      style={[
+        styles.card,
+        isInPane && styles.inPane,
+        task.urgent && styles.urgent,
+        isDone && styles.done,
+      ]}
     >
       {leading}
       <Touchable
         label={[task.title, ...metadata.map((item) => item.description)].join(', ')}
+        aria-expanded={isInPane || undefined}
         style={[styles.body, !leading && styles.bodyWithoutLeading]}
         {...bodyProps}
       >
         <View style={styles.texts}>
-          <Text
-            numberOfLines={2}
-            color={isDone ? 'quiet' : 'text'}
-            style={isDone && styles.doneTitle}
-          >
-            {task.title}
-          </Text>
+          <CardTitle title={task.title} isDone={isDone} />
           {notesLine !== '' && (
             <Text variant="caption" color="quiet" numberOfLines={1}>
               {notesLine}
@@ -87,7 +90,8 @@ export function TaskCardLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingLeft: 2 },
+  card: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
+  inPane: { borderColor: colors.accent, backgroundColor: colors.tint },
   urgent: { backgroundColor: colors.dangerTint },
   done: { backgroundColor: colors.panel },
   body: {
@@ -97,9 +101,10 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
+    // Keeps the inset focus ring off the first letter of the title.
+    paddingLeft: spacing.xs,
     borderRadius: radius.md,
   },
   bodyWithoutLeading: { paddingLeft: spacing.md },
   texts: { flex: 1, gap: 2 },
-  doneTitle: { textDecorationLine: 'line-through' },
 }));

@@ -15,11 +15,12 @@ export type MetadataItem = {
   icon: IconName;
   description: string;
   text?: string;
+  maxLineCount?: number;
   color?: ColorName;
   labelColor?: string;
 };
 
-export type MetadataContext = {
+type MetadataContext = {
   today: CalendarDate;
   isOverdue: boolean;
   categories: readonly Category[];

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
+import { getSubmitOnEnterProps } from '@/lib/platform/submit-on-enter';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
 
@@ -25,6 +26,10 @@ export function AddItemRow({ noun, onSubmit, ...fieldProps }: Props): ReactNode 
 
   function submitItem(): void {
     if (canSubmit) onSubmit();
+  }
+
+  function submitFromButton(): void {
+    submitItem();
     inputRef.current?.focus();
   }
 
@@ -37,15 +42,20 @@ export function AddItemRow({ noun, onSubmit, ...fieldProps }: Props): ReactNode 
         label={`New ${noun}`}
         placeholder={`Add ${noun}`}
         returnKeyType="next"
-        // Phones read `submitBehavior`, and browsers read `blurOnSubmit`.
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onSubmitEditing={submitItem}
+        // A single-line input would drop the line breaks of a pasted list.
+        multiline
+        scrollEnabled={false}
+        {...getSubmitOnEnterProps(submitItem)}
         containerStyle={styles.field}
         {...fieldProps}
       />
       {canSubmit && (
-        <Button label="Add" accessibleName={`Add ${noun}`} variant="text" onPress={submitItem} />
+        <Button
+          label="Add"
+          accessibleName={`Add ${noun}`}
+          variant="text"
+          onPress={submitFromButton}
+        />
       )}
     </View>
   );

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'dangerText';
 
 type Props = Pick<TouchableProps, 'label' | 'onPress' | 'disabled' | 'style'> & {
   variant?: ButtonVariant;

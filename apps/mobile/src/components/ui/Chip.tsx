@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
@@ -62,8 +62,8 @@ export function Chip({
 }
 
 /** Lays chips out in wrapping lines. */
-export function ChipGroup({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().group}>{children}</View>;
+export function ChipGroup(props: Omit<ViewProps, 'style'>): ReactNode {
+  return <View style={useStyles().group} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -5,7 +5,7 @@ import { Row, type RowProps } from './Row';
 
 type Props = Pick<
   RowProps,
-  'label' | 'icon' | 'labelColor' | 'description' | 'value' | 'control'
+  'label' | 'icon' | 'iconColor' | 'labelColor' | 'description' | 'value' | 'control'
 > & {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;

@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { DialogRequest } from '@/lib/feedback/dialog';
+import { DialogWindow } from '@/lib/platform/DialogWindow';
 import { createStyles } from '@/theme/create-styles';
 import { radius, shadows, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
-import { OVERLAY_MODAL_PROPS } from './overlay-modal-props';
 import { Text } from './Text';
+
+/** Keeps the message smaller than the title, whose variant is capped too. */
+const MAX_MESSAGE_SCALE = 2.5;
 
 export function Dialog({ request }: { request: DialogRequest }): ReactNode {
   const styles = useStyles();
   const { title, message, choices, cancelLabel = 'Cancel', close } = request;
   return (
-    <Modal {...OVERLAY_MODAL_PROPS} aria-label={title} onRequestClose={() => close(null)}>
-      <View onAccessibilityEscape={() => close(null)} style={styles.backdrop}>
+    <DialogWindow label={title} onRequestClose={() => close(null)}>
+      {/* `tabIndex` takes a browser's initial focus, so a repeated Enter chooses nothing. */}
+      <View tabIndex={-1} onAccessibilityEscape={() => close(null)} style={styles.backdrop}>
         <FadeIn style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
             <Text role="heading" aria-level={2} variant="title">
               {title}
             </Text>
-            {message !== undefined && <Text color="quiet">{message}</Text>}
+            {message !== undefined && (
+              <Text color="quiet" maxScale={MAX_MESSAGE_SCALE}>
+                {message}
+              </Text>
+            )}
             <View style={styles.buttons}>
               {choices.map(({ value, label, variant }) => (
                 <Button key={value} label={label} variant={variant} onPress={() => close(value)} />
@@ -31,7 +39,7 @@ export function Dialog({ request }: { request: DialogRequest }): ReactNode {
           </ScrollView>
         </FadeIn>
       </View>
-    </Modal>
+    </DialogWindow>
   );
 }
 

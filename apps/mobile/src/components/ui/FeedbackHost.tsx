@@ -1,12 +1,15 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { create } from 'zustand';
 
 import { useIsAppLocked } from '@/lib/app-lock/lock-state';
 import { useDialogQueue } from '@/lib/feedback/dialog';
-import { useToast } from '@/lib/feedback/toast';
+import { hideToast, useToast } from '@/lib/feedback/toast';
 
 import { Dialog } from './Dialog';
 import { ToastView } from './ToastView';
+
+const SHORT_TIMEOUT_MS = 4000;
+const LONG_TIMEOUT_MS = 10_000;
 
 const useHostStack = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
@@ -18,6 +21,8 @@ export function FeedbackHost({ toastPlacement }: { toastPlacement: 'top' | 'bott
   const hostId = useId();
   const isTopmost = useHostStack(({ hostIds }) => hostIds.at(-1) === hostId);
   const toast = useToast((state) => state.toast);
+  // A toast from before a sheet opened stays behind it, where it cannot cover the sheet's header.
+  const [earlierToast] = useState(toastPlacement === 'top' ? toast : null);
   const dialogRequest = useDialogQueue((state) => state.requests[0]);
   // A modal that opens after the lock screen would be presented above it.
   const isAppLocked = useIsAppLocked();
@@ -28,10 +33,18 @@ export function FeedbackHost({ toastPlacement }: { toastPlacement: 'top' | 'bott
       useHostStack.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
 
+  // The timer also runs in a covered host, so opening or closing a sheet does not restart it.
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutMs = toast.actions || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
+    const timer = setTimeout(hideToast, timeoutMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
   if (!isTopmost) return null;
   return (
     <>
-      {toast && <ToastView toast={toast} placement={toastPlacement} />}
+      {toast && toast !== earlierToast && <ToastView toast={toast} placement={toastPlacement} />}
       {dialogRequest && !isAppLocked && <Dialog request={dialogRequest} />}
     </>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/create-styles';
+import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { Text } from './Text';
@@ -10,6 +11,7 @@ type Props = { title: string; action?: ReactNode; children: ReactNode };
 
 /** A titled group on a page. */
 export function Panel({ title, action, children }: Props): ReactNode {
+  const styles = useStyles();
   return (
     <Card surface="panel" style={styles.panel}>
       <View style={styles.header}>
@@ -23,10 +25,14 @@ export function Panel({ title, action, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { padding: spacing.md, gap: spacing.md },
+const useStyles = createStyles(({ fontScale }) => ({
+  panel: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: fontScale < LARGE_TEXT_SCALE ? spacing.md : spacing.xs,
+    gap: spacing.md,
+  },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   // The action keeps its full touch target without making the header taller than the title.
   action: { marginVertical: -spacing.sm, maxWidth: '100%' },
-});
+}));

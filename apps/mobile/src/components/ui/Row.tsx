@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
-import { spacing } from '@/theme/tokens';
+import type { ColorName } from '@/theme/palettes';
+import { useTheme } from '@/theme/ThemeProvider';
+import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,6 +12,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export type RowProps = Omit<TouchableProps, 'onPress' | 'children' | 'style'> & {
   icon?: IconName;
+  iconColor?: ColorName;
   /** The stored color of a category or tag, for the icon. */
   labelColor?: string;
   description?: string;
@@ -26,6 +29,7 @@ export function Row(props: RowProps): ReactNode {
   const {
     label,
     icon,
+    iconColor = 'accent',
     labelColor,
     description,
     value,
@@ -36,12 +40,14 @@ export function Row(props: RowProps): ReactNode {
     ...touchableProps
   } = props;
   const styles = useStyles();
-  const hasChevron = onPress && indicator === undefined && !control;
+  // Large text needs the whole width, or its words break.
+  const hasDecorations = useTheme().fontScale < LARGE_TEXT_SCALE;
+  const hasChevron = hasDecorations && onPress && indicator === undefined && !control;
 
   const content = (
     <>
-      {icon && (
-        <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} labelColor={labelColor} />
+      {icon && (hasDecorations || labelColor !== undefined) && (
+        <Icon name={icon} color={isDestructive ? 'danger' : iconColor} labelColor={labelColor} />
       )}
       <View style={styles.texts}>
         <View style={styles.labels}>
@@ -94,16 +100,22 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110 * Math.min(fontScale, 1.8),
+    flexBasis: fontScale < LARGE_TEXT_SCALE ? 128 * Math.min(fontScale, 1.8) : 'auto',
     minHeight: 52,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With `auto`, an indicator that does not fit beside the text wraps below it.
+    flexBasis: fontScale < LARGE_TEXT_SCALE ? 0 : 'auto',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

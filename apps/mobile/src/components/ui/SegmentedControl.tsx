@@ -34,7 +34,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="label" color={isSelected ? 'accent' : 'quiet'}>
+            <Text variant="label" color={isSelected ? 'accent' : 'quiet'} style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -62,5 +62,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  label: { maxWidth: '100%', textAlign: 'center' },
   selected: { backgroundColor: colors.card, borderColor: colors.accent },
 }));

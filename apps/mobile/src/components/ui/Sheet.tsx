@@ -3,6 +3,7 @@ import { Modal, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { OVERLAY_MODAL_PROPS } from '@/lib/platform/overlay-modal-props';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { ENTER_DURATION_MS, radius, spacing } from '@/theme/tokens';
@@ -10,7 +11,6 @@ import { useReducedMotion } from '@/theme/useReducedMotion';
 
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
-import { OVERLAY_MODAL_PROPS } from './overlay-modal-props';
 import { Text } from './Text';
 
 type Props = {
@@ -39,7 +39,8 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   return (
     // The library's own modal cannot be given an accessible name.
     <Modal {...OVERLAY_MODAL_PROPS} aria-label={title} onRequestClose={hideSheet}>
-      <GestureHandlerRootView onAccessibilityEscape={hideSheet} style={styles.root}>
+      {/* `tabIndex` takes a browser's initial focus, which the hidden backdrop would get. */}
+      <GestureHandlerRootView tabIndex={-1} onAccessibilityEscape={hideSheet} style={styles.root}>
         <ActionSheet
           ref={sheetRef}
           isModal={false}

@@ -10,7 +10,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { type TextVariant, textVariants } from '@/theme/tokens';
 import { MAX_FONT_SCALES, useTextStyle } from '@/theme/useTextStyle';
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   /** Caps the user's text size where the layout cannot grow, as in a grid cell. */

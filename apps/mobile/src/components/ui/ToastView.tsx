@@ -1,10 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, type Toast } from '@/lib/feedback/toast';
+import { hideToast, type Toast, useBottomEdgeRequestCount } from '@/lib/feedback/toast';
+import { useKeyboardHeight } from '@/lib/platform/useKeyboardHeight';
 import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
+import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
@@ -13,32 +15,30 @@ import { Touchable } from './Touchable';
 
 type Props = { toast: Toast; placement: 'top' | 'bottom' };
 
-const SHORT_TIMEOUT_MS = 4000;
-const LONG_TIMEOUT_MS = 10_000;
-/** Clears the tab bar and the floating Add button. */
-const BOTTOM_OFFSET = 140;
+const ABOVE_ADD_BUTTON_OFFSET = 80;
+const ABOVE_ADD_BUTTON_AND_TABS_OFFSET = 140;
+const MAX_TEXT_SCALE = 2;
+
+function useBottomOffset(): number {
+  const keyboardHeight = useKeyboardHeight();
+  const isWideLayout = useIsWideLayout();
+  const isAtBottomEdge = useBottomEdgeRequestCount((count) => count > 0);
+  if (keyboardHeight > 0) return keyboardHeight + spacing.sm;
+  if (isWideLayout) return ABOVE_ADD_BUTTON_OFFSET;
+  return isAtBottomEdge ? spacing.md : ABOVE_ADD_BUTTON_AND_TABS_OFFSET;
+}
 
 export function ToastView({ toast, placement }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const position =
-    placement === 'top'
-      ? { top: insets.top + spacing.md }
-      : { bottom: insets.bottom + BOTTOM_OFFSET };
-
-  useEffect(() => {
-    const timer = setTimeout(
-      hideToast,
-      toast.actions || toast.isError ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const bottom = insets.bottom + useBottomOffset();
+  const position = placement === 'top' ? { top: insets.top + spacing.md } : { bottom };
 
   return (
     <View style={[styles.container, position]}>
       <FadeIn testID="toast" style={[styles.toast, toast.isError && styles.error]}>
         <View style={styles.content}>
-          <Text variant="detail" color="card" maxScale={2} style={styles.message}>
+          <Text variant="detail" color="card" maxScale={MAX_TEXT_SCALE} style={styles.message}>
             {toast.message}
           </Text>
           {toast.actions?.map(({ label, onPress }) => (
@@ -51,7 +51,7 @@ export function ToastView({ toast, placement }: Props): ReactNode {
               }}
               style={styles.action}
             >
-              <Text variant="heading" color="card" maxScale={2}>
+              <Text variant="heading" color="card" maxScale={MAX_TEXT_SCALE}>
                 {label}
               </Text>
             </Touchable>
@@ -69,7 +69,7 @@ export function ToastView({ toast, placement }: Props): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   container: {
     position: 'absolute',
     left: PAGE_GUTTER,
@@ -96,6 +96,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 14 },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120 * Math.min(fontScale, MAX_TEXT_SCALE),
+    paddingVertical: 14,
+  },
   action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: spacing.sm },
 }));

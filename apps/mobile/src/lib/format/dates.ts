@@ -20,7 +20,7 @@ const DATE_STYLES = {
   weekdayNarrow: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const REFERENCE_SUNDAY = '2023-01-01';
@@ -31,9 +31,13 @@ const getDateFormatter = memoize(
     new Intl.DateTimeFormat(getDeviceLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' }),
 );
 
+const hourCycle = getDeviceHourCycle();
+// Hermes on iOS ignores `hourCycle` when `timeStyle` is set.
+const timeOptions: Intl.DateTimeFormatOptions = hourCycle
+  ? { hourCycle, hour: hourCycle === 'h23' ? '2-digit' : 'numeric', minute: '2-digit' }
+  : { timeStyle: 'short' };
 const timeFormatter = new Intl.DateTimeFormat(getDeviceLocale(), {
-  timeStyle: 'short',
-  hourCycle: getDeviceHourCycle(),
+  ...timeOptions,
   timeZone: 'UTC',
 });
 

@@ -1,3 +1,5 @@
+import { MINUTES_PER_HOUR } from '@fernday/core/dates';
+
 /** Returns "1 task" or "1,200 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
@@ -5,8 +7,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Returns "45 min", "2 h" or "1 h 30 min". */
 export function formatDuration(durationMin: number): string {
-  const hours = Math.floor(durationMin / 60);
-  const minutes = durationMin % 60;
+  const hours = Math.floor(durationMin / MINUTES_PER_HOUR);
+  const minutes = durationMin % MINUTES_PER_HOUR;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

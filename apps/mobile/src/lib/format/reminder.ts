@@ -1,11 +1,14 @@
-import { type CalendarDate, parseLocalDateTime, toWallClock } from '@fernday/core/dates';
+import {
+  type CalendarDate,
+  MINUTES_PER_DAY,
+  parseLocalDateTime,
+  toWallClock,
+} from '@fernday/core/dates';
 
 import type { ReminderTiming } from '@/lib/reminders/reminder-draft';
 
 import { formatDue } from './dates';
 import { formatCount, formatDuration } from './quantities';
-
-const MINUTES_PER_DAY = 1440;
 
 /** Returns "At the due time", "10 min before" or "1 day 2 h before". */
 export function formatReminderOffset(offsetMin: number): string {

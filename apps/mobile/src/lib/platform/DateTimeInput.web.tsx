@@ -35,7 +35,8 @@ export function DateTimeInput({
         padding: '0 12px',
         border: 0,
         borderRadius: 8,
-        fontSize: '1rem',
+        // The value cannot wrap, so the width of the window limits its size.
+        fontSize: 'min(1rem, 9vw)',
         fontFamily: appearance.fontFamily,
         color: appearance.textColor,
         backgroundColor: appearance.backgroundColor,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
-import { OVERLAY_MODAL_PROPS } from '@/components/ui/overlay-modal-props';
+import { OVERLAY_MODAL_PROPS } from './overlay-modal-props';
 
 export type DialogWindowProps = {
   label: string;

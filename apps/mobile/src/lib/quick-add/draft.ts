@@ -1,5 +1,6 @@
 import type { QuickAddField, QuickAddSpan, TextRange } from '@fernday/core/quick-add';
 import type { Task } from '@fernday/core/records';
+import type { RepeatPattern } from '@fernday/core/repeats';
 import { orderBy } from 'es-toolkit';
 
 import type { ReminderTiming } from '@/lib/reminders/reminder-draft';
@@ -9,7 +10,7 @@ export type Choices = Partial<
   Pick<
     Task,
     'dueDate' | 'dueTime' | 'durationMin' | 'priority' | 'urgent' | 'categoryId' | 'tagIds'
-  > & { reminder: ReminderTiming | null }
+  > & { reminder: ReminderTiming | null; repeat: RepeatPattern | null }
 >;
 
 /** The unsaved content of Quick Add. */
@@ -23,6 +24,8 @@ export type Draft = {
 };
 
 export type DraftUpdate = (draft: Draft) => Draft;
+
+export const REPEAT_FIELDS: QuickAddField[] = ['repeat', 'repeatEnd'];
 
 export const EMPTY_DRAFT: Draft = { text: '', caretIndex: 0, excludedRanges: [], choices: {} };
 

@@ -1,10 +1,9 @@
 import { titleSchema } from '@fernday/core/records';
 
+import { MAX_LINE_COUNT, splitLines, TOO_MANY_LINES_MESSAGE } from '@/lib/forms/pasted-lines';
+
 import { type Draft, EMPTY_DRAFT } from './draft';
 import { type DraftContext, resolveDraft, type ResolvedTask } from './resolve-draft';
-import { splitLines } from './split-lines';
-
-export const MAX_LINE_COUNT = 500;
 
 /** `error` is shown at the title field. */
 type Preparation = { tasks: ResolvedTask[] } | { error: string };
@@ -23,9 +22,7 @@ function resolveLine(text: string, { choices }: Draft, context: DraftContext): R
 /** Returns one task for each line of `draft`, or the reason why none can be saved. */
 export function prepareTasks(draft: Draft, context: DraftContext): Preparation {
   const lines = splitLines(draft.text);
-  if (lines.length > MAX_LINE_COUNT) {
-    return { error: `Add ${MAX_LINE_COUNT} lines or fewer at a time.` };
-  }
+  if (lines.length > MAX_LINE_COUNT) return { error: TOO_MANY_LINES_MESSAGE };
   if (lines.length <= 1) {
     const { task } = resolveDraft(draft, context);
     const error = getTitleError(task);

@@ -9,12 +9,16 @@ export type QuickAddDefaults = Partial<Pick<Task, 'categoryId' | 'tagIds' | 'pri
 };
 
 /** `defaults` is null while Quick Add is closed. */
-export const useQuickAddRequest = create<{ defaults: QuickAddDefaults | null }>(() => ({
+export const useQuickAddRequest = create<{
+  defaults: QuickAddDefaults | null;
+  requestCount: number;
+}>(() => ({
   defaults: null,
+  requestCount: 0,
 }));
 
 export function openQuickAdd(defaults: QuickAddDefaults = {}): void {
-  useQuickAddRequest.setState({ defaults });
+  useQuickAddRequest.setState(({ requestCount }) => ({ defaults, requestCount: requestCount + 1 }));
 }
 
 export function closeQuickAdd(): void {

@@ -1,9 +1,11 @@
 import { analyzeQuickAdd } from '@fernday/core/quick-add';
 
+import { MAX_LINE_COUNT } from '@/lib/forms/pasted-lines';
+
 import { applyChoices, EMPTY_DRAFT, removeValue, setDraftText } from './draft';
 import { restoreDraft, takeDraft, updateDraft } from './draft-store';
 import { findLabelQuery, suggestLabels } from './label-matching';
-import { MAX_LINE_COUNT, prepareTasks } from './prepare-tasks';
+import { prepareTasks } from './prepare-tasks';
 import { resolveDraft } from './resolve-draft';
 
 const categories = ['Homework', 'Work', 'Home office'].map((name) => ({
@@ -15,6 +17,7 @@ const categories = ['Homework', 'Work', 'Home office'].map((name) => ({
 const CONTEXT = {
   analyzeLine: analyzeQuickAdd,
   options: { now: new Date('2027-01-07T10:00Z'), timeZone: 'UTC', locale: 'en-GB', weekStart: 0 },
+  today: '2027-01-07',
   defaults: {},
   categories,
   tags: [],
@@ -42,6 +45,25 @@ describe('a removed chip', () => {
 
   test('reveals the default that it overrode', () => {
     expect(resolveTask(draft, { defaults: { dueDate: '2027-01-20' } }).dueDate).toBe('2027-01-20');
+  });
+});
+
+describe('a chosen repeat', () => {
+  const repeat = { freq: 'weekly', interval: 1, weekdays: [2] };
+
+  test.each([
+    ['Gym', '2027-01-12'],
+    ['Gym at 7pm', '2027-01-12'],
+    ['Gym tomorrow', '2027-01-08'],
+  ])('starts "%s" on %s', (text, dueDate) => {
+    expect(resolveTask(createDraft(text, { repeat }))).toMatchObject({ dueDate, repeat });
+  });
+
+  test('is overridden by a typed one', () => {
+    expect(resolveTask(createDraft('Gym every Friday', { repeat }))).toMatchObject({
+      dueDate: '2027-01-08',
+      repeat: { weekdays: [5] },
+    });
   });
 });
 

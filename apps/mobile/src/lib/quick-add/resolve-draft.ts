@@ -1,5 +1,6 @@
+import type { CalendarDate } from '@fernday/core/dates';
 import type { QuickAddOptions, QuickAddSpan, TextRange } from '@fernday/core/quick-add';
-import type { RepeatPattern } from '@fernday/core/repeats';
+import { getFirstDueDate } from '@fernday/core/repeats';
 import { compact, union } from 'es-toolkit';
 
 import type { Label } from '@/lib/labels/resolve-names';
@@ -13,6 +14,7 @@ import type { QuickAddDefaults } from './quick-add-request';
 export type DraftContext = {
   analyzeLine: Analyzer;
   options: QuickAddOptions;
+  today: CalendarDate;
   defaults: QuickAddDefaults;
   categories: readonly Label[];
   tags: readonly Label[];
@@ -23,7 +25,6 @@ export type DraftContext = {
 /** A task as the chips show it and as it will be saved. */
 export type ResolvedTask = Required<Choices> & {
   title: string;
-  repeat: RepeatPattern | null;
   /** Typed names that match no category or tag. Saving creates them. */
   newCategoryName: string | null;
   newTagNames: string[];
@@ -35,6 +36,8 @@ type TypedTag = TextRange & { name: string; id: string | null };
 export type ResolvedDraft = {
   task: ResolvedTask;
   spans: QuickAddSpan[];
+  /** The date that was typed or chosen. It is null when only a time or a repeat implies one. */
+  statedDate: CalendarDate | null;
   typedTags: TypedTag[];
   /** The tags that come from the chips or the defaults. */
   chosenTagIds: string[];
@@ -52,6 +55,13 @@ export function resolveDraft(draft: Draft, context: DraftContext): ResolvedDraft
   const chosen: Choices = { ...context.defaults, ...draft.choices };
   const options = { ...context.options, defaultDate: chosen.dueDate ?? undefined };
   const { result: typed, spans } = context.analyzeLine(draft.text, options, draft.excludedRanges);
+  const hasTypedDate = spans.some(({ field }) => field === 'date');
+  const statedDate = (hasTypedDate ? typed.dueDate : chosen.dueDate) ?? null;
+  // The parser dates a typed repeat. A chosen one starts on its first possible day.
+  const dueDate =
+    chosen.repeat && !typed.repeat && statedDate === null
+      ? getFirstDueDate(chosen.repeat, typed.dueDate ?? context.today)
+      : (typed.dueDate ?? statedDate);
   const dueTime = typed.dueTime ?? chosen.dueTime ?? null;
   const { reminder = dueTime === null ? null : context.defaultReminder } = chosen;
   // A time range implies a duration without a phrase of its own, so the chip can override it.
@@ -66,17 +76,19 @@ export function resolveDraft(draft: Draft, context: DraftContext): ResolvedDraft
 
   const task: ResolvedTask = {
     title: typed.title,
-    dueDate: typed.dueDate ?? chosen.dueDate ?? null,
+    dueDate,
     dueTime,
     durationMin: durationMin ?? null,
     priority: typed.priority ?? chosen.priority ?? 'none',
     urgent: typed.urgent ?? chosen.urgent ?? false,
-    repeat: typed.repeat ? { ...typed.repeat, weekStart: options.weekStart } : null,
+    repeat: typed.repeat
+      ? { ...typed.repeat, weekStart: options.weekStart }
+      : (chosen.repeat ?? null),
     reminder,
     categoryId: categoryId ?? null,
     newCategoryName: categoryId ? null : (typed.category ?? null),
     tagIds: union(chosenTagIds, compact(typedTags.map((tag) => tag.id))),
     newTagNames: typed.tags?.filter((name) => !findLabel(context.tags, name)) ?? [],
   };
-  return { task, spans, typedTags, chosenTagIds };
+  return { task, spans, statedDate, typedTags, chosenTagIds };
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useCategories } from '@/lib/categories/useCategories';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
+import { splitLines } from '@/lib/forms/pasted-lines';
 import { getDeviceLocale } from '@/lib/platform/locale';
 import { getDefaultReminderTiming } from '@/lib/reminders/reminder-draft';
 import { useSettings } from '@/lib/settings/settings';
@@ -16,7 +17,6 @@ import { restoreDraft, takeDraft, useDraftStore } from './draft-store';
 import { prepareTasks } from './prepare-tasks';
 import type { QuickAddDefaults } from './quick-add-request';
 import { type DraftContext, resolveDraft, type ResolvedDraft } from './resolve-draft';
-import { splitLines } from './split-lines';
 
 type QuickAdd = {
   draft: Draft;
@@ -47,6 +47,7 @@ export function useQuickAdd(defaults: QuickAddDefaults): QuickAdd {
       locale: getDeviceLocale(),
       weekStart: settings.weekStart,
     },
+    today,
     defaults,
     categories,
     tags,

@@ -1,7 +1,7 @@
 import { listSubTasks } from '@/lib/tasks/queries';
 import { openTestDatabase } from '@test/device/test-database';
 
-import { appendSubTask, moveSubTask } from './commands';
+import { appendSubTasks, moveSubTask } from './commands';
 
 async function createChecklist(titles) {
   const database = await openTestDatabase();
@@ -15,8 +15,8 @@ test('concurrent appends keep the order of the calls', async () => {
   const { database, taskId, readTitles } = await createChecklist(['A']);
 
   await Promise.all(
-    ['B', 'C', 'D'].map((title) =>
-      database.write((transaction) => appendSubTask(transaction, taskId, title)),
+    [['B', 'C'], ['D']].map((titles) =>
+      database.write((transaction) => appendSubTasks(transaction, taskId, titles)),
     ),
   );
 

@@ -4,16 +4,22 @@ import { planReorder, SORT_ORDER_GAP } from '@fernday/core/tasks';
 import type { Transaction } from '@/lib/db/transaction';
 import { listSubTasks } from '@/lib/tasks/queries';
 
-export async function appendSubTask(
+export async function appendSubTasks(
   transaction: Transaction,
   taskId: string,
-  title: string,
+  titles: readonly string[],
 ): Promise<void> {
   const siblings = await listSubTasks(transaction.orm, [taskId]);
-  const sortOrder = (siblings.at(-1)?.sortOrder ?? 0) + SORT_ORDER_GAP;
-  await transaction.putRecords('subTask', [
-    { id: transaction.createId(), taskId, title, sortOrder },
-  ]);
+  const lastSortOrder = siblings.at(-1)?.sortOrder ?? 0;
+  await transaction.putRecords(
+    'subTask',
+    titles.map((title, index) => ({
+      id: transaction.createId(),
+      taskId,
+      title,
+      sortOrder: lastSortOrder + (index + 1) * SORT_ORDER_GAP,
+    })),
+  );
 }
 
 /** Does nothing if the sub-task has been deleted or `toIndex` is out of range. */

@@ -2,28 +2,48 @@ import type { QuickAddField } from '@fernday/core/quick-add';
 import type { ReactNode } from 'react';
 
 import { CategoryPicker } from '@/components/pickers/CategoryPicker';
-import { DuePicker } from '@/components/pickers/DuePicker';
+import { type Due, DuePicker } from '@/components/pickers/DuePicker';
 import { DurationPicker } from '@/components/pickers/DurationPicker';
 import { PriorityPicker } from '@/components/pickers/PriorityPicker';
+import { RepeatSheet } from '@/components/pickers/repeat/RepeatSheet';
 import { TagPicker } from '@/components/pickers/TagPicker';
 import { ReminderPicker } from '@/components/reminders/ReminderPicker';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { applyChoices, type Choices, filterSpans } from '@/lib/quick-add/draft';
+import { applyChoices, type Choices, filterSpans, REPEAT_FIELDS } from '@/lib/quick-add/draft';
 import { updateDraft } from '@/lib/quick-add/draft-store';
 import type { ResolvedDraft } from '@/lib/quick-add/resolve-draft';
 
-export type PickerName = 'Date' | 'Priority' | 'Category' | 'Tags' | 'Reminder' | 'Duration';
+export type PickerName =
+  'Date' | 'Repeat' | 'Priority' | 'Category' | 'Tags' | 'Reminder' | 'Duration';
 
 type Props = { name: PickerName; resolved: ResolvedDraft; onClose: () => void };
 
 export function ChipPicker(props: Props): ReactNode {
+  if (props.name === 'Repeat') return <DraftRepeatSheet {...props} />;
   return (
     <Sheet title={props.name} onClose={props.onClose}>
       <PickerContent {...props} />
     </Sheet>
+  );
+}
+
+function DraftRepeatSheet({ resolved: { task, spans, statedDate }, onClose }: Props): ReactNode {
+  const { repeat, dueDate } = task;
+  return (
+    <RepeatSheet
+      occurrence={{ dueDate: statedDate, occurrencesMade: 0 }}
+      rule={repeat && dueDate ? { ...repeat, startDate: dueDate } : null}
+      onSave={(pattern) => {
+        updateDraft((draft) =>
+          applyChoices(draft, { repeat: pattern }, filterSpans(spans, REPEAT_FIELDS)),
+        );
+        onClose();
+      }}
+      onClose={onClose}
+    />
   );
 }
 
@@ -37,20 +57,16 @@ function PickerContent({ name, resolved: { task, spans, typedTags }, onClose }: 
     onClose();
   }
 
+  function confirmDue(due: Due): void {
+    // The duration is passed on because a replaced time range may have implied it.
+    const choices = { ...due, durationMin: task.durationMin ?? undefined };
+    if (due.dueDate !== null) confirmValues(choices, ['date', 'time']);
+    else confirmValues({ ...choices, repeat: null }, ['date', 'time', ...REPEAT_FIELDS]);
+  }
+
   switch (name) {
     case 'Date':
-      return (
-        <DuePicker
-          value={task}
-          onChange={(due) =>
-            // The duration is passed on because a replaced time range may have implied it.
-            confirmValues(
-              { ...due, durationMin: task.durationMin ?? undefined },
-              due.dueDate === null ? ['date', 'time', 'repeat', 'repeatEnd'] : ['date', 'time'],
-            )
-          }
-        />
-      );
+      return <DuePicker value={task} onChange={confirmDue} />;
     case 'Priority':
       return (
         <>

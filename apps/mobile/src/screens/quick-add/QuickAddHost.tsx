@@ -5,6 +5,7 @@ import { useQuickAddRequest } from '@/lib/quick-add/quick-add-request';
 import { QuickAddSheet } from './QuickAddSheet';
 
 export function QuickAddHost(): ReactNode {
-  const defaults = useQuickAddRequest((request) => request.defaults);
-  return defaults && <QuickAddSheet defaults={defaults} />;
+  const { defaults, requestCount } = useQuickAddRequest();
+  // iOS does not retry a modal that it could not present, so each request mounts a new one.
+  return defaults && <QuickAddSheet key={requestCount} defaults={defaults} />;
 }

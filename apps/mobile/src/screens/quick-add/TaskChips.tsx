@@ -19,11 +19,12 @@ type Props = {
 
 const EMPTY_CHIPS: { pickerName: PickerName; icon: IconName }[] = [
   { pickerName: 'Date', icon: 'calendar-outline' },
+  { pickerName: 'Repeat', icon: 'repeat' },
   { pickerName: 'Priority', icon: 'flag-outline' },
+  { pickerName: 'Tags', icon: 'pricetag-outline' },
   { pickerName: 'Category', icon: 'folder-outline' },
   { pickerName: 'Reminder', icon: 'notifications-outline' },
   { pickerName: 'Duration', icon: 'hourglass-outline' },
-  { pickerName: 'Tags', icon: 'pricetag-outline' },
 ];
 
 /** The chips that have a value, then one for each picker that has none. */

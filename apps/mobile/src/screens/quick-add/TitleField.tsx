@@ -22,6 +22,8 @@ type Props = {
 
 const FRAME_PADDING = 5;
 const MAX_INPUT_HEIGHT = 140;
+/** Enough for two lines of the largest text. */
+const MAX_HEIGHT_SCALE = 1.4;
 
 export function TitleField(props: Props): ReactNode {
   const { text, error, focusRequestCount, onEnter, onSavePress } = props;
@@ -58,7 +60,7 @@ export function TitleField(props: Props): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   container: { gap: spacing.xs },
   frame: {
     flexDirection: 'row',
@@ -73,5 +75,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger },
   field: { flex: 1 },
-  input: { maxHeight: MAX_INPUT_HEIGHT },
+  input: { maxHeight: MAX_INPUT_HEIGHT * Math.min(fontScale, MAX_HEIGHT_SCALE) },
 }));

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import type { QuickAddField, TextRange } from '@fernday/core/quick-add';
+import type { TextRange } from '@fernday/core/quick-add';
 import type { Category, Tag } from '@fernday/core/records';
 import { compact, without } from 'es-toolkit';
 
@@ -9,13 +9,13 @@ import { formatDue } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/quantities';
 import { formatReminder } from '@/lib/format/reminder';
 import { formatRepeat } from '@/lib/format/repeat';
-import { type Choices, filterSpans } from '@/lib/quick-add/draft';
+import { type Choices, filterSpans, REPEAT_FIELDS } from '@/lib/quick-add/draft';
 import type { ResolvedDraft } from '@/lib/quick-add/resolve-draft';
 
 import type { PickerName } from './ChipPicker';
 
 /** A chip that shows a value. */
-export type ChipItem = {
+type ChipItem = {
   key: string;
   /** Introduces the value to a screen reader. */
   name: string;
@@ -31,8 +31,6 @@ export type ChipItem = {
 type ChipContext = { today: CalendarDate; categories: Category[]; tags: Tag[] };
 type OptionalChip = ChipItem | false | null | undefined;
 
-const REPEAT_FIELDS: QuickAddField[] = ['repeat', 'repeatEnd'];
-
 function listScheduleChips({ task, spans }: ResolvedDraft, today: CalendarDate): OptionalChip[] {
   const { dueDate, repeat, durationMin, reminder } = task;
   const dueRanges = filterSpans(spans, ['date', 'time']);
@@ -46,7 +44,7 @@ function listScheduleChips({ task, spans }: ResolvedDraft, today: CalendarDate):
       pickerName: 'Date',
       // A repeat always has a date, so a date that only the repeat implies goes with it.
       typedRanges: dueRanges.length > 0 ? dueRanges : repeatRanges,
-      emptyChoices: { dueDate: null, dueTime: null },
+      emptyChoices: { dueDate: null, dueTime: null, repeat: null },
     },
     dueDate !== null &&
       repeat && {
@@ -54,9 +52,9 @@ function listScheduleChips({ task, spans }: ResolvedDraft, today: CalendarDate):
         name: 'Repeat',
         value: formatRepeat({ ...repeat, startDate: dueDate }),
         icon: 'repeat',
-        pickerName: 'Date',
+        pickerName: 'Repeat',
         typedRanges: repeatRanges,
-        emptyChoices: {},
+        emptyChoices: { repeat: null },
       },
     durationMin !== null && {
       key: 'duration',

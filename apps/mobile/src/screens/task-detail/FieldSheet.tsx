@@ -1,16 +1,20 @@
 import type { RepeatRule, Task } from '@fernday/core/records';
+import { countOccurrencesMade, type RepeatPattern } from '@fernday/core/repeats';
 import type { ReactNode } from 'react';
 
 import { CategoryPicker } from '@/components/pickers/CategoryPicker';
 import { type Due, DuePicker } from '@/components/pickers/DuePicker';
 import { DurationPicker } from '@/components/pickers/DurationPicker';
 import { PriorityPicker } from '@/components/pickers/PriorityPicker';
+import { RepeatSheet } from '@/components/pickers/repeat/RepeatSheet';
 import { TagPicker } from '@/components/pickers/TagPicker';
+import { SUGGESTED_TIME } from '@/components/pickers/TimeRows';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
+import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { setRepeat } from '@/lib/tasks/set-repeat';
 
-import { RepeatSheet } from './repeat/RepeatSheet';
 import type { FieldSheetName, TaskForm, TaskFormValues } from './task-form';
 import { useChangeDue } from './useChangeDue';
 
@@ -22,9 +26,8 @@ type Props = {
   onClose: () => void;
 };
 
-const SUGGESTED_TIME = '09:00';
-
 export function FieldSheet({ name, task, rule, form, onClose }: Props): ReactNode {
+  const { runCommand } = useCommandRunner();
   const changeDue = useChangeDue(task, rule);
   const { values, errors, editField } = form;
 
@@ -38,6 +41,10 @@ export function FieldSheet({ name, task, rule, form, onClose }: Props): ReactNod
 
   async function pickDue(due: Due): Promise<void> {
     if (await changeDue(due)) onClose();
+  }
+
+  async function pickRepeat(pattern: RepeatPattern | null): Promise<void> {
+    if (await runCommand((transaction) => setRepeat(transaction, task.id, pattern))) onClose();
   }
 
   switch (name) {
@@ -60,7 +67,14 @@ export function FieldSheet({ name, task, rule, form, onClose }: Props): ReactNod
         </Sheet>
       );
     case 'repeat':
-      return <RepeatSheet task={task} rule={rule} onClose={onClose} />;
+      return (
+        <RepeatSheet
+          occurrence={{ dueDate: task.dueDate, occurrencesMade: countOccurrencesMade(task) }}
+          rule={rule}
+          onSave={pickRepeat}
+          onClose={onClose}
+        />
+      );
     case 'priority':
       return (
         <Sheet title="Priority" onClose={onClose}>

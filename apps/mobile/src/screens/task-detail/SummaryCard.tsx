@@ -10,9 +10,9 @@ import { useTaskActions } from '@/lib/tasks/useTaskActions';
 import { createStyles } from '@/theme/create-styles';
 import { radius, shadows, spacing } from '@/theme/tokens';
 
+import { AutosaveTitleField } from './AutosaveTitleField';
 import { IconToggle } from './IconToggle';
 import type { FieldSheetName, TaskForm } from './task-form';
-import { TitleField } from './TitleField';
 import { useChangeDue } from './useChangeDue';
 
 type Props = {
@@ -42,7 +42,7 @@ export function SummaryCard({ task, rule, form, onOpenSheet }: Props): ReactNode
   return (
     <Card style={styles.card}>
       <View style={styles.fields}>
-        <TitleField
+        <AutosaveTitleField
           appearance="plain"
           textVariant="title"
           label="Task title"

@@ -1,15 +1,14 @@
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 
+import { TimeRows } from '@/components/pickers/TimeRows';
 import { Button } from '@/components/ui/Button';
-import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { NumberField } from '@/components/ui/NumberField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 
 import { applyValidEdits, toItemFormValues, validateItemForm } from './item-form';
@@ -21,8 +20,6 @@ type Props = {
   /** Receives `item` with every valid edit applied, however the sheet was closed. */
   onClose: (editedItem: TemplateFormItem) => void;
 };
-
-const SUGGESTED_TIME = '09:00';
 
 const OFFSET_SIGN_OPTIONS = [
   { value: -1, label: 'Before' },
@@ -67,21 +64,7 @@ export function ItemSheet({ item, getMenuItems, onClose }: Props): ReactNode {
         )}
       </FieldGroup>
       <RowGroup>
-        <SwitchRow
-          icon="sunny-outline"
-          label="All day"
-          isOn={timeOfDay === null}
-          onChange={(isAllDay) => setFieldValue('timeOfDay', isAllDay ? null : SUGGESTED_TIME)}
-        />
-        {timeOfDay !== null && (
-          <DateTimeRow
-            mode="time"
-            icon="time-outline"
-            label="Time"
-            value={timeOfDay}
-            onChange={(time) => setFieldValue('timeOfDay', time)}
-          />
-        )}
+        <TimeRows value={timeOfDay} onChange={(time) => setFieldValue('timeOfDay', time)} />
       </RowGroup>
       <Menu items={getMenuItems(editedItem)} onSelect={closeSheet} />
     </Sheet>

@@ -15,6 +15,7 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { useToastAtBottomEdge } from '@/lib/feedback/useToastAtBottomEdge';
 import { useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { goBack } from '@/lib/navigation/go-back';
 import { createTemplate } from '@/lib/templates/commands';
@@ -22,7 +23,7 @@ import { spacing } from '@/theme/tokens';
 
 import { ItemRows } from './ItemRows';
 import {
-  appendNewItem,
+  appendNewItems,
   getChangedFields,
   type TemplateFormItem,
   type TemplateFormValues,
@@ -39,6 +40,7 @@ const MemoizedItemRows = memo(ItemRows);
 export function TemplateEditor({ template }: { template: Template | undefined }): ReactNode {
   const { runCommand } = useCommandRunner();
   const scrollViewRef = useAnimatedRef<ScrollView>();
+  const { paddingBottom } = useToastAtBottomEdge();
   const [initialValues] = useState(() => toTemplateFormValues(template));
   const [isFinished, setIsFinished] = useState(false);
 
@@ -88,7 +90,7 @@ export function TemplateEditor({ template }: { template: Template | undefined })
           onPress={submitForm}
         />
       </NavigationBar>
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={{ paddingBottom }}>
         <Card surface="panel" style={styles.fields}>
           <TextField
             label="Template name"
@@ -117,10 +119,10 @@ export function TemplateEditor({ template }: { template: Template | undefined })
             />
             <AddItemRow
               noun="item"
-              value={values.newItemTitle}
-              error={errors.newItemTitle}
-              onChangeText={(newItemTitle) => changeValues({ newItemTitle })}
-              onSubmit={() => changeValues(appendNewItem(values))}
+              value={values.newItemText}
+              error={errors.newItemText}
+              onChangeText={(newItemText) => changeValues({ newItemText })}
+              onSubmit={() => changeValues(appendNewItems(values))}
             />
           </RowGroup>
           <Text variant="detail" color="quiet">

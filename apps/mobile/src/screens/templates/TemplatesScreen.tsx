@@ -3,13 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen } from '@/components/ui/Screen';
+import { useToastAtBottomEdge } from '@/lib/feedback/useToastAtBottomEdge';
 import { useTemplates } from '@/lib/templates/useTemplates';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 
@@ -20,7 +20,7 @@ import { UseTemplateSheet } from './UseTemplateSheet';
 export function TemplatesScreen(): ReactNode {
   const query = useTemplates();
   const [templateInUse, setTemplateInUse] = useState<Template | null>(null);
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const { paddingBottom } = useToastAtBottomEdge();
 
   return (
     <Screen>

@@ -1,12 +1,11 @@
-import { addDays } from '@fernday/core/dates';
+import { addDays, type CalendarDate } from '@fernday/core/dates';
 import { dateSchema, type Template, titleSchema } from '@fernday/core/records';
 import { type FormikErrors, useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { getDatePresets } from '@/components/pickers/DuePicker';
+import { DatePresets } from '@/components/pickers/DatePresets';
 import { Button } from '@/components/ui/Button';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,8 +15,8 @@ import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { formatRelativeDate } from '@/lib/format/dates';
 import { getFormErrors } from '@/lib/forms/form-errors';
 import { openTask } from '@/lib/navigation/open-task';
-import { useSettings } from '@/lib/settings/settings';
 import { createTaskFromTemplate } from '@/lib/templates/commands';
+import { getEarliestStartDate } from '@/lib/templates/start-date';
 import { useToday } from '@/lib/time/current-time';
 
 import { SubTaskPreview } from './SubTaskPreview';
@@ -29,22 +28,22 @@ type FormValues = z.output<typeof formSchema>;
 
 export function UseTemplateSheet({ template, onClose }: Props): ReactNode {
   const today = useToday();
-  const weekStart = useSettings((settings) => settings.weekStart);
   const { runCommand } = useCommandRunner();
   const { values, errors, isSubmitting, setFieldValue, submitForm } = useFormik({
-    initialValues: { title: template.name, startDate: today },
+    initialValues: { title: template.name, startDate: getEarliestStartDate(template.items, today) },
     validate: (formValues) => validateForm(formValues, template),
     async onSubmit(formValues) {
       const result = await runCommand(
         (transaction) => createTaskFromTemplate(transaction, template, formValues),
         (taskId) => ({
-          message: `Task added to ${formatRelativeDate(formValues.startDate, today)}`,
+          message: `Task added for ${formatRelativeDate(formValues.startDate, today)}`,
           actions: [{ label: 'Open', onPress: () => openTask(taskId) }],
         }),
       );
       if (result) onClose();
     },
   });
+  const setStartDate = (date: CalendarDate): void => void setFieldValue('startDate', date);
 
   return (
     <Sheet
@@ -60,24 +59,14 @@ export function UseTemplateSheet({ template, onClose }: Props): ReactNode {
         onChangeText={(text) => setFieldValue('title', text)}
       />
       <FieldGroup title="Starts" error={errors.startDate}>
-        <ChipGroup>
-          {getDatePresets(today, weekStart).map(({ label, date }) => (
-            <Chip
-              key={label}
-              role="radio"
-              label={label}
-              isSelected={date === values.startDate}
-              onPress={() => setFieldValue('startDate', date)}
-            />
-          ))}
-        </ChipGroup>
+        <DatePresets value={values.startDate} onChange={setStartDate} />
         <RowGroup>
           <DateTimeRow
             mode="date"
             icon="calendar-outline"
             label="Start date"
             value={values.startDate}
-            onChange={(date) => setFieldValue('startDate', date)}
+            onChange={setStartDate}
           />
         </RowGroup>
       </FieldGroup>

@@ -8,6 +8,7 @@ import { isEqual, omit, pickBy } from 'es-toolkit';
 import type { FormikErrors } from 'formik';
 
 import { getFormErrors } from '@/lib/forms/form-errors';
+import { splitTitles } from '@/lib/forms/pasted-lines';
 
 /** `id` identifies the row while it is edited and reordered. It is not stored. */
 export type TemplateFormItem = TemplateItem & { id: string };
@@ -15,7 +16,7 @@ export type TemplateFormItem = TemplateItem & { id: string };
 export type TemplateFormValues = Omit<Fields<'template'>, 'items'> & {
   items: TemplateFormItem[];
   /** The text of the "Add item" row. */
-  newItemTitle: string;
+  newItemText: string;
 };
 
 export function toTemplateFormValues(template: Template | undefined): TemplateFormValues {
@@ -25,24 +26,26 @@ export function toTemplateFormValues(template: Template | undefined): TemplateFo
     categoryId: template?.categoryId ?? null,
     priority: template?.priority ?? 'none',
     items: template?.items.map((item, index) => ({ ...item, id: String(index) })) ?? [],
-    newItemTitle: '',
+    newItemText: '',
   };
 }
 
-/** Turns `newItemTitle` into the last item, unless it is blank. */
-export function appendNewItem(values: TemplateFormValues): TemplateFormValues {
-  const title = values.newItemTitle.trim();
-  if (title === '') return values;
-
-  const id = String(Math.max(-1, ...values.items.map((item) => Number(item.id))) + 1);
-  const items = [...values.items, { id, title, dayOffset: 0, timeOfDay: null }];
-  return { ...values, items, newItemTitle: '' };
+/** Appends an item for each line of `newItemText`. */
+export function appendNewItems(values: TemplateFormValues): TemplateFormValues {
+  const firstId = Math.max(-1, ...values.items.map((item) => Number(item.id))) + 1;
+  const newItems = splitTitles(values.newItemText).map((title, index) => ({
+    id: String(firstId + index),
+    title,
+    dayOffset: 0,
+    timeOfDay: null,
+  }));
+  return { ...values, items: [...values.items, ...newItems], newItemText: '' };
 }
 
 /** Includes an item that was typed but not yet added. */
 export function toTemplateFields(values: TemplateFormValues): Fields<'template'> {
-  const items = appendNewItem(values).items.map((item) => omit(item, ['id']));
-  return { ...omit(values, ['newItemTitle']), items };
+  const items = appendNewItems(values).items.map((item) => omit(item, ['id']));
+  return { ...omit(values, ['newItemText']), items };
 }
 
 /** Writing only these fields keeps what another device changed in the others meanwhile. */
@@ -54,9 +57,9 @@ export function getChangedFields(
   return pickBy(toTemplateFields(values), (value, key) => !isEqual(value, initialFields[key]));
 }
 
-/** Items enter `values.items` only when valid, so an error in them belongs to `newItemTitle`. */
+/** Items enter `values.items` only when valid, so an error in them belongs to `newItemText`. */
 export function validateTemplateForm(values: TemplateFormValues): FormikErrors<TemplateFormValues> {
   const errors = getFormErrors(templateFieldsSchema.omit({ items: true }), values);
-  const itemsError = templateFieldsSchema.shape.items.safeParse(appendNewItem(values).items).error;
-  return itemsError ? { ...errors, newItemTitle: itemsError.issues[0]?.message } : errors;
+  const itemsError = templateFieldsSchema.shape.items.safeParse(appendNewItems(values).items).error;
+  return itemsError ? { ...errors, newItemText: itemsError.issues[0]?.message } : errors;
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { TaskSelection } from '@/components/tasks/selection/useTaskSelection';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { HeaderCard } from '@/components/ui/HeaderCard';
+import { IconButton } from '@/components/ui/IconButton';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { createDeferredComponent } from '@/deferred/load';
@@ -69,11 +70,13 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
                   onPress={moveAllToToday}
                 />
               )}
-              <Chip
+              <IconButton
                 icon="checkbox-outline"
-                label="Select"
-                accessibleName="Select tasks"
+                iconSize={20}
+                color="quiet"
+                label="Select tasks"
                 onPress={() => onSelectTasks([])}
+                style={styles.selectButton}
               />
             </ChipGroup>
           </View>
@@ -89,5 +92,7 @@ export const TodayHeader = memo(function TodayHeader({ today, onSelectTasks }: P
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingTop: PAGE_GUTTER },
   progress: { alignItems: 'center', gap: spacing.xs },
+  // The negative margin aligns the icon, and not its touch target, with the edge of the ring.
+  selectButton: { marginLeft: 'auto', marginRight: -spacing.md },
   actions: { marginVertical: -spacing.xs },
 });

@@ -1,34 +1,35 @@
-import { titleSchema } from '@fernday/core/records';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { AddItemRow } from '@/components/ui/AddItemRow';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
-import { appendSubTask } from '@/lib/sub-tasks/commands';
+import { splitTitles, titleListSchema } from '@/lib/forms/pasted-lines';
+import { appendSubTasks } from '@/lib/sub-tasks/commands';
 
 export function NewSubTaskRow({ taskId }: { taskId: string }): ReactNode {
   const { runCommand } = useCommandRunner();
-  const [title, setTitle] = useState('');
-  const parsedTitle = titleSchema.safeParse(title);
+  const [text, setText] = useState('');
+  const titles = splitTitles(text);
+  const error = titleListSchema.safeParse(titles).error?.issues[0]?.message;
 
-  async function addSubTask(): Promise<void> {
-    if (!parsedTitle.success) return;
+  async function addSubTasks(): Promise<void> {
+    if (titles.length === 0 || error !== undefined) return;
     // The field is cleared before the write, so that typing the next title need not wait.
-    setTitle('');
-    const result = await runCommand((transaction) => appendSubTask(transaction, taskId, title));
-    if (!result) setTitle((laterText) => `${title} ${laterText}`.trim());
+    setText('');
+    const result = await runCommand((transaction) => appendSubTasks(transaction, taskId, titles));
+    if (!result) setText((laterText) => `${text}\n${laterText}`.trim());
   }
 
-  // Leaving the screen keeps a title that was typed but not submitted.
-  const addPendingSubTask = useEffectEvent(addSubTask);
-  useEffect(() => () => void addPendingSubTask(), []);
+  // Leaving the screen keeps text that was typed but not submitted.
+  const addPendingSubTasks = useEffectEvent(addSubTasks);
+  useEffect(() => () => void addPendingSubTasks(), []);
 
   return (
     <AddItemRow
       noun="sub-task"
-      value={title}
-      error={title.trim() === '' ? undefined : parsedTitle.error?.issues[0]?.message}
-      onChangeText={setTitle}
-      onSubmit={addSubTask}
+      value={text}
+      error={error}
+      onChangeText={setText}
+      onSubmit={addSubTasks}
     />
   );
 }

@@ -48,6 +48,12 @@ export function SubTaskRow({ subTask, menuItems, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, minHeight: 52, justifyContent: 'center', paddingVertical: spacing.sm },
+  body: {
+    flex: 1,
+    minHeight: 52,
+    justifyContent: 'center',
+    paddingLeft: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   doneTitle: { textDecorationLine: 'line-through' },
 });

@@ -12,7 +12,7 @@ import { formatDue } from '@/lib/format/dates';
 import { useAutosaveForm } from '@/lib/forms/useAutosaveForm';
 import { useToday } from '@/lib/time/current-time';
 
-import { TitleField } from '../TitleField';
+import { AutosaveTitleField } from '../AutosaveTitleField';
 
 type Props = { subTask: SubTask; menuItems: MenuItem[]; onClose: () => void };
 
@@ -51,7 +51,7 @@ export function SubTaskSheet({ subTask, menuItems, onClose }: Props): ReactNode 
       onClose={onClose}
       footer={<Button label="Done" onPress={form.submitForm} />}
     >
-      <TitleField
+      <AutosaveTitleField
         label="Sub-task title"
         value={form.values.title}
         error={form.errors.title}

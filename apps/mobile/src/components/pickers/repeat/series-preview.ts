@@ -1,7 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import type { RepeatRule, Task } from '@fernday/core/records';
 import {
-  countOccurrencesMade,
   getFirstDueDate,
   getNextOccurrence,
   type Recurrence,
@@ -9,6 +7,9 @@ import {
 } from '@fernday/core/repeats';
 
 import { hasSameDates } from '@/lib/tasks/set-repeat';
+
+/** The task whose rule is edited. `occurrencesMade` counts the occurrences before it. */
+export type EditedOccurrence = { dueDate: CalendarDate | null; occurrencesMade: number };
 
 export type SeriesPreview = { rule: Recurrence; nextDates: CalendarDate[] };
 
@@ -19,17 +20,17 @@ const NEXT_DATE_COUNT = 3;
  * own if each occurrence is completed on its day. An undated task starts at the first of them.
  */
 export function previewSeries(
-  task: Task,
-  currentRule: RepeatRule | null,
+  occurrence: EditedOccurrence,
+  currentRule: Recurrence | null,
   pattern: RepeatPattern,
   today: CalendarDate,
 ): SeriesPreview {
-  const dueDate = task.dueDate ?? getFirstDueDate(pattern, today);
+  const dueDate = occurrence.dueDate ?? getFirstDueDate(pattern, today);
   const keepsDates = currentRule !== null && hasSameDates(currentRule, pattern);
   const rule = { ...pattern, startDate: keepsDates ? currentRule.startDate : dueDate };
 
-  const nextDates = task.dueDate === null ? [dueDate] : [];
-  let next = getNextOccurrence(rule, { dueDate, occurrencesMade: countOccurrencesMade(task) });
+  const nextDates = occurrence.dueDate === null ? [dueDate] : [];
+  let next = getNextOccurrence(rule, { ...occurrence, dueDate });
   while (next && nextDates.length < NEXT_DATE_COUNT) {
     nextDates.push(next.dueDate);
     next = getNextOccurrence(rule, next);

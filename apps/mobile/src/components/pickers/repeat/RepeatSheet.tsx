@@ -1,13 +1,10 @@
-import type { RepeatRule, Task } from '@fernday/core/records';
-import { countOccurrencesMade } from '@fernday/core/repeats';
+import type { Recurrence, RepeatPattern } from '@fernday/core/repeats';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useSettings } from '@/lib/settings/settings';
-import { setRepeat } from '@/lib/tasks/set-repeat';
 import { useToday } from '@/lib/time/current-time';
 
 import { MonthlyFields, WeeklyFields } from './DayFields';
@@ -20,31 +17,33 @@ import {
 import { RepeatPresets } from './RepeatPresets';
 import { RepeatSummary } from './RepeatSummary';
 import { AnchorField, EndFields, IntervalFields } from './RuleFields';
-import { previewSeries } from './series-preview';
+import { type EditedOccurrence, previewSeries } from './series-preview';
 
-type Props = { task: Task; rule: RepeatRule | null; onClose: () => void };
+type Props = {
+  occurrence: EditedOccurrence;
+  rule: Recurrence | null;
+  /** Called with a changed pattern, which is null for "Does not repeat". */
+  onSave: (pattern: RepeatPattern | null) => void;
+  onClose: () => void;
+};
 
 /** The Repeat editor. */
-export function RepeatSheet({ task, rule, onClose }: Props): ReactNode {
+export function RepeatSheet({ occurrence, rule, onSave, onClose }: Props): ReactNode {
   const today = useToday();
   const weekStart = useSettings((settings) => settings.weekStart);
-  const { runCommand } = useCommandRunner();
-  const dueDate = task.dueDate ?? today;
+  const dueDate = occurrence.dueDate ?? today;
   const { values, dirty, setValues, submitForm } = useFormik({
     initialValues: toRepeatFormValues(rule, dueDate, weekStart),
     validate: (formValues) => validateRepeatForm(formValues, dueDate),
     validateOnChange: false,
-    async onSubmit(formValues) {
-      const pattern = toRepeatPattern(formValues);
-      if (await runCommand((transaction) => setRepeat(transaction, task.id, pattern))) onClose();
-    },
+    onSubmit: async (formValues) => onSave(toRepeatPattern(formValues)),
   });
 
   // Formik validates asynchronously, but the preview must never be computed from invalid values.
   const errors = validateRepeatForm(values, dueDate);
   const isValid = Object.keys(errors).length === 0;
   const pattern = isValid ? toRepeatPattern(values) : null;
-  const preview = pattern && previewSeries(task, rule, pattern, today);
+  const preview = pattern && previewSeries(occurrence, rule, pattern, today);
   const startDate = preview?.rule.startDate ?? dueDate;
   const fieldsProps: RepeatFieldsProps = {
     values,
@@ -71,7 +70,7 @@ export function RepeatSheet({ task, rule, onClose }: Props): ReactNode {
       )}
       {values.unit !== null && (
         <>
-          <EndFields {...fieldsProps} occurrencesMade={countOccurrencesMade(task)} />
+          <EndFields {...fieldsProps} occurrencesMade={occurrence.occurrencesMade} />
           <AnchorField {...fieldsProps} />
         </>
       )}

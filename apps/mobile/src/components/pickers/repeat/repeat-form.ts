@@ -1,7 +1,7 @@
 import { LIMITS } from '@fernday/core/constants';
 import { addMonths, type CalendarDate } from '@fernday/core/dates';
 import { type RepeatRule, repeatRuleFieldsSchema } from '@fernday/core/records';
-import type { RepeatPattern } from '@fernday/core/repeats';
+import type { Recurrence, RepeatPattern } from '@fernday/core/repeats';
 import type { FormikErrors } from 'formik';
 
 import { getRepeatPeriod, MONTHS_PER_YEAR, type RepeatUnit } from '@/lib/format/repeat-period';
@@ -43,7 +43,7 @@ const patternSchema = repeatRuleFieldsSchema.omit({ startDate: true, dueTime: tr
 
 /** `weekStart` applies to a new rule only: an existing rule keeps its own. */
 export function toRepeatFormValues(
-  rule: RepeatRule | null,
+  rule: Recurrence | null,
   dueDate: CalendarDate,
   weekStart: number,
 ): RepeatFormValues {

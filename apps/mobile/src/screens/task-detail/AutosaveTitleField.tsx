@@ -8,7 +8,7 @@ type Props = Omit<TextFieldProps, 'onChangeText'> & {
 };
 
 /** A title that wraps, holds no line break, and is saved on each keystroke. */
-export function TitleField({ onEdit, ...props }: Props): ReactNode {
+export function AutosaveTitleField({ onEdit, ...props }: Props): ReactNode {
   const titleBeforeEditing = useRef(props.value);
   const lastTypedText = useRef(props.value);
 
