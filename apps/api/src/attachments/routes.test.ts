@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { once } from 'node:events';
+import fs, { rm } from 'node:fs/promises';
 
-import { signIn, startTestServer } from '@test/api';
+import { signIn, startTestServer, waitUntil } from '@test/api';
 import { postFile } from '@test/api/transfers';
 
 import { getFilePath, getIncomingDirectory, listDirectory } from './paths';
@@ -36,6 +37,31 @@ test('a file of exactly 20 MB comes back byte for byte', async () => {
   const content = randomBytes(20 * MEGABYTE);
   await uploadFile(content);
   expect(content.equals(Buffer.from(await (await downloadFile()).arrayBuffer()))).toBe(true);
+});
+
+describe('when the disk fills during an upload', () => {
+  beforeEach(() => {
+    jest.spyOn(fs, 'writeFile').mockImplementation(async (_path, chunks) => {
+      await chunks.next();
+      await chunks.return();
+      throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('the reply gives the cause', async () => {
+    const response = await uploadFile('content');
+    expect([response.status, (await response.json()).error]).toEqual([507, 'storage_full']);
+  });
+
+  test('the rest of the request is read, so the client is not left sending', async () => {
+    const [[request]] = await Promise.all([
+      once(server.app.server, 'request'),
+      uploadFile(Buffer.alloc(MEGABYTE)),
+    ]);
+    await waitUntil(async () => request.closed);
+    expect(request.complete).toBe(true);
+  });
 });
 
 test('concurrent repeats of an upload leave one file', async () => {

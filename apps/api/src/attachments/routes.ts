@@ -53,6 +53,11 @@ async function* readUpload(request: FastifyRequest): AsyncGenerator<Uint8Array> 
   if (isTruncated) throw createTooLargeError(requestBytes);
 }
 
+/** A browser reads no reply until it has sent the whole body, so an unread body would stall it. */
+async function discardRequestBody(request: FastifyRequest): Promise<void> {
+  request.raw.unpipe().resume();
+}
+
 export const attachmentRoutes: FastifyPluginAsyncZod<Services> = async (app, services) => {
   await app.register(fastifyMultipart, {
     limits: { fileSize: LIMITS.fileSizeBytes, files: 1, fields: 0 },
@@ -67,6 +72,7 @@ export const attachmentRoutes: FastifyPluginAsyncZod<Services> = async (app, ser
     '/attachments',
     {
       decompress: false,
+      onError: discardRequestBody,
       schema: {
         summary: "Upload an attachment's file",
         description: `The body is multipart/form-data with one part, "${UPLOAD_FIELD_NAME}".`,
