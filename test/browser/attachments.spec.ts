@@ -4,6 +4,7 @@ import { createEmailAddress } from '@test/api';
 
 import { expect, expectNoAccessibilityViolations, getTaskCard, openApp, test } from './support';
 import { signInThroughPopup } from './support/account';
+import { takePhoto } from './support/camera';
 import { chooseFiles, createRotatedPhoto, EXIF_MARKER, readDownload } from './support/files';
 
 const TASK = {
@@ -75,7 +76,7 @@ test('a photo from the camera opens in a viewer that zooms', async ({ page, cont
   await getButton(page, 'Use camera').click();
   await expect(getButton(page, 'Take photo')).toBeEnabled();
   await expectNoAccessibilityViolations(page);
-  await getButton(page, 'Take photo').click();
+  await takePhoto(page);
 
   const image = await viewImage(page, 'Photo');
   await getButton(page, 'Zoom in').click();
