@@ -2,7 +2,7 @@ FROM node:20-slim AS build
 WORKDIR /app
 COPY . .
 RUN npm ci
-RUN CI=1 EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 npm run build
+RUN npm run build
 
 FROM node:20-slim
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 FILES_DIR=/data/files

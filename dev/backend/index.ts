@@ -17,7 +17,7 @@ export * from './faults';
 
 const SERVER_URL = 'https://fernday.test';
 
-export type MemoryBackend = Backend &
+type MemoryBackend = Backend &
   FaultControls &
   Maintenance &
   Pick<MemoryAccountBackend, 'authorizeDevice'> & {

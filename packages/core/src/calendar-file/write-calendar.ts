@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
 import ICAL from 'ical.js';
 
 import { DEFAULT_DURATION_MIN } from '../constants';
