@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@fernday/core/dates';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
@@ -18,7 +19,7 @@ const BAR_FILL = 0.62;
 
 export function DailyChartPanel({ dailyCounts }: { dailyCounts: DailyCount[] }): ReactNode {
   const { colors } = useTheme();
-  const isWeek = dailyCounts.length <= 7;
+  const isWeek = dailyCounts.length <= DAYS_PER_WEEK;
   const busiestDay = dailyCounts.reduce((busiest, day) =>
     day.count >= busiest.count ? day : busiest,
   );

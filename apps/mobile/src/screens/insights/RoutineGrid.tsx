@@ -1,4 +1,10 @@
-import { addDays, type CalendarDate, countDaysBetween, getStartOfWeek } from '@fernday/core/dates';
+import {
+  addDays,
+  type CalendarDate,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getStartOfWeek,
+} from '@fernday/core/dates';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,7 +25,7 @@ const DOT_SIZE = 8;
 export function RoutineGrid({ completionDates, today }: Props): ReactNode {
   const { colors } = useTheme();
   const weekStart = useSettings((settings) => settings.weekStart);
-  const start = addDays(getStartOfWeek(today, weekStart), -7 * (WEEK_COUNT - 1));
+  const start = addDays(getStartOfWeek(today, weekStart), -DAYS_PER_WEEK * (WEEK_COUNT - 1));
   const allIndexes = range(countDaysBetween(start, today) + 1);
   const doneIndexes = completionDates
     .filter((date) => date >= start && date <= today)
@@ -32,7 +38,7 @@ export function RoutineGrid({ completionDates, today }: Props): ReactNode {
       role="img"
       aria-label={`Done on ${formatCount(doneIndexes.length, 'day')} in the last ${WEEK_COUNT} weeks`}
     >
-      <Svg width={WEEK_COUNT * CELL_SIZE} height={7 * CELL_SIZE}>
+      <Svg width={WEEK_COUNT * CELL_SIZE} height={DAYS_PER_WEEK * CELL_SIZE}>
         <Path d={drawDots(allIndexes)} stroke={colors.line} {...dotProps} />
         <Path d={drawDots(doneIndexes)} stroke={colors.accent} {...dotProps} />
       </Svg>
@@ -48,7 +54,7 @@ function drawDots(dayIndexes: number[]): string {
   return dayIndexes
     .map(
       (index) =>
-        `M${(Math.floor(index / 7) + 0.5) * CELL_SIZE} ${((index % 7) + 0.5) * CELL_SIZE}h0.01`,
+        `M${(Math.floor(index / DAYS_PER_WEEK) + 0.5) * CELL_SIZE} ${((index % DAYS_PER_WEEK) + 0.5) * CELL_SIZE}h0.01`,
     )
     .join('');
 }

@@ -42,7 +42,7 @@ export function ListView({ list }: { list: ListDefinition }): ReactNode {
     if (sectionKey === list.manualSection?.key) {
       return <ReorderableRow task={task} index={index} order={order} selection={selection} />;
     }
-    const impliedDate = list.isGroupedByDueDate ? (task.dueDate ?? undefined) : undefined;
+    const impliedDate = (list.headingDateField && task[list.headingDateField]) ?? undefined;
     return <SelectableTaskCard task={task} impliedDate={impliedDate} selection={selection} />;
   }
 

@@ -24,8 +24,8 @@ type ListContent = {
   /** The section that the user can reorder. It is the first of `sections`, and has no heading. */
   manualSection?: TaskSection;
   getHeading?: (entry: TaskEntry) => string | undefined;
-  /** True when the headings are due dates, which the cards then omit. */
-  isGroupedByDueDate?: boolean;
+  /** The date that the headings show. A card omits a due date that equals it. */
+  headingDateField?: 'dueDate' | 'completedOn';
   /** Absent when tasks cannot be added to the list. */
   quickAddDefaults?: QuickAddDefaults;
   emptyState: { title: string; message: string };
@@ -61,7 +61,7 @@ function getBuiltInContent(id: BuiltInList['id'], today: CalendarDate): ListCont
       return {
         sections: [getUpcomingSection(today)],
         getHeading: ({ task }) => formatDay(task.dueDate),
-        isGroupedByDueDate: true,
+        headingDateField: 'dueDate',
         quickAddDefaults: { dueDate: addDays(today, 1) },
         emptyState: {
           title: 'Nothing coming up',
@@ -82,6 +82,7 @@ function getBuiltInContent(id: BuiltInList['id'], today: CalendarDate): ListCont
       return {
         sections: [COMPLETED_SECTION],
         getHeading: ({ task }) => formatDay(task.completedOn),
+        headingDateField: 'completedOn',
         emptyState: {
           title: 'Nothing completed yet',
           message: 'Tick a task and it is kept here, under the day you did it.',
