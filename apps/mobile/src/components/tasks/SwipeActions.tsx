@@ -1,9 +1,8 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-  SwipeDirection,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import type { MenuItem } from '@/components/ui/Menu';
@@ -20,8 +19,12 @@ export type SwipeActionsProps = {
   children: ReactNode;
 };
 
+type Side = 'leading' | 'trailing';
+
+const ACTIVATION_DISTANCE = 10;
 const TRIGGER_DISTANCE = 72;
 
+/** Gesture-handler's Swipeable costs several times as much per row, which a list of cards shows. */
 export function SwipeActions({
   leadingAction,
   trailingAction,
@@ -29,45 +32,62 @@ export function SwipeActions({
   children,
 }: SwipeActionsProps): ReactNode {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const offset = useSharedValue(0);
+  const [revealedSide, setRevealedSide] = useState<Side | null>(null);
+  const actionsBySide = { leading: leadingAction, trailing: trailingAction };
+  const revealedAction = revealedSide && actionsBySide[revealedSide];
+  const maxOffset = leadingAction ? Number.MAX_SAFE_INTEGER : 0;
 
-  function runAction(direction: SwipeDirection): void {
-    // The list recycles this row for another task, so it must not stay open.
-    swipeableRef.current?.reset();
+  function runAction(side: Side): void {
     playHapticFeedback();
-    (direction === SwipeDirection.RIGHT ? leadingAction : trailingAction)?.onPress();
+    actionsBySide[side]?.onPress();
   }
 
-  return (
-    <Swipeable
-      ref={swipeableRef}
-      leftThreshold={TRIGGER_DISTANCE}
-      rightThreshold={TRIGGER_DISTANCE}
-      containerStyle={styles.container}
-      onSwipeableOpenStartDrag={onSwipeStart}
-      onSwipeableWillOpen={runAction}
-      renderLeftActions={
-        leadingAction &&
-        (() => (
-          <View style={[styles.action, styles.leading]}>
-            <Icon name={leadingAction.icon} color="onAccent" />
-          </View>
-        ))
+  const gesture = Gesture.Pan()
+    .withTestId('swipe')
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(onSwipeStart))
+    .onUpdate(({ translationX }) => {
+      const nextOffset = Math.min(translationX, maxOffset);
+      if (Math.sign(nextOffset) !== Math.sign(offset.get())) {
+        scheduleOnRN(setRevealedSide, nextOffset > 0 ? 'leading' : 'trailing');
       }
-      renderRightActions={() => (
-        <View style={[styles.action, styles.trailing]}>
-          <Icon name={trailingAction.icon} color="card" />
-        </View>
-      )}
-    >
-      {children}
-    </Swipeable>
+      offset.set(nextOffset);
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted && Math.abs(offset.get()) >= TRIGGER_DISTANCE) {
+        scheduleOnRN(runAction, translationX > 0 ? 'leading' : 'trailing');
+      }
+      offset.set(
+        withTiming(0, undefined, (isFinished) => {
+          if (isFinished) scheduleOnRN(setRevealedSide, null);
+        }),
+      );
+    });
+  const cardStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View>
+        {revealedAction && (
+          <View style={[styles.action, styles[revealedSide]]}>
+            <Icon name={revealedAction.icon} color="card" />
+          </View>
+        )}
+        <Animated.View style={cardStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { borderRadius: radius.md },
-  action: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
+  action: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radius.md,
+  },
   leading: { alignItems: 'flex-start', backgroundColor: colors.accent },
   trailing: { alignItems: 'flex-end', backgroundColor: colors.danger },
 }));

@@ -44,10 +44,14 @@ export const TaskCard = memo(function TaskCard({
   const menuItems = compact([postpone, move, ...(getExtraMenuItems?.(task) ?? []), remove]);
 
   // In a browser, a swipe with the mouse ends in a click on the control where it started.
-  const hasSwipedRef = useRef(false);
+  // Phones send no pointer events, so there the state stays `idle`.
+  const pointerStateRef = useRef<'idle' | 'down' | 'swiped'>('idle');
   function runUnlessSwiped(action: () => void): void {
-    if (!hasSwipedRef.current) action();
-    hasSwipedRef.current = false;
+    if (pointerStateRef.current !== 'swiped') action();
+    pointerStateRef.current = 'idle';
+  }
+  function handleSwipeStart(): void {
+    if (pointerStateRef.current === 'down') pointerStateRef.current = 'swiped';
   }
 
   const card = (
@@ -55,7 +59,7 @@ export const TaskCard = memo(function TaskCard({
       task={task}
       isDone={isDone}
       impliedDate={impliedDate}
-      onPointerDown={() => (hasSwipedRef.current = false)}
+      onPointerDown={() => (pointerStateRef.current = 'down')}
       leading={
         <Checkbox
           label={task.title}
@@ -81,11 +85,7 @@ export const TaskCard = memo(function TaskCard({
   );
 
   return (
-    <SwipeActions
-      leadingAction={postpone}
-      trailingAction={remove}
-      onSwipeStart={() => (hasSwipedRef.current = true)}
-    >
+    <SwipeActions leadingAction={postpone} trailingAction={remove} onSwipeStart={handleSwipeStart}>
       {card}
     </SwipeActions>
   );

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { reopenTasks } from '@/lib/tasks/complete-tasks';
 import { getTask } from '@/lib/tasks/queries';
@@ -91,4 +92,34 @@ test('a task that is reopened before the list reloads shows as unticked', async 
   await act(() => database.write((transaction) => reopenTasks(transaction, [id])));
 
   expect(await screen.findByRole('checkbox', { checked: false })).toBeOnTheScreen();
+});
+
+function swipeTask(translationX) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('swipe'), [
+      { translationX: 0 },
+      { translationX },
+      { translationX },
+    ]),
+  );
+}
+
+test.each([
+  [140, 'Task moved to Tomorrow'],
+  [-140, 'Task deleted'],
+])('a swipe of %i shows "%s"', async (translationX, message) => {
+  await renderToday();
+
+  swipeTask(translationX);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('a tick works after a swipe that was too short to act', async () => {
+  await renderToday();
+  swipeTask(-40);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Buy milk' }));
+
+  expect(await screen.findByText('1/1')).toBeOnTheScreen();
 });
