@@ -1,6 +1,7 @@
 import {
   changesQuerySchema,
   changesResponseSchema,
+  SYNC_ENCODING_HEADER,
   SYNC_LIMITS,
   SYNC_PROTOCOL_VERSION,
   syncOpSchema,
@@ -51,6 +52,9 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
   });
 
   app.cleanup.onPurge(() => purgeExpiredRecords(services));
+  app.addHook('onRequest', async ({ headers }) => {
+    if (headers[SYNC_ENCODING_HEADER] === 'gzip') headers['content-encoding'] = 'gzip';
+  });
   app.addHook('preClose', async () => longPolls.close());
   app.addHook('onClose', async () => {
     await publisher.flushChanges();

@@ -4,6 +4,9 @@ import { idSchema, timestampSchema } from '../records';
 
 export const SYNC_PROTOCOL_VERSION = 1;
 
+/** Replaces `Content-Encoding`, which React Native on Android removes from a binary request. */
+export const SYNC_ENCODING_HEADER = 'x-content-encoding';
+
 export const SYNC_LIMITS = {
   opsPerRequest: 5000,
   /** Measured after decompression. */

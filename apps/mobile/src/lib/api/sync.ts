@@ -1,5 +1,6 @@
 import {
   changesResponseSchema,
+  SYNC_ENCODING_HEADER,
   SYNC_LIMITS,
   type SyncOp,
   type SyncRecord,
@@ -61,7 +62,7 @@ export function createSyncBackend({ sendRequest }: HttpClient): SyncBackend {
   return {
     prepareOps: compressOps,
     exchangeChanges(credentials, request) {
-      const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+      const headers = { 'Content-Type': 'application/json', [SYNC_ENCODING_HEADER]: 'gzip' };
       const data = compressRequest(request);
       return sendRequest(
         { method: 'POST', url: '/sync', headers, data, credentials, timeout: SYNC_TIMEOUT_MS },
