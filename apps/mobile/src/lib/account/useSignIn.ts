@@ -4,6 +4,7 @@ import { makeRedirectUri, useAuthRequest } from 'expo-auth-session';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { showToast } from '@/lib/feedback/toast';
+import { runWithSystemScreen } from '@/lib/platform/system-screen';
 import { useServices } from '@/lib/services/services';
 
 import { completeSignIn, pendingSignIn } from './sign-in';
@@ -37,7 +38,7 @@ export function useSignIn(): SignInAction {
     const pending = { state: request.state, codeVerifier: request.codeVerifier, redirectUri };
     const [, result] = await Promise.all([
       database.write((transaction) => pendingSignIn.write(transaction, pending)),
-      promptAsync(),
+      runWithSystemScreen(promptAsync),
     ]);
     if ('params' in result) completion.mutate({ services, params: result.params });
     if (result.type === 'locked') showToast({ message: 'The sign-in page is already open.' });

@@ -3,6 +3,7 @@ import { Camera } from 'expo-camera';
 
 import { showDialog } from '@/lib/feedback/dialog';
 import { openAppSettings } from '@/lib/platform/app-settings';
+import { runWithSystemScreen } from '@/lib/platform/system-screen';
 
 const PERMISSIONS = {
   camera: { requestAccess: Camera.requestCameraPermissionsAsync, purpose: 'take a photo' },
@@ -12,7 +13,7 @@ const PERMISSIONS = {
 /** Resolves with true when access is granted. Otherwise it explains how to grant it. */
 export async function requestPermission(name: keyof typeof PERMISSIONS): Promise<boolean> {
   const { requestAccess, purpose } = PERMISSIONS[name];
-  if ((await requestAccess()).granted) return true;
+  if ((await runWithSystemScreen(requestAccess)).granted) return true;
 
   const location = openAppSettings ? 'Settings' : 'your browser’s settings for this site';
   const choice = await showDialog({

@@ -59,10 +59,13 @@ export function useVoiceRecorder(onRecorded: (source: FileSource) => void): Voic
     try {
       // Stopping resets the duration.
       const recordedSec = Math.round(recorder.getStatus().durationMillis / 1000);
+      // A phone knows the URI in advance, and releases an unmounted recorder before it has stopped.
+      const preparedUri = recorder.uri;
       await recorder.stop();
-      if (!recorder.uri) throw new Error('recorder.uri is null after stop().');
+      const uri = preparedUri ?? recorder.uri;
+      if (!uri) throw new Error('recorder.uri is null after stop().');
       const durationSec = clamp(recordedSec, 1, LIMITS.voiceDurationSec);
-      onRecorded({ kind: 'voice', uri: recorder.uri, name: null, durationSec });
+      onRecorded({ kind: 'voice', uri, name: null, durationSec });
       await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     } catch {
       showToast({ message: 'The recording could not be finished.', isError: true });
