@@ -55,8 +55,11 @@ async function completePastOccurrences(
     const today: CalendarDate = addDays(occurrence.dueDate, delayDays);
     if (today >= transaction.today) return;
 
-    const now = toTimestamp({ date: today, time: dueTime ?? DEFAULT_COMPLETION_TIME }, timeZone);
-    const [completed] = await completeTasks({ ...transaction, now, today }, [occurrence.id]);
+    const timeOfDay = dueTime ?? DEFAULT_COMPLETION_TIME;
+    const now = toTimestamp({ date: today, time: timeOfDay }, timeZone);
+    const [completed] = await completeTasks({ ...transaction, now, today, timeOfDay }, [
+      occurrence.id,
+    ]);
     occurrence = completed?.successor ?? null;
   }
 }
