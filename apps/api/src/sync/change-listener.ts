@@ -1,8 +1,8 @@
+import { SECOND_MS } from '@fernday/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { Client } from 'pg';
 
 import type { Database } from '../database/connection';
-import { SECOND_MS } from '../durations';
 import { CHANGES_CHANNEL } from './change-publisher';
 
 const RECONNECT_DELAY_MS = SECOND_MS;

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@fernday/core';
+
 import {
   createDeleteOp,
   createEditOp,
@@ -7,8 +9,6 @@ import {
   signIn,
   startTestServer,
 } from '@test/api';
-
-import { DAY_MS } from '../durations';
 
 const ownerOp = createTaskOp({ title: 'Private' });
 

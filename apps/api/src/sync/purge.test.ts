@@ -1,4 +1,4 @@
-import { SYNC_LIMITS } from '@fernday/core';
+import { DAY_MS, SYNC_LIMITS } from '@fernday/core';
 
 import {
   createDeleteOp,
@@ -10,7 +10,6 @@ import {
   startTestServer,
 } from '@test/api';
 
-import { DAY_MS } from '../durations';
 import { purgeExpiredRecords } from './purge';
 import { createSyncStore } from './store';
 

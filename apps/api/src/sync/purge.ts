@@ -1,10 +1,9 @@
-import { type Entity, TOMBSTONE_RETENTION_DAYS } from '@fernday/core';
+import { DAY_MS, type Entity, TOMBSTONE_RETENTION_DAYS } from '@fernday/core';
 import { and, eq, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import { lockAccount } from '../accounts/lock';
 import { accounts } from '../accounts/tables';
-import type { Transaction } from '../database/connection';
-import { DAY_MS } from '../durations';
+import { runTransaction, type Transaction } from '../database/connection';
 import type { Services } from '../services';
 import { records } from './tables';
 
@@ -68,6 +67,6 @@ export async function purgeExpiredRecords({ database, clock }: Services): Promis
     .from(records)
     .where(isExpired);
   for (const { id } of affectedAccounts) {
-    await database.transaction((transaction) => purgeAccount(transaction, id, isExpired));
+    await runTransaction(database, (transaction) => purgeAccount(transaction, id, isExpired));
   }
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
-import { SYNC_LIMITS } from '@fernday/core';
+import { DAY_MS, SYNC_LIMITS } from '@fernday/core';
 import { eq } from 'drizzle-orm';
 
 import {
@@ -17,7 +17,6 @@ import {
 
 import { invalidateClientState } from '../accounts/service';
 import { accounts } from '../accounts/tables';
-import { DAY_MS } from '../durations';
 import { MAX_ACCOUNT_RECORD_BYTES } from './merge';
 
 let server, session, phone, tablet;

@@ -11,7 +11,7 @@ import { formatRecordKey, type Version } from './versions';
 /** An attempt fails only when another write to the same account succeeded during it. */
 const MAX_ATTEMPTS = 50;
 
-export type SyncContext = { store: SyncStore; publisher: ChangePublisher; clock: Clock };
+type SyncContext = { store: SyncStore; publisher: ChangePublisher; clock: Clock };
 
 type SyncInput = {
   accountId: string;
