@@ -92,6 +92,7 @@ test('a date preset sets the chip and returns to the field', async ({ page }) =>
 
   await getButton(page, 'Date').click();
   await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await expectNoAccessibilityViolations(page);
   await getButton(page, 'Set date').click();
   await expect(getField(page)).toBeFocused();
   await page.keyboard.press('Enter');

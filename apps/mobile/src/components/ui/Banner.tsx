@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
-import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/ThemeProvider';
+import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { Card } from './Card';
@@ -28,10 +29,11 @@ export function Banner({
   onDismiss,
 }: Props): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useTheme().fontScale >= LARGE_TEXT_SCALE;
   return (
-    <Card style={[styles.banner, styles[tone]]}>
-      <Icon name={icon} color={tone} />
-      <View style={styles.body}>
+    <Card style={[styles.banner, isTextLarge && styles.stacked, styles[tone]]}>
+      {!isTextLarge && <Icon name={icon} color={tone} />}
+      <View style={!isTextLarge && styles.body}>
         <Text variant="bodyStrong">{title}</Text>
         {message !== undefined && (
           <Text variant="detail" color="quiet">
@@ -47,7 +49,7 @@ export function Banner({
           color="quiet"
           label={`Dismiss: ${title}`}
           onPress={onDismiss}
-          style={styles.dismiss}
+          style={[styles.dismiss, isTextLarge && styles.stackedDismiss]}
         />
       )}
     </Card>
@@ -56,6 +58,9 @@ export function Banner({
 
 const useStyles = createStyles(({ colors }) => ({
   banner: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  // Gives large text the whole width, with the Dismiss button above it.
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  stackedDismiss: { alignSelf: 'flex-end' },
   accent: { backgroundColor: colors.panel },
   warning: { backgroundColor: colors.warningTint },
   danger: { backgroundColor: colors.dangerTint },
