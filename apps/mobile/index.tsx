@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { deviceAuthenticator } from '@/lib/app-lock/device-authenticator';
 import { registerBackgroundTasks } from '@/lib/background/register-background-tasks';
 import { startCrashReporting } from '@/lib/crash-reports/start-crash-reporting';
+import { registerForegroundHandler } from '@/lib/platform/notifications/register-foreground-handler';
 import { createServices } from '@/lib/services/create-services';
 import { Root } from '@/Root';
 import { registerHomeScreen } from '@/widgets/home-screen';
@@ -15,5 +16,9 @@ const services = registerHomeScreen({
   authenticator: deviceAuthenticator,
 });
 
+registerForegroundHandler();
 registerBackgroundTasks(services).catch(services.crashReporter?.reportError);
-registerRootComponent(() => <Root services={services} />);
+
+// Metro evaluates a module on first use, and `Root`'s must hold the splash screen before any render.
+const rootElement = <Root services={services} />;
+registerRootComponent(() => rootElement);

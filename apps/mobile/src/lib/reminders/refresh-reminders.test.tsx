@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { registerForegroundHandler } from '@/lib/platform/notifications/register-foreground-handler';
 import { updateSettings } from '@/lib/settings/settings';
 import { completeTasks } from '@/lib/tasks/complete-tasks';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
@@ -98,6 +99,7 @@ describe('the system configuration', () => {
   });
 
   test('presents a notification with sound while the app is open', async () => {
+    registerForegroundHandler();
     const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
     expect(await handleNotification()).toMatchObject({
       shouldShowBanner: true,

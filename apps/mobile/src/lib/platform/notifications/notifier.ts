@@ -9,16 +9,6 @@ import { getChannelId, getToneFileName } from './tones';
 /** iOS rejects, and Android silently drops, a date that has passed by the time of the native call. */
 const MIN_LEAD_TIME_MS = 2000;
 
-// Without a handler, a notification that fires while the app is open is discarded.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
-
 function toNativeRequest(request: NotificationRequest): Notifications.NotificationRequestInput {
   const { id, timestamp, title, body, sound, category, payload } = request;
   return {
