@@ -1,4 +1,4 @@
-export type ParsersModule = typeof import('./parsers');
+type ParsersModule = typeof import('./parsers');
 
 export function loadParsers(): Promise<ParsersModule> {
   return import('./parsers');

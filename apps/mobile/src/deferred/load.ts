@@ -2,7 +2,7 @@ import { type ComponentType, createElement, type ReactNode } from 'react';
 
 import { memoizeAsync } from '@/lib/services/memoize-async';
 
-export type DeferredModule = typeof import('./index');
+type DeferredModule = typeof import('./index');
 
 let loadedModule: DeferredModule | undefined;
 

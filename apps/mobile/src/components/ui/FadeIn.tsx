@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { Animated, Easing, type ViewProps } from 'react-native';
 
 import { ENTER_DURATION_MS, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
@@ -14,7 +14,7 @@ export function FadeIn({ style, ...props }: ViewProps): ReactNode {
       toValue: 1,
       duration: ENTER_DURATION_MS,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
+      useNativeDriver: true,
     });
     animation.start();
     return () => animation.stop();

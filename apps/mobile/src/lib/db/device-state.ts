@@ -4,7 +4,7 @@ import type { Orm } from './orm';
 import { deviceState } from './schema';
 import type { Transaction } from './transaction';
 
-export type DeviceValue<T> = {
+type DeviceValue<T> = {
   read(orm: Orm): Promise<T>;
   write(transaction: Transaction, value: T): Promise<void>;
 };

@@ -1,8 +1,10 @@
 import { MINUTES_PER_HOUR } from '@fernday/core/dates';
 
+const countFormatter = new Intl.NumberFormat('en-US');
+
 /** Returns "1 task" or "1,200 tasks". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${countFormatter.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns "45 min", "2 h" or "1 h 30 min". */

@@ -7,6 +7,8 @@ export type PageCursor = { sectionIndex: number; offset: number };
 export type TaskPage = { entries: TaskEntry[]; nextCursor: PageCursor | null };
 
 export const FIRST_PAGE: PageCursor = { sectionIndex: 0, offset: 0 };
+/** About three screens, so that a list opens quickly. */
+const FIRST_PAGE_SIZE = 40;
 const PAGE_SIZE = 100;
 
 /** Reads one page of the list that `sections` form when concatenated. */
@@ -15,12 +17,14 @@ export async function getTaskPage(
   sections: readonly TaskSection[],
   cursor: PageCursor = FIRST_PAGE,
 ): Promise<TaskPage> {
+  const isFirstPage = cursor.sectionIndex === 0 && cursor.offset === 0;
+  const pageSize = isFirstPage ? FIRST_PAGE_SIZE : PAGE_SIZE;
   const entries: TaskEntry[] = [];
   for (const [sectionIndex, section] of sections.entries()) {
     if (sectionIndex < cursor.sectionIndex) continue;
 
     const offset = sectionIndex === cursor.sectionIndex ? cursor.offset : 0;
-    const limit = PAGE_SIZE - entries.length;
+    const limit = pageSize - entries.length;
     const summaries = await listTaskSummaries(orm, section, { limit, offset });
     entries.push(...summaries.map((task) => ({ sectionKey: section.key, task })));
     if (summaries.length === limit) {

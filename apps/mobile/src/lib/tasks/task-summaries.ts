@@ -38,7 +38,7 @@ export type TaskSummary = Pick<Task, (typeof TASK_FIELDS)[number]> & {
 /** One section of a list: which tasks it holds, and in which order. */
 export type TaskSection = { key: string; where: SQL | undefined; orderBy: SQL[] };
 
-export type TaskRange = { limit: number; offset?: number };
+type TaskRange = { limit: number; offset?: number };
 
 /** The tables that a `TaskSummary` depends on. */
 export const TASK_SUMMARY_TABLES: TableName[] = [

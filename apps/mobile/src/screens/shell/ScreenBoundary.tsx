@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -15,12 +15,15 @@ export function renderScreenLayout({ children }: Props): ReactElement {
 
 function ScreenBoundary({ children }: Props): ReactNode {
   const isFocused = useIsFocused();
+  // Hiding a screen renders it again, which waits until the next screen has painted.
+  const wasFocused = useDeferredValue(isFocused);
+  const isVisible = isFocused || wasFocused;
   // The first screen replaces the splash or launch screen, where a fade would look like a blink.
   const [isFirstScreen] = useState(() => useMountedRouter.getState().router === null);
   const Container = isFirstScreen ? View : FadeIn;
   return (
-    <ScreenVisibilityContext value={isFocused}>
-      <Container style={[styles.screen, !isFocused && styles.covered]}>{children}</Container>
+    <ScreenVisibilityContext value={isVisible}>
+      <Container style={[styles.screen, !isVisible && styles.covered]}>{children}</Container>
     </ScreenVisibilityContext>
   );
 }
