@@ -8,8 +8,8 @@ import {
   startTestServer,
 } from '@test/api';
 
-import { sessions } from '../accounts/tables';
 import { authorizationCodes } from './tables';
+import { sessions } from '../accounts/tables';
 
 let server;
 beforeAll(async () => {

@@ -2,8 +2,8 @@ import { SECOND_MS } from '@fernday/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { Client } from 'pg';
 
-import type { Database } from '../database/connection';
 import { CHANGES_CHANNEL } from './change-publisher';
+import type { Database } from '../database/connection';
 
 const RECONNECT_DELAY_MS = SECOND_MS;
 

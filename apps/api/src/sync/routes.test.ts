@@ -15,9 +15,9 @@ import {
   startTestServer,
 } from '@test/api';
 
+import { MAX_ACCOUNT_RECORD_BYTES } from './merge';
 import { invalidateClientState } from '../accounts/service';
 import { accounts } from '../accounts/tables';
-import { MAX_ACCOUNT_RECORD_BYTES } from './merge';
 
 let server, session, phone, tablet;
 beforeAll(async () => {
