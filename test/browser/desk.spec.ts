@@ -51,8 +51,8 @@ test('back and forward move between the visited screens', async ({ page }) => {
 test('the sidebar keeps a bounded number of screens mounted', async ({ page }) => {
   await openApp(page);
 
-  for (const name of Array(4).fill(['Inbox', 'Upcoming']).flat()) {
-    await page.getByRole('navigation').getByRole('button', { name }).click();
+  for (const name of Array(4).fill(['Inbox', 'Insights']).flat()) {
+    await page.getByRole('navigation').getByLabel(name).click();
     await getPageHeading(page, name).waitFor();
   }
 

@@ -1,6 +1,5 @@
 import type { Category } from '@fernday/core/records';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { toIconName } from '@/components/ui/Icon';
@@ -33,9 +32,9 @@ export function StarterCategories({ categories }: { categories: readonly Categor
   );
 
   return (
-    <View>
+    <>
       <Text variant="detail" color="quiet">
-        Tap a starter, or make your own.
+        Pick a starter, or make your own.
       </Text>
       <ChipGroup>
         {unusedStarters.map((starter) => (
@@ -49,6 +48,6 @@ export function StarterCategories({ categories }: { categories: readonly Categor
           />
         ))}
       </ChipGroup>
-    </View>
+    </>
   );
 }

@@ -5,8 +5,8 @@ import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 import { runPendingRouterAction, useMountedRouter } from '@/lib/navigation/mounted-router';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { renderLimitedScreenLayout } from './ScreenMountLimit';
 import { Sidebar } from './Sidebar';
-import { renderStackScreenLayout } from './StackScreenLayout';
 import { WideLayout } from './WideLayout';
 
 export function RootNavigator({ pane }: { pane: ReactNode }): ReactNode {
@@ -35,7 +35,7 @@ export function RootNavigator({ pane }: { pane: ReactNode }): ReactNode {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <WideLayout sidebar={<Sidebar />} pane={pane}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderStackScreenLayout} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderLimitedScreenLayout} />
       </WideLayout>
     </NavigationThemeProvider>
   );

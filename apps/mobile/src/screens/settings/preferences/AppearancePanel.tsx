@@ -15,8 +15,9 @@ import { useSettings } from '@/lib/settings/settings';
 import { createStyles } from '@/theme/create-styles';
 import { getColors } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { radius, spacing } from '@/theme/tokens';
 
+const SWATCH_SIZE = 40;
 const THEME_OPTIONS = THEME_MODES.map((mode) => ({ value: mode, label: capitalize(mode) }));
 
 export function AppearancePanel(): ReactNode {
@@ -69,15 +70,15 @@ const useStyles = createStyles(({ fontScale }) => ({
   swatches: { flexDirection: 'row', flexWrap: 'wrap' },
   swatch: {
     flexGrow: 1,
-    flexBasis: MIN_TARGET_SIZE * fontScale,
+    flexBasis: SWATCH_SIZE * fontScale,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
   circle: {
-    width: 40,
-    height: 40,
+    width: SWATCH_SIZE,
+    height: SWATCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

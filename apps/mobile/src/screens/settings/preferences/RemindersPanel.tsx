@@ -38,7 +38,7 @@ export function RemindersPanel(): ReactNode {
         <DateTimeRow
           mode="time"
           icon="today-outline"
-          label="All-day tasks ring at"
+          label="All-day tasks"
           value={allDayReminderTime}
           onChange={(time) => saveSettings({ allDayReminderTime: time })}
         />
