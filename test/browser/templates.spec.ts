@@ -69,6 +69,7 @@ test('the browser’s Back button asks before it drops edits to a template', asy
 
   await page.goBack();
   await getButton(page, 'Keep editing').click();
+  await expect(getTextField(page, 'Template name')).toHaveValue('Leg day');
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'Use Leg day')).toBeVisible();

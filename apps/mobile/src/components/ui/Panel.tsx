@@ -15,7 +15,14 @@ export function Panel({ title, action, children }: Props): ReactNode {
   return (
     <Card surface="panel" style={styles.panel}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="heading" color="accent" style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          color="accent"
+          maxScale={LARGE_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action && <View style={styles.action}>{action}</View>}

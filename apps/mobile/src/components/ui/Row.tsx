@@ -64,7 +64,8 @@ export function Row(props: RowProps): ReactNode {
           </Text>
         )}
       </View>
-      {hasChevron ? <Icon name="chevron-forward" size={16} color="quiet" /> : indicator}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="quiet" />}
+      {indicator && <View style={styles.indicator}>{indicator}</View>}
     </>
   );
 
@@ -105,7 +106,6 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
@@ -122,6 +122,7 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     columnGap: spacing.md,
   },
   labels: { flexGrow: 1, flexShrink: 1 },
+  indicator: { marginLeft: 'auto' },
   value: { flexShrink: 1 },
   control: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
 }));

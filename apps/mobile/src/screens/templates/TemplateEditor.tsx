@@ -36,6 +36,9 @@ import { TemplateFieldRows } from './TemplateFieldRows';
 // The editor renders on each keystroke, and a template can have hundreds of items.
 const MemoizedItemRows = memo(ItemRows);
 
+/** The unsaved values of an editor that is being reopened, by the id in its route. */
+const valuesToRestore = new Map<string, TemplateFormValues>();
+
 /** Creates a template when `template` is undefined. */
 export function TemplateEditor({ template }: { template: Template | undefined }): ReactNode {
   const { runCommand } = useCommandRunner();
@@ -58,13 +61,13 @@ export function TemplateEditor({ template }: { template: Template | undefined })
     validate: validateTemplateForm,
     onSubmit: saveTemplate,
   });
-  const { values, errors, setFieldValue } = formik;
+  const { values, errors, setFieldValue, setValues } = formik;
   const changeItems = useCallback(
     (items: TemplateFormItem[]) => void setFieldValue('items', items),
     [setFieldValue],
   );
   const changeValues = (patch: Partial<TemplateFormValues>): void =>
-    void formik.setValues({ ...values, ...patch });
+    void setValues({ ...values, ...patch });
   // A new template starts with a blank name, which is an error only once the user tries to save.
   const isNameErrorVisible = formik.submitCount > 0 || values.name !== initialValues.name;
 
@@ -73,8 +76,20 @@ export function TemplateEditor({ template }: { template: Template | undefined })
     void formik.submitForm();
   }
 
+  const routeId = template?.id ?? 'new';
+  function reopenEditor(): void {
+    valuesToRestore.set(routeId, values);
+    router.navigate(`/template/${routeId}`);
+  }
+
+  useEffect(() => {
+    const restoredValues = valuesToRestore.get(routeId);
+    valuesToRestore.delete(routeId);
+    if (restoredValues) void setValues(restoredValues);
+  }, [routeId, setValues]);
+
   // The screen is left from an effect, so that the confirmation is switched off first.
-  useDiscardConfirmation(formik.dirty && !isFinished);
+  useDiscardConfirmation(formik.dirty && !isFinished, reopenEditor);
   useEffect(() => {
     if (isFinished) router.dismissTo('/templates');
   }, [isFinished]);
