@@ -34,6 +34,8 @@ test('a new category gets the tasks that are added from its list', async ({ page
   await getTextField(page, 'Name').fill('Garden');
   await getRadio(page, 'Leaf').click();
   await expectNoAccessibilityViolations(page);
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Garden').click();
