@@ -204,3 +204,11 @@ describe('properties', () => {
     fc.assert(property, PARAMETERS);
   });
 });
+
+test.each(['every day', 'each week', 'every other day'])('a bare time follows "%s"', (repeat) => {
+  const options = { now: new Date(2027, 0, 7, 10), locale: 'en-US', weekStart: 1 };
+  expect(parseQuickAdd(`Pills ${repeat} 8:00`, options)).toMatchObject({
+    title: 'Pills',
+    dueTime: '08:00',
+  });
+});

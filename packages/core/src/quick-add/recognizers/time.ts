@@ -25,6 +25,8 @@ const FRACTION_OFFSETS_MIN: Record<string, number> = {
 };
 const TIME_LEAD = `(?:is )?(?:due |starting )?at(?: about| around)?|@|around|for|${DEADLINE_LEAD}`;
 const DAY_AFTER = compilePattern(`^ (?:today|tonight|tomorrow|(?:on )?${WEEKDAY})\\b`);
+/** In "every day 8:00", the word "day" belongs to the repeat and does not label the number. */
+const REPEAT_BEFORE = /\b(?:every!?|each)\s+(?:other\s+)?(?:day|week|year)\s*$/i;
 /** "5p" is a price unless it follows "at". */
 const SHORT_TIME = '(?<=\\bat )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]';
 
@@ -33,7 +35,8 @@ function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatc
   const { time = '' } = groups;
   if (/clock|past/i.test(body) || (lead !== '' && body.length > time.length)) return true;
   if (body.includes(':')) {
-    return lead !== '' || (/^0|[05]$/.test(body) && !endsWithWord(textBefore, NUMBER_LABELS));
+    const isLabeled = endsWithWord(textBefore, NUMBER_LABELS) && !REPEAT_BEFORE.test(textBefore);
+    return lead !== '' || (/^0|[05]$/.test(body) && !isLabeled);
   }
   if (body.includes('.')) return /\bat|@/.test(lead) && /(?:00|15|30|45)$/.test(body);
 
