@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 import { runPendingRouterAction, useMountedRouter } from '@/lib/navigation/mounted-router';
 import { useTheme } from '@/theme/ThemeProvider';
 
-import { renderLimitedScreenLayout } from './ScreenMountLimit';
+import { renderScreenLayout } from './ScreenMountLimit';
 import { Sidebar } from './Sidebar';
 import { WideLayout } from './WideLayout';
 
@@ -35,7 +35,7 @@ export function RootNavigator({ pane }: { pane: ReactNode }): ReactNode {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <WideLayout sidebar={<Sidebar />} pane={pane}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderLimitedScreenLayout} />
+        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
       </WideLayout>
     </NavigationThemeProvider>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -8,12 +8,8 @@ import { useMountedRouter } from '@/lib/navigation/mounted-router';
 
 type Props = { children: ReactNode };
 
-/** The `screenLayout` of each navigator. */
-export function renderScreenLayout({ children }: Props): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
-}
-
-function ScreenBoundary({ children }: Props): ReactNode {
+/** Fades a screen in, and pauses its queries while another screen covers it. */
+export function ScreenBoundary({ children }: Props): ReactNode {
   const isFocused = useIsFocused();
   // Hiding a screen renders it again, which waits until the next screen has painted.
   const wasFocused = useDeferredValue(isFocused);

@@ -1,7 +1,7 @@
 import { useNavigationState } from 'expo-router/react-navigation';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 
-import { renderScreenLayout } from './ScreenBoundary';
+import { ScreenBoundary } from './ScreenBoundary';
 
 type Props = { route: { key: string; name: string }; children: ReactNode };
 
@@ -12,8 +12,12 @@ const STATEFUL_ROUTE_NAMES = ['task/[id]', 'template/[id]', '(tabs)'];
 const IsDeepInStackContext = createContext(false);
 
 /** The `screenLayout` of each navigator. */
-export function renderLimitedScreenLayout({ route, children }: Props): ReactElement {
-  return <ScreenMountLimit route={route}>{renderScreenLayout({ children })}</ScreenMountLimit>;
+export function renderScreenLayout({ route, children }: Props): ReactElement {
+  return (
+    <ScreenMountLimit route={route}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </ScreenMountLimit>
+  );
 }
 
 /**

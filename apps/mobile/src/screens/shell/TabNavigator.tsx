@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { OfflinePill } from '@/components/sync/OfflinePill';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
-import { renderLimitedScreenLayout } from './ScreenMountLimit';
+import { renderScreenLayout } from './ScreenMountLimit';
 import { TabBar } from './TabBar';
 import type { Tab } from './tabs';
 
@@ -13,7 +13,7 @@ export function TabNavigator(): ReactNode {
     <Tabs
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
-      screenLayout={renderLimitedScreenLayout}
+      screenLayout={renderScreenLayout}
       tabBar={(props) => <BottomBar {...props} />}
     />
   );

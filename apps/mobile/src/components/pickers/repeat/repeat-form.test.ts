@@ -1,4 +1,5 @@
 import { parseFields } from '@fernday/core/records';
+import { countOccurrencesMade } from '@fernday/core/repeats';
 
 import { completeTasks } from '@/lib/tasks/complete-tasks';
 import { getRepeatRule, getTask } from '@/lib/tasks/queries';
@@ -56,7 +57,12 @@ describe('previewSeries', () => {
   async function previewDates(database, taskId, pattern) {
     const task = await database.read((orm) => getTask(orm, taskId));
     const rule = await database.read((orm) => getRepeatRule(orm, task));
-    return previewSeries(task, rule, pattern, TODAY).nextDates;
+    return previewSeries(
+      { ...task, occurrencesMade: countOccurrencesMade(task) },
+      rule,
+      pattern,
+      TODAY,
+    ).nextDates;
   }
 
   test.each([
