@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 
 import { resolveLabelColor } from '@/lib/labels/colors';
 import type { ColorName } from '@/theme/palettes';
@@ -18,13 +19,16 @@ type Props = {
 /** Icons are decorative: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 22, color = 'accent', labelColor }: Props): ReactNode {
   const { colors, isDark } = useTheme();
+  // The font loads before the first screen, so the library's two wrapper components are not needed.
+  const style = {
+    fontFamily: Ionicons.getFontFamily(),
+    fontSize: size,
+    color: labelColor ? resolveLabelColor(labelColor, isDark) : colors[color],
+  };
   return (
-    <Ionicons
-      aria-hidden
-      name={name}
-      size={size}
-      color={labelColor ? resolveLabelColor(labelColor, isDark) : colors[color]}
-    />
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }
 
