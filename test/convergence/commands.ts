@@ -18,8 +18,7 @@ import { setRepeat } from '@/lib/tasks/set-repeat';
 import { setSubTaskDone } from '@/lib/tasks/sub-task-done';
 import { undoEdits } from '@/lib/tasks/undo-edits';
 import { createTaskFromTemplate, saveTaskAsTemplate } from '@/lib/templates/commands';
-
-import type { Random } from '../../bench/support/random';
+import type { Random } from '@test/random';
 
 type CommandContext = {
   transaction: Transaction;

@@ -12,11 +12,11 @@ import { differenceWith, isEqual, noop, uniq } from 'es-toolkit';
 import { selectRecords } from '@/lib/db/rows';
 import { syncOps } from '@/lib/db/schema';
 import { syncCheckpoint } from '@/lib/sync/checkpoint';
+import { createRandom } from '@test/random';
 
 import { createRandomTask } from './commands';
 import { createEditLog } from './edit-log';
 import { createSimulatedDevice, type SimulatedDevice, type World } from './simulated-device';
-import { createRandom } from '../../bench/support/random';
 import { createEmailAddress, createSyncBody } from '../api';
 import type { BackendHarness } from '../sync/backend-harness';
 

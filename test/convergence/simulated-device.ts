@@ -14,10 +14,10 @@ import {
   type Fault,
   refuseRequest,
 } from '@dev/backend';
+import type { Random } from '@test/random';
 
 import { runRandomCommand } from './commands';
 import type { EditLog } from './edit-log';
-import type { Random } from '../../bench/support/random';
 import type { BackendHarness } from '../sync/backend-harness';
 import { openCrashableDriver } from '../sync/crashable-driver';
 import { createTestDevice } from '../sync/test-device';
