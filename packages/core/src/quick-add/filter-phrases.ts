@@ -94,8 +94,12 @@ function isNounModifier(phrase: Phrase, textAfter: string, isLineStart: boolean)
 
 function filterGroup(text: string, group: Phrase[], phrases: Phrase[]): Phrase[] {
   const [first, last] = [group[0], group.at(-1)];
-  if (!first || !last || isSentenceObject(text, first)) return [];
-  if (group.some((phrase) => phrase.ambiguity === 'unresolvable')) return [];
+  if (!first || !last || group.some((phrase) => phrase.ambiguity === 'unresolvable')) return [];
+  // "After 2pm today" names no single time, but it does name the day.
+  if (first.field === 'time' && /^after$/i.test(getLastWord(text.slice(0, first.start)))) {
+    return filterGroup(text, group.slice(1), phrases);
+  }
+  if (isSentenceObject(text, first)) return [];
 
   const isLineStart = text.slice(0, first.start).trim() === '';
   if (!isNounModifier(last, getTextAfter(text, last, phrases), isLineStart)) return group;

@@ -13,15 +13,17 @@ export const WEEKDAY =
 export const MONTH =
   '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)';
+export const TOMORROW = '(?:(?:to|2)mm?orr?ow?|tmrw?|tmw|tomoz)';
+export const END_OF_DAY = '(?:eod|cob|end of day|close of business)';
+export const FREQUENCY_ADVERB = '(?:dai|night|week|bi-?week|fortnight|month|quarter|year|annual)ly';
 
 /** "By" belongs to the verb in "stop by". */
 export const DEADLINE_LEAD =
-  '(?:(?:is |are )?due(?: by| before)?|(?<!\\b(?:stop|drop|swing|come|pop) )by|before|no later than)';
+  '(?:(?:is |are )?due(?: back)?(?: by| before)?|(?<!\\b(?:stop|drop|swing|come|pop) )by|before|b4|no later than)';
 /** "From" names a start only after a repeat; elsewhere it names a source: "notes from Monday". */
-const START_LEAD =
-  '(?:(?:starting|beginning)(?: on| from)?|from(?<=\\bevery\\b.*|(?:dai|week|month)ly from))';
-export const RELATIVE_DATE_LEAD = `(?:${DEADLINE_LEAD}(?: eod| end of day)?|${START_LEAD}|for|is)`;
-export const DATE_LEAD = `(?:(?:is |are )?(?:due )?on|${RELATIVE_DATE_LEAD})`;
+const START_LEAD = `(?:(?:starting|beginning)(?: on| from)?|from(?<=\\bevery\\b.*|${FREQUENCY_ADVERB} from))`;
+export const RELATIVE_DATE_LEAD = `(?:${DEADLINE_LEAD}(?: ${END_OF_DAY})?|${START_LEAD}|for|is)`;
+export const DATE_LEAD = `(?:(?:is |are )?(?:due (?:back )?)?on|${RELATIVE_DATE_LEAD})`;
 
 // A phrase is made of whole words, so nothing matches inside a URL, "7-Eleven" or "Friday's".
 export const PHRASE_START = '(?<=(?:^|\\s)\\(?)';

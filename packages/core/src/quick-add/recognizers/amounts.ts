@@ -20,7 +20,7 @@ const HOURS = `(\\d\\d?\\.\\d\\d?|${QUANTITY})(?: and a half)? ?(?:hours?|hrs?|h
 export const TIME_AMOUNT = `(?:half an hour|a half hour|${HOURS}(?: and a half|(?: and)? ?${MINUTES}|([0-5]\\d))?|${MINUTES})`;
 
 /** Whole days: "3 days", "a fortnight", "2w". */
-export const PERIOD = `(?:(${QUANTITY}) (day|week|wk|fortnight|month|year|yr)s?|(\\d{1,3})(d|w|wks?|mo))`;
+export const PERIOD = `(?:(${QUANTITY}) (day|week|wk|fortnight|month|mth|mo|year|yr)s?|(\\d{1,3})(d|w|wks?|mo))`;
 
 const TIME_AMOUNT_PARTS = compilePattern(`^${TIME_AMOUNT}$`);
 const PERIOD_PARTS = compilePattern(`^${PERIOD}$`);

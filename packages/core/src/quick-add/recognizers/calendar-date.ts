@@ -55,11 +55,12 @@ export const calendarDateRecognizer: Recognizer = {
   },
 };
 
-/** "May 3-9" and "3 to 9 May" name no single due date. */
+/** "May 3-9", "3 to 9 May" and "Mon-Fri" name no single due date. */
 export const dateRangeRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `${MONTH} ${DAY} ?(?:[-–]|to|and|or) ?${DAY}(?! ?[ap]m)|${DAY} ?(?:[-–]|to|and|or) ?${DAY} ${MONTH}`,
+    `${MONTH} ${DAY} ?(?:[-–]|to|and|or) ?${DAY}(?! ?[ap]m)|${DAY} ?(?:[-–]|to|and|or) ?${DAY} ${MONTH}` +
+      `|${WEEKDAY}[-–]${WEEKDAY}`,
     DATE_LEAD,
   ),
   interpret: () => UNRESOLVABLE,

@@ -3,7 +3,7 @@ import { calendarDateRecognizer, dateRangeRecognizer, monthDayRecognizer } from 
 import { durationRecognizer } from './duration';
 import { categoryRecognizer, tagRecognizer } from './names';
 import { dateOffsetRecognizer, timeOffsetRecognizer } from './offset';
-import { periodEndRecognizer, periodStartRecognizer } from './period';
+import { namedMonthEndRecognizer, periodEndRecognizer, periodStartRecognizer } from './period';
 import { priorityRecognizer, urgentRecognizer } from './priority';
 import { relativeDayRecognizer } from './relative-day';
 import { repeatEndRecognizer } from './repeat-end';
@@ -30,6 +30,7 @@ export const RECOGNIZERS: Recognizer[] = [
   monthDayRecognizer,
   periodStartRecognizer,
   periodEndRecognizer,
+  namedMonthEndRecognizer,
   dateOffsetRecognizer,
   timeOffsetRecognizer,
   timeRecognizer,

@@ -12,6 +12,9 @@ import { addPeriod, parseTimeAmount, PERIOD, TIME_AMOUNT } from './amounts';
 import { findWeekday } from './weekday';
 
 const OFFSET_LEAD = '(?:(?:is )?due |starting )?(?:in|within)(?: about)?';
+/** "A week on Monday" is an offset, unless "a week" ends a rate or a length: "twice a week". */
+const ORIGIN_JOINER =
+  '(?:from|on(?<=(?<!(?:\\b(?:in|for|once|twice|times|hours|days)|\\dx?) )\\ba week on))';
 
 function getOriginDate(origin: string, today: CalendarDate): CalendarDate {
   if (origin === 'now' || origin === 'today') return today;
@@ -22,7 +25,7 @@ function getOriginDate(origin: string, today: CalendarDate): CalendarDate {
 export const dateOffsetRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `(?<period>${PERIOD})(?:['’]?s? time| from (?<origin>now|today|tomorrow|${WEEKDAY}))?`,
+    `(?<period>${PERIOD})(?:['’]?s? time| ${ORIGIN_JOINER} (?<origin>now|today|tomorrow|${WEEKDAY}))?`,
     OFFSET_LEAD,
   ),
   interpret({ lead, body, groups: { period = '', origin } }, { now }) {

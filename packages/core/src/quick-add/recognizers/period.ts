@@ -6,8 +6,9 @@ import {
   getStartOfMonth,
   getWeekday,
 } from '../../dates';
-import { createPhrasePattern, DATE_LEAD, RELATIVE_DATE_LEAD } from '../grammar';
+import { createPhrasePattern, DATE_LEAD, MONTH, RELATIVE_DATE_LEAD } from '../grammar';
 import type { ParseContext, Recognizer } from '../types';
+import { parseCalendarDate } from './date-formats';
 import { findWeekday, getStartOfNextWeek } from './weekday';
 
 const SUNDAY = 0;
@@ -21,7 +22,7 @@ function getWeekendDate(today: CalendarDate, isNext: boolean): CalendarDate {
 }
 
 function getPeriodStart(phrase: string, context: ParseContext): CalendarDate {
-  if (phrase.endsWith('week')) return getStartOfNextWeek(context);
+  if (/(?:week|wk)$/.test(phrase)) return getStartOfNextWeek(context);
   if (phrase.endsWith('month')) return getStartOfMonth(addMonths(context.now.date, 1));
   return getWeekendDate(context.now.date, phrase.startsWith('next'));
 }
@@ -39,7 +40,7 @@ function getPeriodEnd(phrase: string, context: ParseContext): CalendarDate {
 export const periodStartRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    'next (?:week|month)|(?:this|next|(?:at|on|over) the) weekend',
+    'next (?:week|wk|month)|(?:this|next|(?:at|on|over) the) (?:weekend|wknd)',
     `${RELATIVE_DATE_LEAD}|sometime|early`,
   ),
   interpret: ({ body }, context) => ({
@@ -53,11 +54,25 @@ export const periodEndRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
     '(?:the )?(?:end of (?:(?:the |this )?(?:day|week|month|year)|next (?:week|month))' +
-      '|last day of (?:the|this|next) month)|eo[dwm]',
+      '|last day of (?:the|this|next) month|month[-\\s]end)|eo[dwm]',
     `${DATE_LEAD}|at`,
   ),
-  interpret: ({ body }, context) => ({
-    values: { dueDate: getPeriodEnd(body.toLowerCase(), context) },
-    ambiguity: 'high',
-  }),
+  interpret({ lead, body }, context) {
+    // Without a preposition, "month end" is the name of a job: "Finish month end".
+    if (lead === '' && /end$/i.test(body)) return null;
+    return { values: { dueDate: getPeriodEnd(body.toLowerCase(), context) }, ambiguity: 'high' };
+  },
+};
+
+/** "By the end of February". The current month counts. */
+export const namedMonthEndRecognizer: Recognizer = {
+  field: 'date',
+  pattern: createPhrasePattern(`(?:the )?end of (?<month>${MONTH})`, `${DATE_LEAD}|at`),
+  interpret({ groups: { month = '' } }, context) {
+    const now = { ...context.now, date: getStartOfMonth(context.now.date) };
+    const monthStart = parseCalendarDate(`${month} 1`, { ...context, now });
+    return monthStart
+      ? { values: { dueDate: getEndOfMonth(monthStart) }, ambiguity: 'high' }
+      : null;
+  },
 };

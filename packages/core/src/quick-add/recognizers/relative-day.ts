@@ -1,16 +1,16 @@
 import { addDays } from '../../dates';
-import { createPhrasePattern, RELATIVE_DATE_LEAD, UNRESOLVABLE } from '../grammar';
+import { createPhrasePattern, RELATIVE_DATE_LEAD, TOMORROW, UNRESOLVABLE } from '../grammar';
 import type { Recognizer } from '../types';
 import { DAY_PART, DAY_PART_PREFIX, DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
-const TOMORROW = '(?<dayAfter>(?:the )?day after )?(?<tomorrow>tomm?orr?ow|tmrw?)';
+const FUTURE_DAY = `(?<dayAfter>(?:the )?day after )?(?<tomorrow>${TOMORROW})`;
 
 /** "Today", "tomorrow morning", "tonight", "this evening". */
 export const relativeDayRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `${DAY_PART_PREFIX}(?:(?:later )?today|${TOMORROW}|(?<yesterday>yesterday))${DAY_PART_SUFFIX}` +
-      `|(?<tonight>tonight|tonite)|this (?<todayPart>${DAY_PART})`,
+    `${DAY_PART_PREFIX}(?:(?:later )?today|${FUTURE_DAY}|(?<yesterday>yesterday))${DAY_PART_SUFFIX}` +
+      `|(?<tonight>(?:to|2)ni(?:ght|te))|this (?<todayPart>${DAY_PART})`,
     RELATIVE_DATE_LEAD,
   ),
   interpret({ lead, groups }, { now }) {

@@ -1,6 +1,13 @@
 import { LIMITS } from '../../constants';
 import type { RepeatPattern } from '../../repeats';
-import { compilePattern, createPhrasePattern, NUMBER, parseNumber, UNRESOLVABLE } from '../grammar';
+import {
+  compilePattern,
+  createPhrasePattern,
+  FREQUENCY_ADVERB,
+  NUMBER,
+  parseNumber,
+  UNRESOLVABLE,
+} from '../grammar';
 import type { Interpretation, PhraseMatch, Recognizer } from '../types';
 import { startsWithWord, TASK_VERBS } from '../word-classes';
 import { DAY_PART, DAY_PART_SUFFIX, getDayPartValues } from './day-part';
@@ -10,14 +17,14 @@ type Frequency = Pick<RepeatPattern, 'freq' | 'interval'>;
 // The first match wins: "fortnight" contains "night", and "biweekly" contains "week".
 const UNIT_FREQUENCIES: [RegExp, Frequency][] = [
   [/fortnight|bi-?week/, { freq: 'weekly', interval: 2 }],
-  [/week/, { freq: 'weekly', interval: 1 }],
-  [/month/, { freq: 'monthly', interval: 1 }],
+  [/week|wk/, { freq: 'weekly', interval: 1 }],
+  [/mo|mth/, { freq: 'monthly', interval: 1 }],
   [/quarter/, { freq: 'monthly', interval: 3 }],
-  [/year|annual/, { freq: 'monthly', interval: 12 }],
+  [/year|yr|annual/, { freq: 'monthly', interval: 12 }],
 ];
 const DAILY: Frequency = { freq: 'daily', interval: 1 };
 
-const UNIT = '(?<unit>day|week|fortnight|month|quarter|year)s?';
+const UNIT = '(?<unit>day|week|wk|fortnight|month|mth|mo|quarter|year|yr)s?';
 const AFTER_COMPLETION =
   " (?:after|from) (?:completion|completing|completed|(?:it['’]s |last )?done)";
 const COMPLETION_ANCHOR = compilePattern(`every!|${AFTER_COMPLETION}`);
@@ -61,7 +68,7 @@ function interpretInterval(match: PhraseMatch): Interpretation | null {
 export const intervalRecognizers: Recognizer[] = [
   `(?:(?:once )?${EVERY}|once a|once per) ${MULTIPLIER}${UNIT}${REPEAT_SUFFIX}`,
   `${EVERY} ${MULTIPLIER}(?<dayPart>${DAY_PART})`,
-  `(?:repeats? |once )?(?<unit>everyday|(?:dai|night|week|bi-?week|fortnight|month|quarter|year|annual)ly)${REPEAT_SUFFIX}`,
+  `(?:repeats? |once )?(?<unit>everyday|${FREQUENCY_ADVERB})${REPEAT_SUFFIX}`,
   `(?:(?<multiplier>${NUMBER})|a) ${UNIT}${AFTER_COMPLETION}`,
 ].map((body) => ({
   field: 'repeat',

@@ -7,6 +7,7 @@ import {
   WEEKDAY,
 } from '../grammar';
 import type { Interpretation, PhraseMatch, Recognizer } from '../types';
+import { endsWithWord, HOLIDAY_QUALIFIERS } from '../word-classes';
 import { EVERY, interpretRepeat, MULTIPLIER, REPEAT_SUFFIX } from './repeat-interval';
 
 const DAY_SETS: Record<string, number[]> = {
@@ -46,6 +47,12 @@ function interpretWeekly(match: PhraseMatch): Interpretation {
   return interpretRepeat(match, { freq: 'weekly', interval: 1, weekdays });
 }
 
+/** Detects "meal prep Sundays", but neither "taco Tuesdays" nor "stop working weekends". */
+function isTrailingDayName({ body, textBefore, textAfter }: PhraseMatch): boolean {
+  const isTitleEnd = /^(?:\s*$|\s+[#@!])/.test(textAfter);
+  return isTitleEnd && !/^week/i.test(body) && !endsWithWord(textBefore, HOLIDAY_QUALIFIERS);
+}
+
 /** "Every Mon and Thu", "every 2 weeks on Friday", "every day except Sunday", "on Tuesdays". */
 export const weeklyRecognizers: Recognizer[] = [
   {
@@ -59,6 +66,14 @@ export const weeklyRecognizers: Recognizer[] = [
   {
     field: 'repeat',
     pattern: createPhrasePattern(
+      `(?<days>${WEEKDAY}${LIST_JOINER}${DAY_LIST}) ${EVERY} ${MULTIPLIER}weeks?`,
+      'on',
+    ),
+    interpret: interpretWeekly,
+  },
+  {
+    field: 'repeat',
+    pattern: createPhrasePattern(
       `(?<days>(?:${PLURAL_DAY})(?:${LIST_JOINER}(?:${PLURAL_DAY})){0,6})${REPEAT_SUFFIX}`,
       'on',
     ),
@@ -66,7 +81,7 @@ export const weeklyRecognizers: Recognizer[] = [
       // A plural alone is often a noun: "Tuesdays with Morrie".
       const hasEvidence =
         match.lead !== '' || /^\s+(?:at\s+)?\d/.test(match.textAfter) || /\s/.test(match.body);
-      return hasEvidence ? interpretWeekly(match) : null;
+      return hasEvidence || isTrailingDayName(match) ? interpretWeekly(match) : null;
     },
   },
 ];

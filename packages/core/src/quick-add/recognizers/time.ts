@@ -6,6 +6,7 @@ import {
   DEADLINE_LEAD,
   NUMBER_WORD,
   parseNumber,
+  TOMORROW,
   WEEKDAY,
 } from '../grammar';
 import type { Ambiguity, PhraseMatch, Recognizer } from '../types';
@@ -24,21 +25,25 @@ const FRACTION_OFFSETS_MIN: Record<string, number> = {
   'quarter to': -15,
 };
 const TIME_LEAD = `(?:is )?(?:due |starting )?at(?: about| around)?|@|around|for|${DEADLINE_LEAD}`;
-const DAY_AFTER = compilePattern(`^ (?:today|tonight|tomorrow|(?:on )?${WEEKDAY})\\b`);
+const DAY_AFTER = compilePattern(`^ (?:today|tonight|${TOMORROW}|(?:on )?${WEEKDAY})\\b`);
+const DAY_BEFORE = compilePattern(`\\b(?:today|tonight|${TOMORROW}|${WEEKDAY}) $`);
 /** In "every day 8:00", the word "day" belongs to the repeat and does not label the number. */
 const REPEAT_BEFORE = /\b(?:every!?|each)\s+(?:other\s+)?(?:day|week|year)\s*$/i;
-/** "5p" is a price unless it follows "at". */
-const SHORT_TIME = '(?<=\\bat )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]';
+/** "5p" is a price unless it follows "at" or a day. */
+const SHORT_TIME = `(?<=\\b(?:at|today|${TOMORROW}|${WEEKDAY}) )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]`;
 
 /** Tells a time with no am or pm from a count, a price, a ratio or a verse. */
 function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatch): boolean {
   const { time = '' } = groups;
-  if (/clock|past/i.test(body) || (lead !== '' && body.length > time.length)) return true;
+  if (/clock|past/i.test(body) || (lead !== '' && /\s/.test(body))) return true;
   if (body.includes(':')) {
     const isLabeled = endsWithWord(textBefore, NUMBER_LABELS) && !REPEAT_BEFORE.test(textBefore);
     return lead !== '' || (/^0|[05]$/.test(body) && !isLabeled);
   }
-  if (body.includes('.')) return /\bat|@/.test(lead) && /(?:00|15|30|45)$/.test(body);
+  if (body.includes('.')) {
+    const hasEvidence = /\bat|@/.test(lead) || (lead === '' && DAY_BEFORE.test(textBefore));
+    return hasEvidence && /(?:00|15|30|45)$/.test(body);
+  }
 
   const hour = parseNumber(time);
   const hasTimeLead =
@@ -66,7 +71,7 @@ export const timeRecognizer: Recognizer = {
   pattern: createPhrasePattern(
     `(?:(?<fraction>${Object.keys(FRACTION_OFFSETS_MIN).join('|')}) |12 (?=noon|mid))?` +
       `(?<time>${TWELVE_HOUR_TIME}|${SHORT_TIME}|noon|midday|midnight|${CLOCK_NUMBER}|${NUMBER_WORD})` +
-      "(?: o['’]?clock)?(?: in the (?:morning|afternoon|evening)| at night| sharp)?",
+      "(?: o['’]?clock|-?ish)?(?: in the (?:morning|afternoon|evening)| at night| sharp)?",
     TIME_LEAD,
   ),
   interpret(match) {

@@ -31,8 +31,8 @@ function isOrdinaryWord({ lead, body, textAfter }: PhraseMatch): boolean {
 export const weekdayRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `${DAY_PART_PREFIX}(?:(?:this coming|this|next week(?: on)?|next) )?(?<name>${WEEKDAY})` +
-      `(?: (?:of )?(?:this|next) week)?${DAY_PART_SUFFIX}`,
+    `${DAY_PART_PREFIX}(?:(?:this coming|this|next (?:week|wk)(?: on)?|next) )?(?<name>${WEEKDAY})` +
+      `(?: (?:of )?(?:this|next) (?:week|wk))?${DAY_PART_SUFFIX}`,
     DATE_LEAD,
   ),
   interpret(match, context) {
