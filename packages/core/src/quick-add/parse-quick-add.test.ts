@@ -24,6 +24,11 @@ const KNOWN_MISREADINGS = [
   'send slides to nina by 3',
   'grant application deadline feb 15',
   'passport photos sat boots or timpsons',
+  'pick up rx today after 2pm',
+  'get comments back to Raj by 5',
+  // No single meaning: weeknights can start on Sunday, and business days depend on public holidays.
+  'pack lunches every weeknight',
+  'check on passport app in 10 business days',
   // The label has a count, and the result has the equivalent end date.
   'antibiotics every day at 8pm for 7 days',
 ];
@@ -116,6 +121,7 @@ describe('text that stays as typed', () => {
     'Plan taco Tuesdays',
     'Stop working weekends',
     'Book a table for 6ish',
+    'Trim the clip to ~1:30',
     `File it #${'a'.repeat(41)}`,
     '<b>Bold</b>  "quoted" שלום 👩‍👩‍👧',
     'tomorrow',

@@ -3,6 +3,7 @@ import {
   createPhrasePattern,
   DATE_LEAD,
   MONTH,
+  NEXT,
   ORDINAL,
   parseWeekday,
   UNRESOLVABLE,
@@ -13,7 +14,7 @@ import { endsWithWord, NUMBER_LABELS } from '../word-classes';
 import { CALENDAR_DATE, DAY, findMonthDay, parseCalendarDate } from './date-formats';
 import { DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
-const WEEKDAY_PREFIX = `(?:(?:this |next )?(?<weekdayName>${WEEKDAY})[.,]? )?`;
+const WEEKDAY_PREFIX = `(?:(?:this |${NEXT} )?(?<weekdayName>${WEEKDAY})[.,]? )?`;
 const FRACTION = /^(?:1\/2|[12]\/3|[13]\/4|[1357]\/8|\d?[13579]\/16)$/;
 const SCALING_VERB = /\b(?:reduce|increase|decrease|scale|shrink|shorten|multiply|divide)\b/i;
 

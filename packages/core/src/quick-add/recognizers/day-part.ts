@@ -10,6 +10,7 @@ const DAY_PART_TIMES: Record<string, TimeOfDay> = {
   morn: '09:00',
   lunchtime: '12:00',
   afternoon: '14:00',
+  arvo: '14:00',
   evening: '18:00',
   eve: '18:00',
   night: NIGHT_TIME,

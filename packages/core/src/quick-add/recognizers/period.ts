@@ -6,7 +6,14 @@ import {
   getStartOfMonth,
   getWeekday,
 } from '../../dates';
-import { createPhrasePattern, DATE_LEAD, MONTH, RELATIVE_DATE_LEAD } from '../grammar';
+import {
+  createPhrasePattern,
+  DATE_LEAD,
+  hasNextQualifier,
+  MONTH,
+  NEXT,
+  RELATIVE_DATE_LEAD,
+} from '../grammar';
 import type { ParseContext, Recognizer } from '../types';
 import { parseCalendarDate } from './date-formats';
 import { findWeekday, getStartOfNextWeek } from './weekday';
@@ -24,12 +31,12 @@ function getWeekendDate(today: CalendarDate, isNext: boolean): CalendarDate {
 function getPeriodStart(phrase: string, context: ParseContext): CalendarDate {
   if (/(?:week|wk)$/.test(phrase)) return getStartOfNextWeek(context);
   if (phrase.endsWith('month')) return getStartOfMonth(addMonths(context.now.date, 1));
-  return getWeekendDate(context.now.date, phrase.startsWith('next'));
+  return getWeekendDate(context.now.date, hasNextQualifier(phrase));
 }
 
 function getPeriodEnd(phrase: string, context: ParseContext): CalendarDate {
   const today = context.now.date;
-  const isNext = phrase.includes('next');
+  const isNext = hasNextQualifier(phrase);
   if (/week|eow/.test(phrase))
     return findWeekday(isNext ? getStartOfNextWeek(context) : today, FRIDAY);
   if (/month|eom/.test(phrase)) return getEndOfMonth(addMonths(today, isNext ? 1 : 0));
@@ -40,8 +47,9 @@ function getPeriodEnd(phrase: string, context: ParseContext): CalendarDate {
 export const periodStartRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    'next (?:week|wk|month)|(?:this|next|(?:at|on|over) the) (?:weekend|wknd)',
-    `${RELATIVE_DATE_LEAD}|sometime|early`,
+    `(?:(?:at )?(?:the )?(?:start|beginning) of )?${NEXT} (?:week|wk|month)` +
+      `|(?:this|${NEXT}|(?:at|on|over) the) (?:weekend|wknd)`,
+    `${RELATIVE_DATE_LEAD}|early`,
   ),
   interpret: ({ body }, context) => ({
     values: { dueDate: getPeriodStart(body.toLowerCase(), context) },
@@ -53,7 +61,7 @@ export const periodStartRecognizer: Recognizer = {
 export const periodEndRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    '(?:the )?(?:end of (?:(?:the |this )?(?:day|week|month|year)|next (?:week|month))' +
+    `(?:the )?(?:end of (?:(?:the |this )?(?:day|week|month|year)|${NEXT} (?:week|month))` +
       '|last day of (?:the|this|next) month|month[-\\s]end)|eo[dwm]',
     `${DATE_LEAD}|at`,
   ),

@@ -1,5 +1,5 @@
 import { addDays } from '../../dates';
-import { createPhrasePattern, RELATIVE_DATE_LEAD, TOMORROW, UNRESOLVABLE } from '../grammar';
+import { createPhrasePattern, RELATIVE_DATE_LEAD, TODAY, TOMORROW, UNRESOLVABLE } from '../grammar';
 import type { Recognizer } from '../types';
 import { DAY_PART, DAY_PART_PREFIX, DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
@@ -9,7 +9,7 @@ const FUTURE_DAY = `(?<dayAfter>(?:the )?day after )?(?<tomorrow>${TOMORROW})`;
 export const relativeDayRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `${DAY_PART_PREFIX}(?:(?:later )?today|${FUTURE_DAY}|(?<yesterday>yesterday))${DAY_PART_SUFFIX}` +
+    `${DAY_PART_PREFIX}(?:(?:later )?${TODAY}|${FUTURE_DAY}|(?<yesterday>yesterday))${DAY_PART_SUFFIX}` +
       `|(?<tonight>(?:to|2)ni(?:ght|te))|this (?<todayPart>${DAY_PART})`,
     RELATIVE_DATE_LEAD,
   ),

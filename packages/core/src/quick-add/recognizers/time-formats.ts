@@ -1,13 +1,13 @@
-import { compilePattern, TOMORROW, WEEKDAY } from '../grammar';
+import { compilePattern, TODAY, TOMORROW, WEEKDAY } from '../grammar';
 import type { PhraseMatch } from '../types';
 
 /** "Eve", "am" and "pm" name a part of the day only after one of these. */
-const DAY_WORD = `(?:this|every|today|${TOMORROW}|${WEEKDAY})`;
+const DAY_WORD = `(?:this|every|${TODAY}|${TOMORROW}|${WEEKDAY})`;
 const MORNING_CONTEXT = compilePattern(
   `\\b(?:morn|mornings?|${DAY_WORD} am|breakfast|sunrise|wake|get up|alarm)\\b`,
 );
 const EVENING_CONTEXT = compilePattern(
-  `\\b(?:afternoons?|evenings?|(?:to|2)?ni(?:ght|te)s?|${DAY_WORD} (?:eve|pm)|dinner|supper|drinks|bed|bedtime)\\b`,
+  `\\b(?:afternoons?|arvo|evenings?|(?:to|2)?ni(?:ght|te)s?|nightly|${DAY_WORD} (?:eve|pm)|dinner|supper|drinks|bed|bedtime)\\b`,
 );
 
 export const HALF_DAY_MIN = 720;

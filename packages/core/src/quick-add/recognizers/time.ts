@@ -6,6 +6,7 @@ import {
   DEADLINE_LEAD,
   NUMBER_WORD,
   parseNumber,
+  TODAY,
   TOMORROW,
   WEEKDAY,
 } from '../grammar';
@@ -25,12 +26,13 @@ const FRACTION_OFFSETS_MIN: Record<string, number> = {
   'quarter to': -15,
 };
 const TIME_LEAD = `(?:is )?(?:due |starting )?at(?: about| around)?|@|around|for|${DEADLINE_LEAD}`;
-const DAY_AFTER = compilePattern(`^ (?:today|tonight|${TOMORROW}|(?:on )?${WEEKDAY})\\b`);
-const DAY_BEFORE = compilePattern(`\\b(?:today|tonight|${TOMORROW}|${WEEKDAY}) $`);
+const DAY_AFTER = compilePattern(`^ (?:${TODAY}|tonight|${TOMORROW}|(?:on )?${WEEKDAY})\\b`);
+const DAY_BEFORE = compilePattern(`\\b(?:${TODAY}|tonight|${TOMORROW}|${WEEKDAY}) $`);
 /** In "every day 8:00", the word "day" belongs to the repeat and does not label the number. */
 const REPEAT_BEFORE = /\b(?:every!?|each)\s+(?:other\s+)?(?:day|week|year)\s*$/i;
+const MIXING_VERB = /\b(?:mix|dilute|blend)\b/i;
 /** "5p" is a price unless it follows "at" or a day. */
-const SHORT_TIME = `(?<=\\b(?:at|today|${TOMORROW}|${WEEKDAY}) )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]`;
+const SHORT_TIME = `(?<=\\b(?:at|${TODAY}|${TOMORROW}|${WEEKDAY}) )(?:1[0-2]|[1-9])(?::[0-5]\\d)?[ap]`;
 
 /** Tells a time with no am or pm from a count, a price, a ratio or a verse. */
 function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatch): boolean {
@@ -38,7 +40,9 @@ function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatc
   if (/clock|past/i.test(body) || (lead !== '' && /\s/.test(body))) return true;
   if (body.includes(':')) {
     const isLabeled = endsWithWord(textBefore, NUMBER_LABELS) && !REPEAT_BEFORE.test(textBefore);
-    return lead !== '' || (/^0|[05]$/.test(body) && !isLabeled);
+    const isRatio =
+      body.startsWith('1:') && MIXING_VERB.test(textBefore) && !DAY_BEFORE.test(textBefore);
+    return lead !== '' || (/^0|[05]$/.test(body) && !isLabeled && !isRatio);
   }
   if (body.includes('.')) {
     const hasEvidence = /\bat|@/.test(lead) || (lead === '' && DAY_BEFORE.test(textBefore));
@@ -48,7 +52,8 @@ function isClockNumber({ lead, body, groups, textBefore, textAfter }: PhraseMatc
   const hour = parseNumber(time);
   const hasTimeLead =
     /\bat|@|due|before/.test(lead) || (lead === 'by' && DAY_AFTER.test(textAfter));
-  return hasTimeLead && hour >= 1 && hour <= 12;
+  const isApproximateHour = /ish$/i.test(body) && lead === '' && DAY_BEFORE.test(textBefore);
+  return (hasTimeLead || isApproximateHour) && hour >= 1 && hour <= 12;
 }
 
 /** Chrono reads neither "5p" nor "ten". */
@@ -69,7 +74,7 @@ function getAmbiguity(time: string, lead: string): Ambiguity {
 export const timeRecognizer: Recognizer = {
   field: 'time',
   pattern: createPhrasePattern(
-    `(?:(?<fraction>${Object.keys(FRACTION_OFFSETS_MIN).join('|')}) |12 (?=noon|mid))?` +
+    `(?:(?<fraction>${Object.keys(FRACTION_OFFSETS_MIN).join('|')}) |12 (?=noon|mid)|~(?=${TWELVE_HOUR_TIME}))?` +
       `(?<time>${TWELVE_HOUR_TIME}|${SHORT_TIME}|noon|midday|midnight|${CLOCK_NUMBER}|${NUMBER_WORD})` +
       "(?: o['’]?clock|-?ish)?(?: in the (?:morning|afternoon|evening)| at night| sharp)?",
     TIME_LEAD,

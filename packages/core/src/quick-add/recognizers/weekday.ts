@@ -5,12 +5,22 @@ import {
   getWeekday,
   getWeekdayOffset,
 } from '../../dates';
-import { createPhrasePattern, DATE_LEAD, parseWeekday, WEEKDAY } from '../grammar';
+import {
+  compilePattern,
+  createPhrasePattern,
+  DATE_LEAD,
+  hasNextQualifier,
+  NEXT,
+  parseWeekday,
+  WEEKDAY,
+} from '../grammar';
 import type { ParseContext, PhraseMatch, Recognizer } from '../types';
 import { endsWithWord, HOLIDAY_QUALIFIERS } from '../word-classes';
 import { DAY_PART_PREFIX, DAY_PART_SUFFIX, getDayPartValues } from './day-part';
 
 const TIME_AHEAD = /^\s+(?:(?:at|@)\s*(?:\d|noon)|\d[\d:.-]*\s*[ap]m|\d+:\d)/i;
+const WEEKDAY_LIST_BEFORE = compilePattern(`\\b${WEEKDAY} (?:or|and|&|to) $`);
+const QUALIFIER_PREFIX = compilePattern(`^(?:this|${NEXT})`);
 
 /** Returns the first `weekday` on or after `date`. */
 export function findWeekday(date: CalendarDate, weekday: number): CalendarDate {
@@ -22,7 +32,8 @@ export function getStartOfNextWeek({ now, weekStart }: ParseContext): CalendarDa
 }
 
 /** "Sun" and "SAT" are words in their own right, so they need more evidence. */
-function isOrdinaryWord({ lead, body, textAfter }: PhraseMatch): boolean {
+function isOrdinaryWord({ lead, body, textBefore, textAfter }: PhraseMatch): boolean {
+  if (WEEKDAY_LIST_BEFORE.test(textBefore)) return false;
   const isHomograph = body === 'SAT' || body.toLowerCase() === 'sun';
   return isHomograph && (lead === 'for' || (lead === '' && !TIME_AHEAD.test(textAfter)));
 }
@@ -31,8 +42,8 @@ function isOrdinaryWord({ lead, body, textAfter }: PhraseMatch): boolean {
 export const weekdayRecognizer: Recognizer = {
   field: 'date',
   pattern: createPhrasePattern(
-    `${DAY_PART_PREFIX}(?:(?:this coming|this|next (?:week|wk)(?: on)?|next) )?(?<name>${WEEKDAY})` +
-      `(?: (?:of )?(?:this|next) (?:week|wk))?${DAY_PART_SUFFIX}`,
+    `${DAY_PART_PREFIX}(?:(?:this coming|this|${NEXT} (?:week|wk)(?: on)?|${NEXT}) )?(?<name>${WEEKDAY})` +
+      `(?: (?:of )?(?:this|${NEXT}) (?:week|wk))?${DAY_PART_SUFFIX}`,
     DATE_LEAD,
   ),
   interpret(match, context) {
@@ -41,10 +52,11 @@ export const weekdayRecognizer: Recognizer = {
     if (isHoliday || isOrdinaryWord(match)) return null;
 
     const weekday = parseWeekday(name);
-    const date = /next/i.test(match.body)
+    const isNext = hasNextQualifier(match.body);
+    const date = isNext
       ? { dueDate: findWeekday(getStartOfNextWeek(context), weekday) }
       : { dueDate: findWeekday(context.now.date, weekday), weekday };
-    const isQualified = match.lead !== '' || /^(?:this|next)/i.test(match.body);
+    const isQualified = match.lead !== '' || QUALIFIER_PREFIX.test(match.body);
     return {
       values: { ...date, ...getDayPartValues(dayPart) },
       ambiguity: isQualified ? 'low' : 'high',
