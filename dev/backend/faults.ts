@@ -40,12 +40,12 @@ export function delayResponse(wait: () => Promise<unknown>): Fault {
 /** Returns a connection to `backend` that can delay, drop or refuse calls. */
 export function addFaultInjection(backend: Backend): Backend & FaultControls {
   const queuedFaults: (Fault | null)[] = [];
-  let standingFault: Fault | null = null;
+  let persistentFault: Fault | null = null;
 
   const connection = mapValues(backend, (member, name) => {
     if (typeof member !== 'function' || name === 'prepareOps') return member;
     return (...args: unknown[]) => {
-      const fault = queuedFaults.length > 0 ? queuedFaults.shift() : standingFault;
+      const fault = queuedFaults.length > 0 ? queuedFaults.shift() : persistentFault;
       const sendCall = (): Promise<unknown> => Reflect.apply(member, backend, args);
       return fault ? fault(sendCall, name as MethodName) : sendCall();
     };
@@ -54,7 +54,7 @@ export function addFaultInjection(backend: Backend): Backend & FaultControls {
   return {
     ...(connection as Backend),
     setFault(fault) {
-      standingFault = fault;
+      persistentFault = fault;
     },
     queueFaults(...faults) {
       queuedFaults.push(...faults);

@@ -16,7 +16,11 @@ import { createRandom } from '@test/random';
 
 import { createRandomTask } from './commands';
 import { createEditLog } from './edit-log';
-import { createSimulatedDevice, type SimulatedDevice, type World } from './simulated-device';
+import {
+  createSimulatedDevice,
+  type SimulatedDevice,
+  type SimulationState,
+} from './simulated-device';
 import { createEmailAddress, createSyncBody } from '../api';
 import type { BackendHarness } from '../sync/backend-harness';
 
@@ -24,26 +28,30 @@ const START_TIME = Date.parse('2027-01-07T10:00:00Z');
 const STEP_COUNT = 40;
 const MAX_FINAL_ROUND_COUNT = 8;
 
-type StepContext = { world: World; device: SimulatedDevice; dumps: (() => Promise<void>)[] };
+type StepContext = {
+  simulation: SimulationState;
+  device: SimulatedDevice;
+  dumps: (() => Promise<void>)[];
+};
 type Step = (context: StepContext) => unknown;
 
-function advanceTime(world: World, durationMs: number) {
-  world.now += durationMs;
-  world.harness.setTime(world.now);
+function advanceTime(simulation: SimulationState, durationMs: number) {
+  simulation.now += durationMs;
+  simulation.harness.setTime(simulation.now);
 }
 
-const skipDays: Step = async ({ world }) => {
-  advanceTime(world, world.random.pickItem([1, 16, 31]) * DAY_MS);
-  if (world.random.getBoolean(0.8)) await world.harness.purgeExpiredRecords();
+const skipDays: Step = async ({ simulation }) => {
+  advanceTime(simulation, simulation.random.pickItem([1, 16, 31]) * DAY_MS);
+  if (simulation.random.getBoolean(0.8)) await simulation.harness.purgeExpiredRecords();
 };
 
-const dumpOrRestoreServer: Step = async ({ world, dumps }) => {
+const dumpOrRestoreServer: Step = async ({ simulation, dumps }) => {
   const restoreDump = dumps.pop();
   if (restoreDump) {
     await restoreDump();
-    world.editLog.recordRestore();
+    simulation.editLog.recordRestore();
   } else {
-    dumps.push(await world.harness.createDump());
+    dumps.push(await simulation.harness.createDump());
   }
 };
 
@@ -55,7 +63,7 @@ const WEIGHTED_STEPS: [number, Step][] = [
   [3, ({ device }) => device.purgeRecords()],
   [3, ({ device }) => device.changeClock()],
   [1, ({ device }) => device.signOut()],
-  [3, ({ world }) => world.delayedRequests.shift()?.().catch(noop)],
+  [3, ({ simulation }) => simulation.delayedRequests.shift()?.().catch(noop)],
   [8, skipDays],
   [2, dumpOrRestoreServer],
 ];
@@ -92,7 +100,7 @@ async function syncUntilSettled(devices: SimulatedDevice[]) {
   assert.fail(`The devices still exchange changes after ${MAX_FINAL_ROUND_COUNT} rounds.`);
 }
 
-async function readServerRecords({ harness, email }: World) {
+async function readServerRecords({ harness, email }: SimulationState) {
   const session = await harness.signIn(email);
   const records: SyncRecord[] = [];
   let cursor: string | null = null;
@@ -107,9 +115,9 @@ async function readServerRecords({ harness, email }: World) {
   return records;
 }
 
-async function assertConvergence(world: World, devices: SimulatedDevice[]) {
+async function assertConvergence(simulation: SimulationState, devices: SimulatedDevice[]) {
   const [expectedRecords, ...otherRecords] = await Promise.all(
-    devices.map((device) => readRetainedRecords(device, world.now)),
+    devices.map((device) => readRetainedRecords(device, simulation.now)),
   );
   for (const records of otherRecords) {
     assert.deepEqual(
@@ -122,7 +130,10 @@ async function assertConvergence(world: World, devices: SimulatedDevice[]) {
     'seriesId' in record && record.seriesId ? [`${record.seriesId}/${record.occurrenceIndex}`] : [],
   );
   assert.deepEqual(occurrences, uniq(occurrences));
-  assert.deepEqual(world.editLog.findLostEdits(await readServerRecords(world), world.now), []);
+  assert.deepEqual(
+    simulation.editLog.findLostEdits(await readServerRecords(simulation), simulation.now),
+    [],
+  );
 }
 
 /**
@@ -131,7 +142,7 @@ async function assertConvergence(world: World, devices: SimulatedDevice[]) {
  */
 export async function runHistory(harness: BackendHarness, seed: number) {
   const random = createRandom(seed);
-  const world: World = {
+  const simulation: SimulationState = {
     harness,
     random,
     email: createEmailAddress(),
@@ -139,9 +150,10 @@ export async function runHistory(harness: BackendHarness, seed: number) {
     now: START_TIME,
     delayedRequests: [],
   };
-  harness.setTime(world.now);
+  harness.setTime(simulation.now);
   const allDevices = [];
-  for (const name of 'ABCD') allDevices.push(await createSimulatedDevice(world, `${seed}${name}`));
+  for (const name of 'ABCD')
+    allDevices.push(await createSimulatedDevice(simulation, `${seed}${name}`));
   const activeDevices = allDevices.slice(0, 3);
   const dumps: StepContext['dumps'] = [];
 
@@ -149,13 +161,13 @@ export async function runHistory(harness: BackendHarness, seed: number) {
     await activeDevices[0]!.runCommand(async (context) => void (await createRandomTask(context)));
     for (const device of activeDevices) await device.syncReliably();
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
-      advanceTime(world, random.pickItem([0, 1, MINUTE_MS]));
-      await random.pickItem(STEPS)({ world, device: random.pickItem(activeDevices), dumps });
+      advanceTime(simulation, random.pickItem([0, 1, MINUTE_MS]));
+      await random.pickItem(STEPS)({ simulation, device: random.pickItem(activeDevices), dumps });
     }
     await syncUntilSettled(activeDevices);
     // The new device goes first, since its repair of successors can itself write.
     await syncUntilSettled(allDevices.toReversed());
-    await assertConvergence(world, allDevices);
+    await assertConvergence(simulation, allDevices);
   } finally {
     allDevices.forEach((device) => device.close());
   }

@@ -24,7 +24,7 @@ import { createTestDevice } from '../sync/test-device';
 
 const CLOCK_SKEWS_MS = [0, 0, 0, 1, 4 * MINUTE_MS, 9 * MINUTE_MS, 2 * DAY_MS, 800 * DAY_MS];
 
-export type World = {
+export type SimulationState = {
   harness: BackendHarness;
   email: string;
   random: Random;
@@ -35,8 +35,8 @@ export type World = {
   delayedRequests: (() => Promise<unknown>)[];
 };
 
-export async function createSimulatedDevice(world: World, name: string) {
-  const { harness, random, editLog } = world;
+export async function createSimulatedDevice(simulation: SimulationState, name: string) {
+  const { harness, random, editLog } = simulation;
   const pickClockSkew = () => random.pickItem(CLOCK_SKEWS_MS) * random.pickItem([-1, 1]);
   let clockSkewMs = pickClockSkew();
   let idCount = 0;
@@ -54,7 +54,7 @@ export async function createSimulatedDevice(world: World, name: string) {
   const driver = await openCrashableDriver();
   const device = await createTestDevice(connection, {
     driver,
-    clock: { getNow: () => world.now + clockSkewMs, getTimeZone: () => 'UTC' },
+    clock: { getNow: () => simulation.now + clockSkewMs, getTimeZone: () => 'UTC' },
     createId: () => deriveId(name, String(idCount++)),
   });
   const { database } = device;
@@ -71,7 +71,7 @@ export async function createSimulatedDevice(world: World, name: string) {
   async function signInIfNeeded() {
     await device.client.session.load();
     if (device.client.session.store.getState().account) return;
-    await device.signIn(await harness.signIn(world.email));
+    await device.signIn(await harness.signIn(simulation.email));
   }
 
   /** Resolves with whether the sync finished, once none of its requests is in flight. */
@@ -89,7 +89,7 @@ export async function createSimulatedDevice(world: World, name: string) {
   }
 
   const delayRequest: Fault = (sendCall, method) => {
-    world.delayedRequests.push(sendCall);
+    simulation.delayedRequests.push(sendCall);
     return dropRequest(sendCall, method);
   };
   const editDuringRequest = delayResponse(() => runCommand());

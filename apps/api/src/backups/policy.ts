@@ -3,11 +3,11 @@ import type { BackupConflict } from '@fernday/core/backup';
 import { ApiError } from '../api-error';
 import { getResetReason, parseCursor, type SyncState } from '../sync/cursor';
 
-type BackupFacts = { day: string; cursor: string; taskCount: number };
+type BackupMetadata = { day: string; cursor: string; taskCount: number };
 
 type Replacement = {
-  candidate: BackupFacts;
-  latest: BackupFacts | undefined;
+  candidate: BackupMetadata;
+  latest: BackupMetadata | undefined;
   syncState: SyncState;
   allowSmaller: boolean;
 };

@@ -3,7 +3,7 @@ import type { Attachment, UploadState } from '@fernday/core/records';
 
 import type { AttachmentEntry } from '@/lib/attachments/queries';
 
-type TransferFacts = { isSignedIn: boolean; hasDownloadFailed: boolean };
+type TransferState = { isSignedIn: boolean; hasDownloadFailed: boolean };
 
 export const KIND_NAMES: Record<Attachment['kind'], string> = {
   note: 'Note',
@@ -27,7 +27,7 @@ export function formatElapsedTime(totalSec: number): string {
 
 function formatTransferState(
   { uploadState }: AttachmentEntry,
-  { isSignedIn, hasDownloadFailed }: TransferFacts,
+  { isSignedIn, hasDownloadFailed }: TransferState,
 ): string {
   if (uploadState) return isSignedIn ? UPLOAD_STATE_NAMES[uploadState] : 'On this device';
   if (!isSignedIn) return 'Not on this device';
@@ -35,8 +35,11 @@ function formatTransferState(
 }
 
 /** Returns "240 KB · Uploaded". A voice memo has its length in place of the size. */
-export function formatFileDetails(attachment: AttachmentEntry, facts: TransferFacts): string {
+export function formatFileDetails(
+  attachment: AttachmentEntry,
+  transferState: TransferState,
+): string {
   const { durationSec, sizeBytes } = attachment;
   const extent = durationSec === null ? formatFileSize(sizeBytes) : formatElapsedTime(durationSec);
-  return `${extent} · ${formatTransferState(attachment, facts)}`;
+  return `${extent} · ${formatTransferState(attachment, transferState)}`;
 }

@@ -25,7 +25,7 @@ export function focusAdjacentCard(target: Element, step: number): boolean {
   return card !== undefined;
 }
 
-export function tickFocusedCard(target: Element): boolean {
+export function toggleFocusedTask(target: Element): boolean {
   const card = target.closest(CARD_SELECTOR);
   const checkbox = card?.querySelector<HTMLElement>('[role="checkbox"]');
   if (!card || !checkbox || target !== card.querySelector('button')) return false;

@@ -4,7 +4,7 @@ import {
   focusPaneTitle,
   focusSearchField,
   SEARCH_FIELD_SELECTOR,
-  tickFocusedCard,
+  toggleFocusedTask,
 } from './browser-focus';
 
 type Shortcut = 'addTask' | 'search' | 'undo' | 'listShortcuts';
@@ -42,7 +42,7 @@ function handleKey(event: KeyboardEvent, handlers: Record<Shortcut, () => void>)
     handlers.undo();
     return true;
   }
-  if (key === ' ') return tickFocusedCard(target);
+  if (key === ' ') return toggleFocusedTask(target);
   if (key === 'arrowdown') return focusAdjacentCard(target, 1);
   if (key === 'arrowup') return focusAdjacentCard(target, -1);
   if (key === 'arrowright') return focusPaneTitle();

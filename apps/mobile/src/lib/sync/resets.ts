@@ -12,7 +12,7 @@ import { enqueueChildrenOfRevivedTasks } from './revived-tasks';
 import { purgedTasks, revivedTasks, unconfirmedRecords } from './tables';
 
 /** A pull from the first record downloads everything that these tables keep track of. */
-async function clearPullBookkeeping(orm: Orm): Promise<void> {
+async function clearPullState(orm: Orm): Promise<void> {
   await orm.delete(unconfirmedRecords);
   await orm.delete(unreadableRecords);
   await orm.delete(purgedTasks);
@@ -21,14 +21,14 @@ async function clearPullBookkeeping(orm: Orm): Promise<void> {
 /** Queues every record, for a server that may have none of them. Deletes no record. */
 export async function startFullUpload(transaction: Transaction): Promise<void> {
   const { orm } = transaction;
-  await clearPullBookkeeping(orm);
+  await clearPullState(orm);
   for (const entity of ENTITIES) await enqueueStoredRecords(orm, entity);
   transaction.markChanged('syncOp');
 }
 
 /** Starts the pull that follows `cursor_expired`, which finds the deletions that were missed. */
 export async function startResync(orm: Orm): Promise<void> {
-  await clearPullBookkeeping(orm);
+  await clearPullState(orm);
   for (const entity of ENTITIES) {
     await orm
       .insert(unconfirmedRecords)

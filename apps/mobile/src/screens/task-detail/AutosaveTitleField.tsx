@@ -12,13 +12,13 @@ export function AutosaveTitleField({ onEdit, ...props }: Props): ReactNode {
   const titleBeforeEditing = useRef(props.value);
   const lastTypedText = useRef(props.value);
 
-  function rememberTitle(): void {
+  function storeInitialTitle(): void {
     if (props.error === undefined) titleBeforeEditing.current = props.value;
   }
 
   function editTitle(input: string): void {
     // A value that was not typed here came from sync, and is the title to fall back to.
-    if (props.value !== lastTypedText.current) rememberTitle();
+    if (props.value !== lastTypedText.current) storeInitialTitle();
     const text = input.replace(/[\r\n]+/g, ' ');
     lastTypedText.current = text;
     // Erasing a title key by key would otherwise leave its first letter stored.
@@ -33,7 +33,7 @@ export function AutosaveTitleField({ onEdit, ...props }: Props): ReactNode {
       // Phones read `submitBehavior`, and browsers read `blurOnSubmit`.
       submitBehavior="blurAndSubmit"
       blurOnSubmit
-      onFocus={rememberTitle}
+      onFocus={storeInitialTitle}
       onChangeText={editTitle}
       {...props}
     />

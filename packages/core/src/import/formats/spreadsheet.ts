@@ -79,10 +79,10 @@ function readStatusCells(
   dates: DateReader<Column>,
   timeZone: string,
 ): void {
-  const tickStatus = parseStatus(row.getCell('completed'));
-  if (!tickStatus)
+  const completedColumnStatus = parseStatus(row.getCell('completed'));
+  if (!completedColumnStatus)
     task.completion = toCompletion(dates.readMoment(task, row, 'completed'), timeZone);
-  const impliedStatus = tickStatus ?? (task.completion ? 'done' : 'open');
+  const impliedStatus = completedColumnStatus ?? (task.completion ? 'done' : 'open');
   task.status = readCell(task, row, 'status', parseStatus) ?? impliedStatus;
 }
 

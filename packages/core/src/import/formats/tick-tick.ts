@@ -67,7 +67,7 @@ function splitContent(content: string): Pick<SourceTask, 'notes' | 'checklist'> 
   return { notes: noteLines.join('\n'), checklist };
 }
 
-function findCommonestTimeZone(rows: Row<Column>[]): string | undefined {
+function findMostFrequentTimeZone(rows: Row<Column>[]): string | undefined {
   const rowCounts = new Map<string, number>();
   for (const row of rows) {
     const name = row.getCell('timeZone');
@@ -144,7 +144,7 @@ export const tickTickFormat: TableFormat<Column> = {
   requiredColumns: ['list', 'title', 'content', 'status'],
   *readRows(rows, options) {
     const dates = yield* createDateReader(rows, DATE_COLUMNS, options);
-    const fileTimeZone = findCommonestTimeZone(rows) ?? options.timeZone;
+    const fileTimeZone = findMostFrequentTimeZone(rows) ?? options.timeZone;
     return {
       format: 'tickTick',
       tasks: mapLazily(rows, (row) => readTask(row, dates, fileTimeZone)),
