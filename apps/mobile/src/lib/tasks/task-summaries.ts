@@ -19,6 +19,7 @@ const TASK_FIELDS = [
   'tagIds',
   'repeatRuleId',
   'sortOrder',
+  'updatedAt',
   'deletedAt',
 ] as const;
 

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@fernday/core/dates';
 
 import { SCHEDULED_SECTION } from '@/lib/lists/sections';
+import { purgeExpiredRecords } from '@/lib/sync/purge';
 import { completeTasks, reopenTasks } from '@/lib/tasks/complete-tasks';
 import { deleteTasks, restoreTasks } from '@/lib/tasks/delete-tasks';
 import { getTaskPage } from '@/lib/tasks/task-pages';
@@ -19,6 +20,7 @@ beforeEach(async () => {
 
 async function addDeletedTask(draft) {
   const taskId = await database.addTask(draft);
+  database.clock.advanceBy(1);
   await database.write((transaction) => deleteTasks(transaction, [taskId]));
   return taskId;
 }
@@ -39,6 +41,16 @@ test('Trash lists the deletions of the last 30 days, latest first', async () => 
     database.clock.advanceBy(10 * DAY_MS);
   }
   expect(await listTrashTitles()).toEqual(['10 days ago', '20 days ago']);
+});
+
+test('Trash lists a tombstone with an old deletedAt that the purge keeps for its updatedAt', async () => {
+  const id = await database.addTask({ title: 'Slow clock' });
+  const deletedAt = database.clock.getNow() - 40 * DAY_MS;
+  await database.write((transaction) => transaction.updateRecords('task', [{ id, deletedAt }]));
+
+  await database.write(purgeExpiredRecords);
+
+  expect(await listTrashTitles()).toEqual(['Slow clock']);
 });
 
 test('Trash omits a withdrawn successor', async () => {

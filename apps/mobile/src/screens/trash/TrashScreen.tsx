@@ -1,5 +1,5 @@
 import { TOMBSTONE_RETENTION_DAYS } from '@fernday/core/constants';
-import { toTimestamp } from '@fernday/core/dates';
+import { DAY_MS, toTimestamp } from '@fernday/core/dates';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { clockOffsetMs } from '@/lib/db/device-state';
+import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { formatCount } from '@/lib/format/quantities';
 import { restoreTasks } from '@/lib/tasks/delete-tasks';
 import { useTaskEntries } from '@/lib/tasks/useTaskEntries';
@@ -30,13 +32,19 @@ export function TrashScreen(): ReactNode {
   const { runCommand } = useCommandRunner();
   const selection = useTaskSelection();
   const currentTime = useCurrentTime();
-  const now = toTimestamp(currentTime, currentTime.timeZone);
+  const { data: offsetMs = 0 } = useLiveQuery({
+    queryKey: ['clockOffset'],
+    tables: ['deviceState'],
+    query: clockOffsetMs.read,
+  });
+  // The purge counts in the server's time.
+  const now = toTimestamp(currentTime, currentTime.timeZone) + offsetMs;
   const sections = [getTrashSection(now)];
-  const query = useTaskEntries(['trash', currentTime.date], sections);
+  const query = useTaskEntries(['trash', Math.floor(now / DAY_MS)], sections);
   const items = useMemo(
     () =>
       createTaskItems(query.data ?? [], ({ task }) => {
-        const dayCount = countRemainingDays(task.deletedAt ?? now, now);
+        const dayCount = countRemainingDays(Math.max(task.deletedAt ?? now, task.updatedAt), now);
         return `${formatCount(dayCount, 'day')} left`;
       }),
     [query.data, now],
