@@ -4,11 +4,15 @@ import type { LocalDataChoice } from '@/lib/account/session';
 import type { Backend } from '@/lib/api/backend';
 import type { DatabaseOptions } from '@/lib/db/database';
 import type { TokenStorage } from '@/lib/platform/token-storage.types';
+import type { CrashReporter } from '@/lib/services/phone-services';
 import { createSyncClient } from '@/lib/sync/sync-client';
 
 import { openTestDatabase } from '../device/test-database';
 
-type DeviceOptions = Partial<DatabaseOptions> & { tokenStorage?: TokenStorage };
+type DeviceOptions = Partial<DatabaseOptions> & {
+  tokenStorage?: TokenStorage;
+  crashReporter?: CrashReporter;
+};
 
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
@@ -25,10 +29,10 @@ function createMemoryTokenStorage(): TokenStorage {
 
 /** Creates the app's sync client on real SQLite. It syncs only when told to. */
 export async function createTestDevice(backend: Backend, options: DeviceOptions = {}) {
-  const { tokenStorage = createMemoryTokenStorage(), ...databaseOptions } = options;
+  const { tokenStorage = createMemoryTokenStorage(), crashReporter, ...databaseOptions } = options;
   const database = await openTestDatabase(databaseOptions);
   const createClient = () =>
-    createSyncClient({ database, getBackend: async () => backend, tokenStorage });
+    createSyncClient({ database, getBackend: async () => backend, tokenStorage, crashReporter });
 
   const device = {
     database,

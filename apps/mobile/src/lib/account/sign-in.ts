@@ -20,7 +20,7 @@ export type RedirectParams = { code?: string; state?: string };
 export const pendingSignIn = defineDeviceValue<PendingSignIn | null>('pendingSignIn', null);
 
 async function exchangeCode(services: Services, { code, state }: RedirectParams): Promise<void> {
-  const { getDatabase, getBackend } = services;
+  const { getDatabase, getBackend, crashReporter } = services;
   const database = await getDatabase();
   const pending = await database.read(pendingSignIn.read);
   if (!getBackend || !code || !pending || pending.state !== state) {
@@ -36,7 +36,7 @@ async function exchangeCode(services: Services, { code, state }: RedirectParams)
     redirectUri,
     deviceName: DEVICE_NAME,
   });
-  const { session } = getSyncClient({ database, getBackend });
+  const { session } = getSyncClient({ database, getBackend, crashReporter });
   const isSignedIn = await session.signIn(response, async (previousAccount) =>
     askKeptDataChoice(previousAccount, response.account, await database.read(countUnsentData)),
   );

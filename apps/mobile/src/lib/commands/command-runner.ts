@@ -1,6 +1,7 @@
 import type { Command, Database, WriteResult } from '@/lib/db/database';
 import type { Edit } from '@/lib/db/transaction';
 import { showToast, type Toast } from '@/lib/feedback/toast';
+import type { CrashReporter } from '@/lib/services/phone-services';
 import { undoEdits } from '@/lib/tasks/undo-edits';
 
 /** The text of the toast that offers Undo, or a function that builds the toast from the result. */
@@ -13,11 +14,13 @@ export type CommandRunner = {
   undoLastCommand(): Promise<void>;
 };
 
+type RunnerOptions = { database: Database; crashReporter?: CrashReporter };
+
 const UNDO_HISTORY_LENGTH = 20;
 const WRITE_FAILED_MESSAGE =
   'That could not be saved. Check that this device has free space, then try again.';
 
-export function createCommandRunner(database: Database): CommandRunner {
+export function createCommandRunner({ database, crashReporter }: RunnerOptions): CommandRunner {
   let undoHistory: Edit[][] = [];
 
   async function undoCommand(edits: Edit[]): Promise<void> {
@@ -37,7 +40,10 @@ export function createCommandRunner(database: Database): CommandRunner {
     command: Command<T>,
     undoToast?: UndoToast<T>,
   ): Promise<WriteResult<T> | null> {
-    const result = await database.write(command).catch(() => null);
+    const result = await database.write(command).catch((error: unknown) => {
+      crashReporter?.reportError(error);
+      return null;
+    });
     if (!result) {
       showToast({ message: WRITE_FAILED_MESSAGE, isError: true });
     } else if (undoToast && result.edits.length > 0) {

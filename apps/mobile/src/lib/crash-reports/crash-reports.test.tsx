@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 import Constants from 'expo-constants';
 
+import { createCommandRunner } from '@/lib/commands/command-runner';
 import { RootErrorBoundary } from '@/screens/shell/RootErrorBoundary';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 import { openTestDatabase } from '@test/device/test-database';
@@ -75,13 +76,13 @@ test('an unhandled rejection is reported without the title', () => {
 
 test('an SQL error is reported without its parameters', async () => {
   const database = await openTestDatabase();
-  const error = await database
-    .read((orm) => orm.run(sql`select json_extract('{}', ${TITLE})`))
-    .catch((reason) => reason);
+  const reportError = jest.fn(startCrashReporting().reportError);
+  const { runCommand } = createCommandRunner({ database, crashReporter: { reportError } });
+
+  await runCommand(({ orm }) => orm.run(sql`select json_extract('{}', ${TITLE})`));
+
+  const [error] = reportError.mock.lastCall;
   expect(`${error.message} ${error.cause?.message}`).toContain(TITLE);
-
-  startCrashReporting().reportError(error);
-
   expectScrubbed(getRecordedError(), 'Error, caused by Error SQLITE_ERROR');
 });
 

@@ -1,15 +1,21 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import type { Database, DatabaseChange } from './database';
 import type { TableName } from './schema';
 
-type Props = { database: Database; children: ReactNode };
+type Props = { database: Database; onQueryError?: (error: unknown) => void; children: ReactNode };
 
 const DatabaseContext = createContext<Database | null>(null);
 
-function createQueryClient(): QueryClient {
+function createQueryClient(onQueryError: Props['onQueryError']): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error, { meta }) {
+        // Only database queries name tables. A request to the server fails whenever it is offline.
+        if (meta?.tables) onQueryError?.(error);
+      },
+    }),
     defaultOptions: {
       // The data is local, and goes stale only when a write announces a change.
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false },
@@ -28,8 +34,8 @@ async function invalidateQueries(client: QueryClient, change: DatabaseChange): P
   await client.invalidateQueries(filters);
 }
 
-export function DatabaseProvider({ database, children }: Props): ReactNode {
-  const [client] = useState(createQueryClient);
+export function DatabaseProvider({ database, onQueryError, children }: Props): ReactNode {
+  const [client] = useState(() => createQueryClient(onQueryError));
 
   useEffect(
     () => database.subscribe((change) => void invalidateQueries(client, change)),

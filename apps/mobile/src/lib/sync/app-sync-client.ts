@@ -10,7 +10,7 @@ import { createSyncClient, type SyncClient } from './sync-client';
 
 const CURSOR_STORAGE_KEY = 'fernday.lastSyncCursor';
 
-type ClientOptions = Pick<Services, 'getBackend'> & { database: Database };
+type ClientOptions = Pick<Services, 'getBackend' | 'crashReporter'> & { database: Database };
 
 /** Sync reads only the cursor in SQLite, since this copy can outlive the records. */
 async function mirrorCursor(database: Database): Promise<void> {
@@ -33,9 +33,13 @@ export const getSyncClient = memoize(createAppSyncClient, {
 });
 
 /** Syncs once without any screen. It calls no backend when signed out, and never rejects. */
-export async function syncInBackground({ getDatabase, getBackend }: Services): Promise<void> {
+export async function syncInBackground({
+  getDatabase,
+  getBackend,
+  crashReporter,
+}: Services): Promise<void> {
   try {
-    await getSyncClient({ database: await getDatabase(), getBackend }).syncNow();
+    await getSyncClient({ database: await getDatabase(), getBackend, crashReporter }).syncNow();
   } catch {
     // The ops stay queued for the next trigger.
   }

@@ -3,7 +3,9 @@ import { noop, range } from 'es-toolkit';
 
 import { tasks } from '@/lib/db/schema';
 import { completeTasks, reopenTasks } from '@/lib/tasks/complete-tasks';
+import { IS_OPEN } from '@/lib/tasks/conditions';
 import { createTasks } from '@/lib/tasks/create-tasks';
+import { deleteFutureOccurrences } from '@/lib/tasks/delete-tasks';
 import { getTask } from '@/lib/tasks/queries';
 import { delayResponse, dropRequest, dropResponse, refuseRequest } from '@dev/backend';
 import { openCrashableDriver } from '@test/sync/crashable-driver';
@@ -79,6 +81,34 @@ describe('conflicts', () => {
     await syncDevices(deviceA, deviceB, deviceA);
 
     expect(await listTitles(deviceA)).toHaveLength(2);
+  });
+
+  test('the successor of a late completion does not overwrite an edited one', async () => {
+    const { deviceA, deviceB, addSharedTask, clock } = await createSyncFixture();
+    const id = await addSharedTask({ repeat: { freq: 'daily', interval: 1 } });
+    const [{ successor }] = (await completeTask(deviceA, id)).value;
+    await editTask(deviceA, { id: successor.id, title: 'Edited' });
+    clock.advanceBy(DAY_MS);
+    await completeTask(deviceB, id);
+
+    await syncDevices(deviceA, deviceB, deviceA);
+
+    expect(await listTitles(deviceA)).toEqual(['Edited', 'Original']);
+    expect(await listTitles(deviceB)).toEqual(['Edited', 'Original']);
+  });
+
+  test('deleting all future occurrences ends the series despite a later offline tick', async () => {
+    const { deviceA, deviceB, addSharedTask, clock } = await createSyncFixture();
+    const id = await addSharedTask({ repeat: { freq: 'daily', interval: 1 } });
+    await deviceA.database.write((transaction) => deleteFutureOccurrences(transaction, id));
+    clock.advanceBy(MINUTE_MS);
+    await completeTask(deviceB, id);
+
+    await syncDevices(deviceA, deviceB, deviceA);
+
+    for (const { database } of [deviceA, deviceB]) {
+      expect(await database.read((orm) => orm.$count(tasks, IS_OPEN))).toBe(0);
+    }
   });
 
   test('a withdrawn successor returns when a later completion wins', async () => {
@@ -370,5 +400,30 @@ describe('notifications', () => {
     await syncDevices(deviceA, deviceA);
 
     expect(listener).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('crash reports', () => {
+  test('a local error is reported once, however often the sync is retried', async () => {
+    const reportError = jest.fn();
+    const { addDevice } = await createSyncFixture();
+    const { client, database } = await addDevice({ crashReporter: { reportError } });
+    await database.read(() => database.driver.runScript('PRAGMA query_only = ON'));
+
+    await client.syncNow().catch(noop);
+    await client.syncNow().catch(noop);
+
+    expect(reportError).toHaveBeenCalledTimes(1);
+  });
+
+  test('a backend error is not reported', async () => {
+    const reportError = jest.fn();
+    const { addDevice, backend } = await createSyncFixture();
+    const { client } = await addDevice({ crashReporter: { reportError } });
+    backend.setFault(dropRequest);
+
+    await expect(client.syncNow()).rejects.toMatchObject({ code: 'unreachable' });
+
+    expect(reportError).not.toHaveBeenCalled();
   });
 });

@@ -13,7 +13,8 @@ import {
   type SessionOptions,
 } from '@/lib/account/session';
 import type { Backend } from '@/lib/api/backend';
-import { getErrorMessage, hasCode } from '@/lib/api/backend-error';
+import { BackendError, getErrorMessage, hasCode } from '@/lib/api/backend-error';
+import type { CrashReporter } from '@/lib/services/phone-services';
 
 import type { SyncContext } from './exchange-pages';
 import { retryUnreadableRecords } from './pulled-records';
@@ -44,6 +45,8 @@ export type SyncClient = {
   subscribe(event: SyncEvent, listener: () => void): () => void;
 };
 
+type SyncClientOptions = Omit<SessionOptions, 'emitEvent'> & { crashReporter?: CrashReporter };
+
 const IDLE_STATUS: SyncStatus = {
   isSyncing: false,
   pulledCount: 0,
@@ -51,8 +54,8 @@ const IDLE_STATUS: SyncStatus = {
   errorMessage: null,
 };
 
-export function createSyncClient(options: Omit<SessionOptions, 'emitEvent'>): SyncClient {
-  const { database } = options;
+export function createSyncClient(options: SyncClientOptions): SyncClient {
+  const { database, crashReporter } = options;
   const events = mitt<Record<SyncEvent, undefined>>();
   const session = createSession({ ...options, emitEvent: events.emit });
   const statusStore = createStore(() => IDLE_STATUS);
@@ -60,6 +63,8 @@ export function createSyncClient(options: Omit<SessionOptions, 'emitEvent'>): Sy
   let queuedSync: Promise<void> | null = null;
   // Only a new release can read more, so one attempt per process is enough.
   let hasRetriedUnreadableRecords = false;
+  // Every retry repeats a local error, so it is reported once until a sync succeeds.
+  let hasReportedError = false;
 
   session.store.subscribe(({ account }) => {
     if (!account) statusStore.setState({ errorMessage: null });
@@ -114,12 +119,17 @@ export function createSyncClient(options: Omit<SessionOptions, 'emitEvent'>): Sy
     try {
       await session.callBackend(syncSession);
     } catch (error) {
+      if (!(error instanceof BackendError) && !hasReportedError) {
+        crashReporter?.reportError(error);
+        hasReportedError = true;
+      }
       const isSignedIn = session.store.getState().account !== null;
       const errorMessage = isSignedIn ? getErrorMessage(error) : null;
       if (hasCode(error, 'unreachable')) setConnected(false);
       statusStore.setState({ isSyncing: false, errorMessage });
       throw error;
     }
+    hasReportedError = false;
     statusStore.setState({ isSyncing: false, errorMessage: null });
     setConnected(true);
     events.emit('synced');

@@ -9,7 +9,8 @@ import { getSyncClient } from './app-sync-client';
 import type { SyncClient, SyncStatus } from './sync-client';
 
 export function useSyncClient(): SyncClient {
-  return getSyncClient({ database: useDatabase(), getBackend: useServices().getBackend });
+  const { getBackend, crashReporter } = useServices();
+  return getSyncClient({ database: useDatabase(), getBackend, crashReporter });
 }
 
 export function useSessionState<T>(selector: (state: SessionState) => T): T {

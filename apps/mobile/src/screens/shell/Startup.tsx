@@ -12,7 +12,7 @@ import { MessageScreen } from './MessageScreen';
 
 /** Renders `children` once the database is open. The splash screen stays until then. */
 export function Startup({ children }: { children: ReactNode }): ReactNode {
-  const { getDatabase, clock } = useServices();
+  const { getDatabase, clock, crashReporter } = useServices();
   const { requestTakeover } = useDatabaseAccess();
   const database = useAsyncValue(getDatabase);
   const areFontsReady = useAreFontsReady();
@@ -31,7 +31,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
   }
   if (!database || !areFontsReady) return null;
   return (
-    <DatabaseProvider database={database}>
+    <DatabaseProvider database={database} onQueryError={crashReporter?.reportError}>
       <LabelsProvider>{children}</LabelsProvider>
     </DatabaseProvider>
   );
