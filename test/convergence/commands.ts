@@ -1,8 +1,23 @@
-import { addDays, type Entity, isGeneratedVersion, type RepeatPattern } from '@fernday/core';
+import {
+  addDays,
+  deriveId,
+  type Entity,
+  isGeneratedVersion,
+  type RepeatPattern,
+} from '@fernday/core';
 
 import { findOrCreateCategories } from '@/lib/categories/find-or-create';
 import { selectRecords } from '@/lib/db/rows';
 import type { Edit, Transaction } from '@/lib/db/transaction';
+import { importTasks } from '@/lib/import/import-tasks';
+import { deleteCategoryWithTasks, reorderCategory, reorderTask } from '@/lib/lists/commands';
+import { applyPlan } from '@/lib/planner/apply-plan';
+import { buildPreview, NO_ADJUSTMENTS } from '@/lib/planner/preview';
+import { readPlanSource } from '@/lib/planner/queries';
+import { applyReminderAction } from '@/lib/reminders/commands';
+import { createPayload } from '@/lib/reminders/payload';
+import { getReminderSources } from '@/lib/reminders/queries';
+import { moveSubTask } from '@/lib/sub-tasks/commands';
 import {
   dismissReplacedEdit,
   listReplacedEdits,
@@ -10,6 +25,7 @@ import {
 } from '@/lib/sync/replaced-edits';
 import { findOrCreateTags } from '@/lib/tags/find-or-create';
 import { completeTasks, reopenTasks } from '@/lib/tasks/complete-tasks';
+import { IS_LIVE, MANUAL_ORDER } from '@/lib/tasks/conditions';
 import { createTasks, duplicateTask } from '@/lib/tasks/create-tasks';
 import { deleteFutureOccurrences, deleteTasks, restoreTasks } from '@/lib/tasks/delete-tasks';
 import { rescheduleSeries, skipOccurrences } from '@/lib/tasks/reschedule-series';
@@ -18,6 +34,7 @@ import { setRepeat } from '@/lib/tasks/set-repeat';
 import { setSubTaskDone } from '@/lib/tasks/sub-task-done';
 import { undoEdits } from '@/lib/tasks/undo-edits';
 import { createTaskFromTemplate, saveTaskAsTemplate } from '@/lib/templates/commands';
+import { readLines } from '@test/import/read';
 import type { Random } from '@test/random';
 
 type CommandContext = {
@@ -37,6 +54,19 @@ const PATTERNS: RepeatPattern[] = [
   { freq: 'weekly', interval: 1, weekdays: [1, 4] },
   { freq: 'monthly', interval: 1, endType: 'count', count: 3 },
 ];
+
+const ALL_TASKS_SECTION = { key: 'all', where: IS_LIVE, orderBy: MANUAL_ORDER };
+const PLANNING_HOURS = { planningStartTime: '09:00', planningEndTime: '10:00' };
+const IMPORT_SETTINGS = { defaultTone: 'bell', defaultAlarm: false, allDayReminderTime: '09:00' };
+/** Every device imports the same file, and so derives the same ids. */
+const IMPORTED_TASKS = readLines(
+  [
+    'TYPE,CONTENT,PRIORITY,INDENT,DATE',
+    'task,Water plants @outside,1,1,every day',
+    'task,Fill the can,4,2,',
+  ],
+  { today: '2027-01-07' },
+).tasks.map((task) => ({ id: deriveId('import', task.sourceKey), task }));
 
 async function listRecords<E extends Entity>({ orm }: Transaction, entity: E, isLive = true) {
   const records = await selectRecords(orm, entity, undefined);
@@ -124,6 +154,47 @@ const resolveReplacedEdit: TaskCommand = async (context) => {
   else await restoreDifference(transaction, compared, random.pickItem(compared.differences));
 };
 
+const deleteCategory: TaskCommand = async (context) => {
+  for (const category of await pickRecords(context, 'category')) {
+    await deleteCategoryWithTasks(context.transaction, category.id);
+  }
+};
+
+const reorderRecords: TaskCommand = async (context) => {
+  const { transaction, random, id } = context;
+  await reorderTask(transaction, ALL_TASKS_SECTION, id, random.pickItem([-1, 1]));
+  for (const category of await pickRecords(context, 'category')) {
+    await reorderCategory(transaction, category.id, 0);
+  }
+  for (const subTask of await pickRecords(context, 'subTask')) {
+    await moveSubTask(transaction, subTask, 0);
+  }
+};
+
+const snoozeReminder: TaskCommand = async (context) => {
+  const { transaction } = context;
+  const reminderIds = (await pickRecords(context, 'reminder')).map(({ id }) => id);
+  for (const source of await getReminderSources(transaction.orm, reminderIds)) {
+    const alert = { source, timestamp: transaction.now };
+    const payload = createPayload(alert, { timeZone: 'UTC', hidesTitle: false });
+    await applyReminderAction(transaction, 'snooze', payload);
+  }
+};
+
+const planToday: TaskCommand = async ({ transaction }) => {
+  const { orm, today } = transaction;
+  const source = await readPlanSource(orm, { date: today, today, isTodayOver: false });
+  const options = { hours: PLANNING_HOURS, now: { date: today, time: '08:00' } };
+  await applyPlan(transaction, buildPreview(source, NO_ADJUSTMENTS, options));
+};
+
+const importFile: TaskCommand = ({ transaction }) =>
+  importTasks(transaction, {
+    fileName: 'tasks.csv',
+    newTasks: IMPORTED_TASKS,
+    settings: IMPORT_SETTINGS,
+  });
+
 /** A command that is listed several times is chosen more often. */
 const TASK_COMMANDS: TaskCommand[] = [
   ...Array<TaskCommand>(5).fill(completeTask),
@@ -141,6 +212,11 @@ const TASK_COMMANDS: TaskCommand[] = [
   deleteOtherRecord,
   saveOrUseTemplate,
   resolveReplacedEdit,
+  deleteCategory,
+  reorderRecords,
+  snoozeReminder,
+  planToday,
+  importFile,
   ({ transaction }) => moveOverdueToToday(transaction),
   ({ transaction, id }) => duplicateTask(transaction, id),
   ({ transaction, id }) => deleteFutureOccurrences(transaction, id),

@@ -9,8 +9,11 @@ import {
 } from '@fernday/core';
 import { differenceWith, isEqual, noop, uniq } from 'es-toolkit';
 
+import { createJsonSource } from '@/lib/backup/archive';
+import { restoreBackup } from '@/lib/backup/restore-backup';
 import { selectRecords } from '@/lib/db/rows';
 import { syncOps } from '@/lib/db/schema';
+import { createExport } from '@/lib/export/create-export';
 import { syncCheckpoint } from '@/lib/sync/checkpoint';
 import { createRandom } from '@test/random';
 
@@ -32,6 +35,8 @@ type StepContext = {
   simulation: SimulationState;
   device: SimulatedDevice;
   dumps: (() => Promise<void>)[];
+  /** The JSON files that devices have exported. */
+  backups: string[];
 };
 type Step = (context: StepContext) => unknown;
 
@@ -55,6 +60,17 @@ const dumpOrRestoreServer: Step = async ({ simulation, dumps }) => {
   }
 };
 
+const exportOrRestoreBackup: Step = async ({ device, backups }) => {
+  const json = backups.pop();
+  if (json) {
+    const source = createJsonSource(Buffer.from(json));
+    await device.runCommand(({ transaction }) => restoreBackup(transaction, source, noop));
+  } else {
+    const { files } = await createExport(device.database, noop);
+    backups.push(files.find(({ name }) => name.endsWith('.json'))!.parts.join(''));
+  }
+};
+
 const WEIGHTED_STEPS: [number, Step][] = [
   [50, ({ device }) => device.runCommand()],
   [12, ({ device }) => device.syncReliably()],
@@ -66,6 +82,7 @@ const WEIGHTED_STEPS: [number, Step][] = [
   [3, ({ simulation }) => simulation.delayedRequests.shift()?.().catch(noop)],
   [8, skipDays],
   [2, dumpOrRestoreServer],
+  [3, exportOrRestoreBackup],
 ];
 const STEPS = WEIGHTED_STEPS.flatMap(([weight, step]) => Array<Step>(weight).fill(step));
 
@@ -156,13 +173,19 @@ export async function runHistory(harness: BackendHarness, seed: number) {
     allDevices.push(await createSimulatedDevice(simulation, `${seed}${name}`));
   const activeDevices = allDevices.slice(0, 3);
   const dumps: StepContext['dumps'] = [];
+  const backups: string[] = [];
 
   try {
     await activeDevices[0]!.runCommand(async (context) => void (await createRandomTask(context)));
     for (const device of activeDevices) await device.syncReliably();
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
       advanceTime(simulation, random.pickItem([0, 1, MINUTE_MS]));
-      await random.pickItem(STEPS)({ simulation, device: random.pickItem(activeDevices), dumps });
+      await random.pickItem(STEPS)({
+        simulation,
+        device: random.pickItem(activeDevices),
+        dumps,
+        backups,
+      });
     }
     await syncUntilSettled(activeDevices);
     // The new device goes first, since its repair of successors can itself write.
