@@ -113,6 +113,7 @@ test('the question mark lists the shortcuts', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Keyboard shortcuts' })).toContainText(
     'Tick the task',
   );
+  await expectNoAccessibilityViolations(page);
 });
 
 test('shortcut keys type normally in a text field', async ({ page }) => {

@@ -50,6 +50,17 @@ test('a task saved as a template keeps the offsets and times of its sub-tasks', 
   await expect(getButton(page, /^Edit Pack, Fri,? 26 Feb, 18:00/)).toBeVisible();
 });
 
+test('the sheet of a template item is accessible', async ({ page }) => {
+  await openApp(page, { url: '/templates' });
+  await getButton(page, 'New template').click();
+  await getTextField(page, 'New item').pressSequentially('Run\n');
+
+  await getButton(page, /^Edit Run/).click();
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
+});
+
 test('Undo restores a deleted template', async ({ page }) => {
   await openTemplateList(page);
   await getButton(page, 'Actions for Gym').click();
@@ -68,6 +79,8 @@ test('the browser’s Back button asks before it drops edits to a template', asy
   await getTextField(page, 'Template name').fill('Leg day');
 
   await page.goBack();
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+  await expectNoAccessibilityViolations(page);
   await getButton(page, 'Keep editing').click();
   await expect(getTextField(page, 'Template name')).toHaveValue('Leg day');
   await getButton(page, 'Save').click();

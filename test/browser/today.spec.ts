@@ -79,6 +79,7 @@ test('the menu moves a task to a typed date', async ({ page }) => {
   await page.getByRole('button', { name: 'Actions for Buy milk' }).click();
   await page.getByRole('button', { name: 'Move to…' }).click();
   await page.getByLabel('Date', { exact: true }).fill('2027-01-20');
+  await expectNoAccessibilityViolations(page);
   await page.getByRole('button', { name: 'Set date' }).click();
 
   await expect(page.getByText(/Task moved to Wed,? 20 Jan/)).toBeVisible();
@@ -89,6 +90,7 @@ test('Escape closes a sheet and returns the focus', async ({ page }) => {
   const menuButton = page.getByRole('button', { name: 'Actions for Buy milk' });
   await menuButton.click();
   await expect(page.getByRole('button', { name: 'Move to…' })).toBeVisible();
+  await expectNoAccessibilityViolations(page);
 
   await page.keyboard.press('Escape');
 
