@@ -1,14 +1,16 @@
 import type { Orm } from '@/lib/db/orm';
 
 import { openSqlJsDriver } from './sql-js-driver';
-import { openTestDatabase } from './test-database';
+import { openTestDatabase, type TestDatabase } from './test-database';
 
 // The indexes named `tasks_open_*` and `tasks_deleted` are partial and exclude the history.
 const FULL_SCAN =
-  /^SCAN (tasks|predecessor|completions|sub_tasks|reminders|child)\b(?!.* INDEX tasks_(open|deleted))/;
+  /^SCAN (tasks|predecessor|completions|sub_tasks|reminders|attachments|child)\b(?!.* INDEX tasks_(open|deleted))/;
 
-/** Runs `query` and returns the steps of its query plans that read a whole table of task data. */
-export async function findTableScans(query: (orm: Orm) => PromiseLike<unknown>) {
+/** Runs `scenario` and returns the steps of its query plans that read a whole table of task data. */
+export async function findScenarioTableScans(
+  scenario: (database: TestDatabase) => Promise<unknown>,
+) {
   const driver = await openSqlJsDriver();
   const steps: string[] = [];
   const database = await openTestDatabase({
@@ -21,6 +23,10 @@ export async function findTableScans(query: (orm: Orm) => PromiseLike<unknown>) 
       },
     },
   });
-  await database.read(query);
+  await scenario(database);
   return steps.filter((step) => FULL_SCAN.test(step));
+}
+
+export function findTableScans(query: (orm: Orm) => PromiseLike<unknown>) {
+  return findScenarioTableScans((database) => database.read(query));
 }

@@ -5,9 +5,11 @@ import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { refreshReminders } from '@/lib/reminders/refresh-reminders';
-import { updateSettings } from '@/lib/settings/settings';
+import { updateSettings, useSettings } from '@/lib/settings/settings';
+import { getSyncClient } from '@/lib/sync/app-sync-client';
 import { getTask } from '@/lib/tasks/queries';
 import { rescheduleTasks } from '@/lib/tasks/reschedule-tasks';
+import { getWidgetSnapshot } from '@/widgets/snapshot';
 import { setAppState } from '@test/phone/app-state';
 import {
   DEFAULT_ACTION_IDENTIFIER,
@@ -19,6 +21,7 @@ import {
 } from '@test/phone/fake-notifications';
 import { renderApp } from '@test/phone/render-app';
 import { createTestPhone, listPendingTimes } from '@test/phone/test-phone';
+import { createSyncFixture, deleteTask, EMAIL, syncDevices } from '@test/sync/fixtures';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -206,5 +209,49 @@ describe('Settings', () => {
     await act(() => refreshReminders(services));
 
     expect(listPendingRequests()).toMatchObject([{ content: { title: 'Test from Fernday' } }]);
+  });
+});
+
+describe('a signed-in phone', () => {
+  /** Resolves once the reminder of a task from another device is scheduled. */
+  async function renderWithSharedTask(phoneServices = {}) {
+    const { backend, deviceA, addSharedTask } = await createSyncFixture();
+    const taskId = await addSharedTask(TASK);
+    const getBackend = async () => backend;
+    const client = getSyncClient({ database, getBackend });
+    await client.session.signIn(await backend.signIn(EMAIL));
+    await renderApp(database, '/', { getBackend, ...phoneServices });
+    await act(() => client.syncNow());
+    await expectPendingTimes(['2027-01-07T11:00']);
+    return { client, otherDevice: deviceA, taskId };
+  }
+
+  test('cancels the reminder of a task that another device deleted', async () => {
+    const { client, otherDevice, taskId } = await renderWithSharedTask();
+    await deleteTask(otherDevice, taskId);
+    await syncDevices(otherDevice);
+
+    await act(() => client.syncNow());
+
+    await expectPendingTimes([]);
+  });
+
+  test('keeps no notification or widget data after an erase', async () => {
+    let widgetData = '';
+    const { client } = await renderWithSharedTask({
+      async updateWidgets() {
+        const now = { date: TASK.dueDate, time: '10:00' };
+        const snapshot = await database.read((orm) =>
+          getWidgetSnapshot(orm, now, useSettings.getState()),
+        );
+        widgetData = JSON.stringify(snapshot);
+      },
+    });
+    await waitFor(() => expect(widgetData).toContain('Dentist'));
+
+    await act(() => client.session.signOut('erase'));
+
+    await expectPendingTimes([]);
+    await waitFor(() => expect(widgetData).not.toContain('Dentist'));
   });
 });

@@ -1,13 +1,17 @@
 import { and, isNull } from 'drizzle-orm';
 
+import { listAttachments } from '@/lib/attachments/queries';
 import { tasks } from '@/lib/db/schema';
+import { listReplacedEdits } from '@/lib/sync/replaced-edits';
+import { findScenarioTableScans, findTableScans } from '@test/device/query-plans';
 import { createTestClock, openTestDatabase } from '@test/device/test-database';
 
 import { completeTasks, reopenTasks } from './complete-tasks';
 import { IS_DONE, IS_OPEN } from './conditions';
 import { duplicateTask } from './create-tasks';
 import { deleteFutureOccurrences, deleteTasks, restoreTasks } from './delete-tasks';
-import { listReminders, listSubTasks } from './queries';
+import { getTask, listReminders, listSubTasks } from './queries';
+import { reconcileSuccessors } from './reconcile-successors';
 import { rescheduleSeries, skipOccurrences } from './reschedule-series';
 import { rescheduleTasks } from './reschedule-tasks';
 import { setRepeat } from './set-repeat';
@@ -80,6 +84,16 @@ describe('completing', () => {
       { offsetMin: 30, snoozedUntil: null },
       { fireAt: '2027-05-19T20:00' },
     ]);
+  });
+
+  test('attachments stay with the completed occurrence', async () => {
+    const taskId = await database.addTask(FORTNIGHTLY);
+    const note = { id: crypto.randomUUID(), taskId, kind: 'note', text: 'Receipt', createdAt: 0 };
+    await database.write((transaction) => transaction.putRecords('attachment', [note]));
+    await completeOpenTask();
+    const { id } = await getOpenTask();
+    expect(await database.read((orm) => listAttachments(orm, id))).toEqual([]);
+    expect(await database.read((orm) => listAttachments(orm, taskId))).toHaveLength(1);
   });
 
   test('a count of 3 leaves three done and none open', async () => {
@@ -252,4 +266,32 @@ test.each([
   expect(await listTasks()).toEqual([
     { ...original, updatedAt: expect.any(Number), opId: expect.any(String) },
   ]);
+});
+
+describe('query plans', () => {
+  test('the queries of Task detail scan no table', async () => {
+    const taskId = crypto.randomUUID();
+    const scans = await findTableScans(async (orm) => {
+      await getTask(orm, taskId);
+      await listSubTasks(orm, [taskId]);
+      await listReminders(orm, [taskId]);
+      await listAttachments(orm, taskId);
+      await listReplacedEdits(orm, taskId);
+    });
+    expect(scans).toEqual([]);
+  });
+
+  test('completing, reopening and reconciling an occurrence scan no table', async () => {
+    const scans = await findScenarioTableScans(async ({ addTask, write }) => {
+      const taskId = await addTask({
+        ...FORTNIGHTLY,
+        subTasks: [{ title: 'Pack' }],
+        reminders: [{ offsetMin: 30 }],
+      });
+      await write((transaction) => completeTasks(transaction, [taskId]));
+      await write((transaction) => reopenTasks(transaction, [taskId]));
+      await write(reconcileSuccessors);
+    });
+    expect(scans).toEqual([]);
+  });
 });

@@ -1,12 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { reopenTasks } from '@/lib/tasks/complete-tasks';
 import { getTask } from '@/lib/tasks/queries';
-import { openTestDatabase } from '@test/device/test-database';
+import { rescheduleTasks } from '@/lib/tasks/reschedule-tasks';
+import { createTestClock, openTestDatabase } from '@test/device/test-database';
 import { renderApp } from '@test/phone/render-app';
 
 async function renderToday(draft = {}) {
@@ -82,6 +83,48 @@ test('a late tick offers Skip missed, which advances the series to today', async
   fireEvent.press(await screen.findByText('Skip missed'));
 
   expect(await screen.findByText('Skipped to Today')).toBeOnTheScreen();
+});
+
+test('a tick after a move to an earlier day offers Skip, which passes the original day', async () => {
+  const database = await openTestDatabase({ clock: createTestClock('2027-05-05T10:00') });
+  const repeat = { freq: 'weekly', interval: 2, weekdays: [4] };
+  const id = await database.addTask({ title: 'Buy milk', dueDate: '2027-05-06', repeat });
+  await database.write((transaction) =>
+    rescheduleTasks(transaction, [{ id, dueDate: '2027-05-05' }]),
+  );
+  await renderApp(database);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Buy milk' }));
+  fireEvent.press(await screen.findByText('Skip'));
+
+  expect(await screen.findByText(/^Skipped to Thu,? 20 May$/)).toBeOnTheScreen();
+});
+
+test('a toast is announced to screen readers', async () => {
+  await renderToday();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Buy milk' }));
+
+  await screen.findByText('Task completed');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Task completed',
+    { queue: true },
+  );
+});
+
+test('a failed query reaches the crash reporter', async () => {
+  const reportError = jest.fn();
+  const database = await openTestDatabase();
+  await database.addTask({ dueDate: '2027-01-07' });
+  await database.read(() => database.driver.runScript('DROP TABLE attachments'));
+
+  await renderApp(database, '/', { crashReporter: { reportError } });
+
+  const expectedError = expect.objectContaining({
+    message: expect.stringContaining('attachments'),
+  });
+  await waitFor(() => expect(reportError).toHaveBeenCalledWith(expectedError));
 });
 
 test('a task that is reopened before the list reloads shows as unticked', async () => {
