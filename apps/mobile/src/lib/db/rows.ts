@@ -73,8 +73,11 @@ export async function upsertRecords<E extends Entity>(
     .filter((name) => name !== 'id')
     .map((name) => `${name} = excluded.${name}`);
 
+  // Materializing each row as JSONB parses it once, instead of once per column.
   await orm.run(sql`
+    with input as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
     insert into ${entityTables[entity]} (${sql.raw(names.join())})
-    select ${sql.raw(selectList.join())} from json_each(${JSON.stringify(rows)}) where true
+    select ${sql.raw(selectList.join())} from input where true
     on conflict (id) do update set ${sql.raw(assignments.join())}`);
 }
