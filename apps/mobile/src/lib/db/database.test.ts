@@ -109,6 +109,15 @@ test('the tag index follows tagIds', async () => {
   expect(await listRows(taskTags)).toEqual([{ taskId, tagId: secondTagId }]);
 });
 
+test('a record created later has a greater id', async () => {
+  const ids = [];
+  for (let index = 0; index < 10; index++) {
+    ids.push(await database.addTask());
+    clock.advanceBy(1);
+  }
+  expect([...ids].sort()).toEqual(ids);
+});
+
 test('concurrent writes all commit', async () => {
   await Promise.all(Array.from({ length: 10 }, () => database.addTask()));
   expect(await listRows(tasks)).toHaveLength(10);

@@ -1,4 +1,5 @@
 import { type CalendarDate, type Clock, type TimeOfDay, toWallClock } from '@fernday/core/dates';
+import { createTimeOrderedId } from '@fernday/core/ids';
 import type { Entity, Fields, FieldsInput, parseFields } from '@fernday/core/records';
 import { getNextUpdatedAt, isGeneratedVersion } from '@fernday/core/versions';
 import { chunk } from 'es-toolkit/array';
@@ -133,7 +134,7 @@ export function createTransaction(context: TransactionContext): Transaction {
     now,
     today: wallClock.date,
     timeOfDay: wallClock.time,
-    createId,
+    createId: () => createTimeOrderedId(clock.getNow(), createId()),
     getRecord: async (entity, id) => (await selectRecordsById(orm, entity, [id]))[0],
     putRecords: (entity, inputs, options) =>
       writeRecords(entity, inputs, { ...options, merge: false }),
