@@ -1,5 +1,6 @@
 // `*.test.ts` runs in Node. `*.test.tsx` runs under jest-expo, once as iOS and once as Android.
 const fs = require('node:fs');
+const os = require('node:os');
 const path = require('node:path');
 
 const MOCKS_DIRECTORY = path.join(__dirname, 'test/phone/mocks');
@@ -78,6 +79,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // Each worker holds PostgreSQL connections, which a default server limits to 100.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
 };
