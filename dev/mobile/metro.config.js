@@ -1,8 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const appConfig = require('../../apps/mobile/metro.config');
 
-// expo-sqlite runs as WebAssembly in a browser.
-config.resolver.assetExts.push('wasm');
+// The project root differs from the app's. Assets and module evaluation order must not.
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;
