@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useToastClearance } from '@/lib/feedback/toast-clearance';
 import { openQuickAdd, type QuickAddDefaults } from '@/lib/quick-add/quick-add-request';
 import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
@@ -17,10 +18,12 @@ type Props = {
 /** The floating pill that opens Quick Add. */
 export function AddTaskButton({ defaults, bottomInset = 0 }: Props): ReactNode {
   const styles = useStyles();
+  const reportLayout = useToastClearance(spacing.md);
   return (
     <Touchable
       label="Add task"
       onPress={() => openQuickAdd(defaults)}
+      onLayout={reportLayout}
       style={[styles.pill, { bottom: bottomInset + spacing.md }]}
     >
       <Text color="quiet" maxScale={1.6} numberOfLines={1} style={styles.label}>

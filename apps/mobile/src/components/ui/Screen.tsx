@@ -17,6 +17,8 @@ type Props = {
   children: ReactNode;
 };
 
+const TOAST_AREA_HEIGHT = 72;
+
 /** The root of every screen. It keeps content clear of the status bar, cut-outs and the keyboard. */
 export function Screen({ isFullWidth, children }: Props): ReactNode {
   const { colors } = useTheme();
@@ -35,12 +37,17 @@ export function Screen({ isFullWidth, children }: Props): ReactNode {
   );
 }
 
+/** Returns the bottom padding that lets the end of a screen's content scroll clear of a toast. */
+export function useScrollEndPadding(): number {
+  return useSafeAreaInsets().bottom + TOAST_AREA_HEIGHT;
+}
+
 /** The scrolling body of a screen, with the page gutter and a gap between children. */
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
 }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const paddingBottom = useScrollEndPadding();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

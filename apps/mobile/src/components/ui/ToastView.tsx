@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, type Toast, useBottomEdgeRequestCount } from '@/lib/feedback/toast';
+import { hideToast, type Toast } from '@/lib/feedback/toast';
+import { useBottomControlsHeight } from '@/lib/feedback/toast-clearance';
 import { useKeyboardHeight } from '@/lib/platform/useKeyboardHeight';
 import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
-import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { FadeIn } from './FadeIn';
 import { IconButton } from './IconButton';
@@ -15,27 +15,17 @@ import { Touchable } from './Touchable';
 
 type Props = { toast: Toast; placement: 'top' | 'bottom' };
 
-const ABOVE_ADD_BUTTON_OFFSET = 80;
-const ABOVE_ADD_BUTTON_AND_TABS_OFFSET = 140;
 const MAX_TEXT_SCALE = 2;
-
-function useBottomOffset(): number {
-  const keyboardHeight = useKeyboardHeight();
-  const isWideLayout = useIsWideLayout();
-  const isAtBottomEdge = useBottomEdgeRequestCount((count) => count > 0);
-  if (keyboardHeight > 0) return keyboardHeight + spacing.sm;
-  if (isWideLayout) return ABOVE_ADD_BUTTON_OFFSET;
-  return isAtBottomEdge ? spacing.md : ABOVE_ADD_BUTTON_AND_TABS_OFFSET;
-}
 
 export function ToastView({ toast, placement }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + useBottomOffset();
+  const coveredHeight = Math.max(useKeyboardHeight(), useBottomControlsHeight());
+  const bottom = insets.bottom + coveredHeight + spacing.md;
   const position = placement === 'top' ? { top: insets.top + spacing.md } : { bottom };
 
   return (
-    <View style={[styles.container, position]}>
+    <View testID="toast-position" style={[styles.container, position]}>
       <FadeIn testID="toast" style={[styles.toast, toast.isError && styles.error]}>
         <View style={styles.content}>
           <Text variant="detail" color="card" maxScale={MAX_TEXT_SCALE} style={styles.message}>

@@ -7,9 +7,6 @@ export type Toast = { message: string; actions?: ToastAction[]; isError?: boolea
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-/** The number of focused screens that call `useToastAtBottomEdge`. Two overlap in a transition. */
-export const useBottomEdgeRequestCount = create<number>(() => 0);
-
 /** Replaces the visible toast. */
 export function showToast(toast: Toast): void {
   useToast.setState({ toast });

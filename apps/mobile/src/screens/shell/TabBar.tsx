@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useToastClearance } from '@/lib/feedback/toast-clearance';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -15,8 +16,13 @@ type Props = { selectedRouteName: string | undefined; onSelect: (tab: Tab) => vo
 export function TabBar({ selectedRouteName, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const reportLayout = useToastClearance(-insets.bottom);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={reportLayout}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map((tab) => {
         const { routeName, label, icon, selectedIcon } = tab;
         const isSelected = routeName === selectedRouteName;

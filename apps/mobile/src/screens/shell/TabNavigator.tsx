@@ -1,7 +1,9 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { OfflinePill } from '@/components/sync/OfflinePill';
+import { useToastClearance } from '@/lib/feedback/toast-clearance';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { renderScreenLayout } from './ScreenMountLimit';
@@ -20,6 +22,7 @@ export function TabNavigator(): ReactNode {
 }
 
 function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const reportLayout = useToastClearance();
   if (useIsWideLayout()) return null;
 
   // A tab keeps its search parameters, such as the calendar's date.
@@ -29,7 +32,9 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <>
-      <OfflinePill />
+      <View onLayout={reportLayout}>
+        <OfflinePill />
+      </View>
       <TabBar selectedRouteName={state.routes[state.index]?.name} onSelect={selectTab} />
     </>
   );

@@ -8,7 +8,6 @@ import { ReplacedEdits } from '@/components/sync/ReplacedEdits';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { ScreenScrollView } from '@/components/ui/Screen';
-import { useToastAtBottomEdge } from '@/lib/feedback/useToastAtBottomEdge';
 import { confirmDiscard, useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { useAutosaveForm } from '@/lib/forms/useAutosaveForm';
 
@@ -37,7 +36,6 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
   });
   const [sheetName, setSheetName] = useState<FieldSheetName | null>(null);
   const scrollViewRef = useAnimatedRef<ScrollView>();
-  const { paddingBottom } = useToastAtBottomEdge();
   // The sections below the first screenful mount after the first paint.
   const hasPainted = useDeferredValue(true, false);
   useDiscardConfirmation(form.hasUnsavedEdits);
@@ -66,11 +64,7 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
       <NavigationBar title="Task" onClose={requestClose}>
         <IconButton icon="checkmark" variant="accent" label="Save" onPress={submitForm} />
       </NavigationBar>
-      <ScreenScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={{ paddingBottom }}
-        testID="task-detail"
-      >
+      <ScreenScrollView ref={scrollViewRef} testID="task-detail">
         <ReplacedEdits taskId={task.id} />
         {rule && <MissedOccurrencesBanner task={task} rule={rule} />}
         <SummaryCard task={task} rule={rule} form={form} onOpenSheet={openSheet} />

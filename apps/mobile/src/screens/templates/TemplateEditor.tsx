@@ -15,7 +15,6 @@ import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
-import { useToastAtBottomEdge } from '@/lib/feedback/useToastAtBottomEdge';
 import { useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { goBack } from '@/lib/navigation/go-back';
 import { createTemplate } from '@/lib/templates/commands';
@@ -43,7 +42,6 @@ const valuesToRestore = new Map<string, TemplateFormValues>();
 export function TemplateEditor({ template }: { template: Template | undefined }): ReactNode {
   const { runCommand } = useCommandRunner();
   const scrollViewRef = useAnimatedRef<ScrollView>();
-  const { paddingBottom } = useToastAtBottomEdge();
   const [initialValues] = useState(() => toTemplateFormValues(template));
   const [isFinished, setIsFinished] = useState(false);
 
@@ -105,7 +103,7 @@ export function TemplateEditor({ template }: { template: Template | undefined })
           onPress={submitForm}
         />
       </NavigationBar>
-      <ScreenScrollView ref={scrollViewRef} contentContainerStyle={{ paddingBottom }}>
+      <ScreenScrollView ref={scrollViewRef}>
         <Card surface="panel" style={styles.fields}>
           <TextField
             label="Template name"

@@ -8,8 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { QueryStatus } from '@/components/ui/QueryStatus';
-import { Screen } from '@/components/ui/Screen';
-import { useToastAtBottomEdge } from '@/lib/feedback/useToastAtBottomEdge';
+import { Screen, useScrollEndPadding } from '@/components/ui/Screen';
 import { useTemplates } from '@/lib/templates/useTemplates';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 
@@ -20,7 +19,7 @@ import { UseTemplateSheet } from './UseTemplateSheet';
 export function TemplatesScreen(): ReactNode {
   const query = useTemplates();
   const [templateInUse, setTemplateInUse] = useState<Template | null>(null);
-  const { paddingBottom } = useToastAtBottomEdge();
+  const paddingBottom = useScrollEndPadding();
 
   return (
     <Screen>

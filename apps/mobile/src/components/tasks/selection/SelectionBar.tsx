@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 import { showToast } from '@/lib/feedback/toast';
+import { useToastClearance } from '@/lib/feedback/toast-clearance';
 import { formatCount } from '@/lib/format/quantities';
 import { listSelectableTasks } from '@/lib/lists/selectable-tasks';
 import { subscribeToBackKey } from '@/lib/platform/back-key';
@@ -44,6 +45,7 @@ export function SelectionBar({
   const selectedCount = selection.tasksById.size;
   const areAllSelected = selectedCount === totalCount;
   const isScreenVisible = use(ScreenVisibilityContext);
+  const reportLayout = useToastClearance(spacing.md);
 
   useEffect(
     () => (isScreenVisible ? subscribeToBackKey(selection.endSelection) : undefined),
@@ -61,7 +63,7 @@ export function SelectionBar({
   }
 
   return (
-    <Card style={[styles.bar, { marginBottom: bottomInset + spacing.md }]}>
+    <Card onLayout={reportLayout} style={[styles.bar, { marginBottom: bottomInset + spacing.md }]}>
       <View style={styles.header}>
         <IconButton icon="close" label="Cancel selection" onPress={selection.endSelection} />
         <Text aria-live="polite" variant="heading" maxScale={MAX_TEXT_SCALE} style={styles.count}>
