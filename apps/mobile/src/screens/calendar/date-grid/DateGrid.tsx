@@ -11,7 +11,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { DateBadge, getDateBadgeSize } from '../DateBadge';
 import { DropHighlight } from '../drag/DropHighlight';
 import { PeriodSwipe } from '../PeriodSwipe';
-import { CategoryDots } from './CategoryDots';
+import { CategoryMarkers, MARKERS_HEIGHT } from './CategoryMarkers';
 import { type DateCellData, type DateGridProps, useDateGrid } from './useDateGrid';
 import { WeekdayNames } from './WeekdayNames';
 
@@ -22,10 +22,7 @@ type Props = DateGridProps & {
 
 type CellProps = DateCellData & { onPress: (date: CalendarDate) => void };
 
-/** The dots and the padding of a cell. */
-const DOTS_AREA_HEIGHT = 18;
-
-/** A week or a month of dates, each with a dot for its categories. */
+/** A week or a month of dates, each with markers for its categories. */
 export function DateGrid(props: Props): ReactNode {
   const { location, navigation, onDatePress } = props;
   const styles = useStyles();
@@ -69,14 +66,14 @@ const DateCell = memo(function DateCell({ date, day, onPress, ...state }: CellPr
     >
       <DropHighlight kind="day" date={date} />
       <DateBadge date={date} {...state} />
-      <CategoryDots markers={day?.markers} />
+      <CategoryMarkers markers={day?.markers} />
     </Touchable>
   );
 });
 
 const useStyles = createStyles(({ fontScale }) => ({
   card: { padding: 2 },
-  week: { height: getDateBadgeSize(fontScale) + DOTS_AREA_HEIGHT, flexDirection: 'row' },
+  week: { height: getDateBadgeSize(fontScale) + MARKERS_HEIGHT + spacing.sm, flexDirection: 'row' },
   cell: {
     flex: 1,
     alignItems: 'center',
