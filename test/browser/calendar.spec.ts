@@ -123,6 +123,22 @@ test('the view and the date survive back, forward and a reload', async ({ page }
 test.describe('on a wide window', () => {
   test.use({ viewport: { width: 1280, height: 800 }, colorScheme: 'dark' });
 
+  for (const [hasTouch, expectedHeight] of [
+    [true, 44],
+    [false, 24],
+  ] as const) {
+    test.describe(hasTouch ? 'with a touch screen' : 'with only a mouse', () => {
+      test.use({ hasTouch });
+
+      test(`a title in the month is ${expectedHeight} tall`, async ({ page }) => {
+        await openApp(page, { url: '/calendar', tasks: [DENTIST] });
+        const chip = page.getByTestId('date-grid').getByRole('button', { name: /^Dentist/ });
+
+        expect(await chip.boundingBox()).toMatchObject({ height: expectedHeight });
+      });
+    });
+  }
+
   test('a mouse drags a title between month cells without holding', async ({ page }) => {
     await openApp(page, { url: '/calendar', tasks: [DENTIST, LECTURE] });
     const title = page.getByTestId('date-grid').getByText('Dentist');

@@ -63,6 +63,14 @@ test('a span that crosses midnight is cut there', () => {
   expect(block.endMin).toBe(1440);
 });
 
+test.each([
+  [2, 2],
+  [3, 1],
+])('%d overlapping entries make %d blocks when a marker takes a column', (entryCount, expected) => {
+  const layout = layOutBlocks(Array(entryCount).fill(createSpan(9, 10)), 2, 1);
+  expect(layout.blocks).toHaveLength(expected);
+});
+
 test('the entries beyond the column limit become one marker', () => {
   const layout = layOutBlocks(Array(1000).fill(createSpan(9, 10)), 3);
   expect(layout.overflowMarkers).toEqual([{ startMin: 540, entryCount: 997 }]);

@@ -82,15 +82,20 @@ function layOutCluster<Entry>(
   return { blocks, overflowMarkers: createOverflowMarkers(overflowing) };
 }
 
-/** Places one day's overlapping entries side by side. Blocks are returned in order of start time. */
+/**
+ * Places one day's overlapping entries side by side, in order of start time. A group that needs more
+ * than `maxColumnCount` columns gets `overflowColumnCount` columns and overflow markers.
+ */
 export function layOutBlocks<Entry extends TimeSpan>(
   entries: readonly Entry[],
   maxColumnCount: number,
+  overflowColumnCount: number = maxColumnCount,
 ): BlockLayout<Entry> {
   const intervals = sortBy(entries.map(toInterval), ['startMin', ({ endMin }) => -endMin]);
-  const layouts = splitIntoClusters(intervals).map((cluster) =>
-    layOutCluster(cluster, maxColumnCount),
-  );
+  const layouts = splitIntoClusters(intervals).map((cluster) => {
+    const layout = layOutCluster(cluster, maxColumnCount);
+    return layout.overflowMarkers.length > 0 ? layOutCluster(cluster, overflowColumnCount) : layout;
+  });
   return {
     blocks: layouts.flatMap((layout) => layout.blocks),
     overflowMarkers: layouts.flatMap((layout) => layout.overflowMarkers),

@@ -23,11 +23,11 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
   const { fontScale } = useTheme();
   const textScale = getGridTextScale(fontScale);
   const lineHeight = textVariants.label.lineHeight * textScale;
-  const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
+  const lineCount = Math.max(Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight), 1);
   const isMultiline = lineCount >= 2;
   const { category } = item;
   const icon = getTitleIcon(item);
-  const details = listDetails(item, width / textScale);
+  const details = isMultiline ? listDetails(item, width / textScale) : [];
 
   return (
     <View style={[styles.texts, { minHeight: getChipHeight(density, fontScale) }]}>
@@ -35,7 +35,7 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
         variant={isMultiline ? 'label' : 'caption'}
         color={item.isDone || item.kind === 'projection' ? 'quiet' : 'text'}
         maxScale={GRID_MAX_TEXT_SCALE}
-        numberOfLines={isMultiline ? lineCount - 1 : 1}
+        numberOfLines={details.length > 0 ? lineCount - 1 : lineCount}
         style={item.isDone && styles.doneTitle}
       >
         {icon && <Icon {...icon} size={12} />}
@@ -45,7 +45,7 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
         {(icon ?? category) && ' '}
         {item.title}
       </Text>
-      {isMultiline && details.length > 0 && (
+      {details.length > 0 && (
         <Text variant="caption" color="quiet" maxScale={GRID_MAX_TEXT_SCALE} numberOfLines={1}>
           {details.join(' · ')}
         </Text>

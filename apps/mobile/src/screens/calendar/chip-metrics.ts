@@ -1,9 +1,13 @@
+import { hasTouchScreen } from '@/lib/platform/touch-screen';
 import { MIN_TARGET_SIZE } from '@/theme/tokens';
 
 import { getGridTextScale } from './grid-text';
 
-/** `dense` is for grids of seven columns. */
+/** `dense` chips are too small for a finger. */
 export type Density = 'regular' | 'dense';
+
+/** The density of the week and the month, which have seven columns. */
+export const WIDE_GRID_DENSITY: Density = hasTouchScreen ? 'regular' : 'dense';
 
 export const CHIP_GAP = 2;
 export const CHIP_RADIUS = 6;

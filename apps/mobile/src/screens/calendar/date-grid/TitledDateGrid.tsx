@@ -13,7 +13,7 @@ import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
-import { CHIP_GAP, getChipHeight } from '../chip-metrics';
+import { CHIP_GAP, getChipHeight, WIDE_GRID_DENSITY } from '../chip-metrics';
 import { DateBadge, getDateBadgeSize } from '../DateBadge';
 import { DropHighlight } from '../drag/DropHighlight';
 import { GRID_MAX_TEXT_SCALE } from '../grid-text';
@@ -40,7 +40,7 @@ export function TitledDateGrid({ preferredHeight = 0, ...props }: Props): ReactN
   const { fontScale } = useTheme();
 
   const weekCount = listRangeDates(props.range).length / DAYS_PER_WEEK;
-  const titleHeight = getChipHeight('dense', fontScale) + CHIP_GAP;
+  const titleHeight = getChipHeight(WIDE_GRID_DENSITY, fontScale) + CHIP_GAP;
   const emptyWeekHeight = getTitlesOffset(fontScale) + BORDER_WIDTH;
   const weekHeight = Math.max(
     Math.floor((preferredHeight - WEEKDAY_NAMES_HEIGHT - 2 * BORDER_WIDTH) / weekCount),
@@ -104,7 +104,7 @@ const TitledDateCell = memo(function TitledDateCell({
         </View>
       </Touchable>
       {items.map((item) => (
-        <ItemChip key={item.key} item={item} density="dense" />
+        <ItemChip key={item.key} item={item} density={WIDE_GRID_DENSITY} />
       ))}
     </View>
   );

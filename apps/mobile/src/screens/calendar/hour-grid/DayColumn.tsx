@@ -12,7 +12,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { CHIP_GAP, getChipHeight } from '../chip-metrics';
 import { EmptySlots } from './EmptySlots';
-import type { GridProps } from './grid-metrics';
+import { type GridProps, SIDE_INSET } from './grid-metrics';
 import { MoreButton } from './MoreButton';
 import { NowLine } from './NowLine';
 import { SlotHighlight } from './SlotHighlight';
@@ -20,19 +20,17 @@ import { TimeBlock } from './TimeBlock';
 
 type Props = Omit<GridProps, 'days'> & { day: CalendarDay };
 
-const SIDE_INSET = 3;
-
 export const DayColumn = memo(function DayColumn({ day, metrics, navigation }: Props): ReactNode {
   const styles = useStyles();
   const { date } = day;
-  const { density, minuteHeight, dayWidth, maxColumnCount } = metrics;
+  const { density, minuteHeight, dayWidth, maxColumnCount, overflowColumnCount } = metrics;
   const moreButtonWidth = getChipHeight(density, useTheme().fontScale);
 
   const entries = day.items.flatMap((item) => {
     const span = getTimeSpan(item);
     return span ? [{ ...span, item }] : [];
   });
-  const { blocks, overflowMarkers } = layOutBlocks(entries, maxColumnCount);
+  const { blocks, overflowMarkers } = layOutBlocks(entries, maxColumnCount, overflowColumnCount);
 
   function getBlockRect(block: Block<unknown>): Rect {
     const reservedWidth = block.hasOverflow ? moreButtonWidth + CHIP_GAP : 0;
