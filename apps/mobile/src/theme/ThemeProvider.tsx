@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, use, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { applySystemTheme } from '@/lib/platform/color-scheme';
 import { type TextScale, useTextScale } from '@/lib/platform/text-scale';
 import { useSettings } from '@/lib/settings/settings';
 
+import { getMaxFontScale } from './max-font-scale';
 import { type Colors, getColors } from './palettes';
 
 export type Theme = TextScale & { colors: Colors; isDark: boolean };
@@ -21,7 +22,10 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const mode = useSettings((settings) => settings.theme);
   const accent = useSettings((settings) => settings.accent);
   const systemScheme = useColorScheme();
-  const { fontScale, fontSizeMultiplier } = useTextScale();
+  const textScale = useTextScale();
+  const maxFontScale = getMaxFontScale(useWindowDimensions().width);
+  const fontScale = Math.min(textScale.fontScale, maxFontScale);
+  const fontSizeMultiplier = Math.min(textScale.fontSizeMultiplier, maxFontScale);
   const isDark = (mode === 'system' ? systemScheme : mode) === 'dark';
 
   const theme = useMemo(

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -8,7 +7,8 @@ import { formatTime } from '@/lib/format/dates';
 import { openTask } from '@/lib/navigation/open-task';
 import type { DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
 import { useTaskActions } from '@/lib/tasks/useTaskActions';
-import { spacing } from '@/theme/tokens';
+import { createStyles } from '@/theme/create-styles';
+import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
 
 import { CardTitle } from './CardTitle';
 import { MetadataLine } from './MetadataLine';
@@ -17,6 +17,7 @@ import { useOptimisticValue } from './useOptimisticValue';
 
 /** An open sub-task on its own day. It opens its parent task. */
 export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
+  const styles = useStyles();
   const actions = useTaskActions();
   const [isDone, setIsDone] = useOptimisticValue<boolean>(subTask, false, (value) =>
     actions.setSubTaskDone(subTask, value),
@@ -50,13 +51,20 @@ export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { minHeight: 60, flexDirection: 'row', paddingRight: spacing.md },
+const useStyles = createStyles(({ fontScale }) => ({
+  card: {
+    minHeight: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    paddingRight: spacing.md,
+  },
   body: {
     flex: 1,
     justifyContent: 'center',
     gap: 2,
     paddingLeft: spacing.xs,
     paddingVertical: spacing.sm,
+    ...(fontScale >= LARGE_TEXT_SCALE && { flexBasis: '100%', paddingLeft: spacing.md }),
   },
-});
+}));

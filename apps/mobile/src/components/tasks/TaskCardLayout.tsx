@@ -13,7 +13,8 @@ import { useTags } from '@/lib/tags/useTags';
 import type { TaskSummary } from '@/lib/tasks/task-summaries';
 import { useCurrentTime, useToday } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
-import { radius, spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/ThemeProvider';
+import { LARGE_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 
 import { CardTitle } from './CardTitle';
 import { MetadataLine } from './MetadataLine';
@@ -53,6 +54,8 @@ export function TaskCardLayout({
     impliedDate,
   });
   const isInPane = usePaneTaskId((id) => id === task.id);
+  // Large text needs the whole width, or its words break, so the controls move above it.
+  const isStacked = useTheme().fontScale >= LARGE_TEXT_SCALE;
   const [notesLine = ''] = task.notesPreview.trim().split('\n');
 
   return (
@@ -61,16 +64,22 @@ export function TaskCardLayout({
       onPointerDown={onPointerDown}
       style={[
         styles.card,
+        isStacked && styles.stacked,
         isInPane && styles.inPane,
         task.urgent && styles.urgent,
         isDone && styles.done,
       ]}
     >
       {leading}
+      {isStacked && trailing}
       <Touchable
         label={[task.title, ...metadata.map((item) => item.description)].join(', ')}
         aria-expanded={isInPane || undefined}
-        style={[styles.body, !leading && styles.bodyWithoutLeading]}
+        style={[
+          styles.body,
+          !leading && styles.bodyWithoutLeading,
+          isStacked && styles.stackedBody,
+        ]}
         {...bodyProps}
       >
         <View style={styles.texts}>
@@ -84,13 +93,14 @@ export function TaskCardLayout({
         </View>
         {task.imageId !== null && <AttachmentThumbnail attachmentId={task.imageId} />}
       </Touchable>
-      {trailing}
+      {!isStacked && trailing}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   card: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between', paddingTop: spacing.xs },
   inPane: { borderColor: colors.accent, backgroundColor: colors.tint },
   urgent: { backgroundColor: colors.dangerTint },
   done: { backgroundColor: colors.panel },
@@ -106,5 +116,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.md,
   },
   bodyWithoutLeading: { paddingLeft: spacing.md },
+  stackedBody: {
+    flexBasis: '100%',
+    paddingTop: 0,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
   texts: { flex: 1, gap: 2 },
 }));

@@ -40,7 +40,13 @@ export function Banner({
             {message}
           </Text>
         )}
-        {action && <Button variant="text" style={styles.action} {...action} />}
+        {action && (
+          <Button
+            variant="text"
+            style={isTextLarge ? styles.stackedAction : styles.action}
+            {...action}
+          />
+        )}
       </View>
       {onDismiss && (
         <IconButton
@@ -60,6 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
   banner: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   // Gives large text the whole width, with the Dismiss button above it.
   stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  stackedAction: { paddingHorizontal: 0 },
   stackedDismiss: { alignSelf: 'flex-end' },
   accent: { backgroundColor: colors.panel },
   warning: { backgroundColor: colors.warningTint },

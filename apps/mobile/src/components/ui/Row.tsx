@@ -114,12 +114,14 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   texts: {
     flexGrow: 1,
     flexShrink: 1,
-    // With `auto`, an indicator that does not fit beside the text wraps below it.
-    flexBasis: fontScale < LARGE_TEXT_SCALE ? 0 : 'auto',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.md,
+    // With large text the value is below the label, and an indicator that does not fit wraps.
+    ...(fontScale < LARGE_TEXT_SCALE && {
+      flexBasis: 0,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.md,
+    }),
   },
   labels: { flexGrow: 1, flexShrink: 1 },
   indicator: { marginLeft: 'auto' },

@@ -8,7 +8,7 @@ import {
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { type TextVariant, textVariants } from '@/theme/tokens';
-import { MAX_FONT_SCALES, useTextStyle } from '@/theme/useTextStyle';
+import { getMaxFontSizeMultiplier, useTextStyle } from '@/theme/useTextStyle';
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -24,12 +24,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, fontSizeMultiplier } = useTheme();
+  const { colors, fontScale, fontSizeMultiplier } = useTheme();
   const variantStyle = useTextStyle(variant);
   const isCapped = maxScale !== undefined && fontSizeMultiplier > maxScale;
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale ?? MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant, fontScale, maxScale)}
       style={[
         variantStyle,
         { color: colors[color] },

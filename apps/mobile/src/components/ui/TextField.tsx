@@ -4,7 +4,7 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, radius, spacing, type TextVariant } from '@/theme/tokens';
-import { MAX_FONT_SCALES, useTextStyle } from '@/theme/useTextStyle';
+import { getMaxFontSizeMultiplier, useTextStyle } from '@/theme/useTextStyle';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -29,7 +29,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, fontScale } = useTheme();
   const textStyle = useTextStyle(textVariant);
   const isOutlined = appearance === 'outlined';
   return (
@@ -45,7 +45,7 @@ export function TextField({
         placeholderTextColor={colors.quiet}
         cursorColor={colors.accent}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SCALES[textVariant]}
+        maxFontSizeMultiplier={getMaxFontSizeMultiplier(textVariant, fontScale)}
         style={[
           textStyle,
           styles.input,

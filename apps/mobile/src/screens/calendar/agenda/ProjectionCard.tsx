@@ -9,7 +9,7 @@ import type { ProjectionItem } from '@/lib/calendar/calendar-items';
 import { describeItem, formatItemTime } from '@/lib/calendar/labels';
 import { openTask } from '@/lib/navigation/open-task';
 import { createStyles } from '@/theme/create-styles';
-import { radius, spacing } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 
 /** A future occurrence. It opens the current task of its series. */
 export function ProjectionCard({ item }: { item: ProjectionItem }): ReactNode {
@@ -31,12 +31,12 @@ export function ProjectionCard({ item }: { item: ProjectionItem }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   card: {
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: 2,
+    paddingLeft: fontScale < LARGE_TEXT_SCALE ? 2 : spacing.md,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.md,
@@ -44,6 +44,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  icon: { width: 48, alignItems: 'center' },
+  icon: {
+    display: fontScale < LARGE_TEXT_SCALE ? 'flex' : 'none',
+    width: 48,
+    alignItems: 'center',
+  },
   texts: { flex: 1, gap: 2 },
 }));
