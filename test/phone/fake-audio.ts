@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 let allowsRecording = false;
 let isPrepared = false;
 
-const player = {
+export const player = {
   play: jest.fn(),
   pause: jest.fn(),
   replace: jest.fn(),

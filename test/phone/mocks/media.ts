@@ -22,6 +22,8 @@ jest.mock('expo-image-manipulator', () => ({
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
 jest.mock('expo-mail-composer', () => ({
   isAvailableAsync: jest.fn(async () => true),
   composeAsync: jest.fn(async () => ({ status: 'sent' })),

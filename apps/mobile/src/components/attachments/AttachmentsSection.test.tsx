@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Image } from 'react-native';
@@ -12,7 +13,8 @@ import { Image } from 'react-native';
 import { getSyncClient } from '@/lib/sync/app-sync-client';
 import { createMemoryBackend, refuseRequest } from '@dev/backend';
 import { openTestDatabase } from '@test/device/test-database';
-import { recorder } from '@test/phone/fake-audio';
+import { resetAppState, setAppState } from '@test/phone/app-state';
+import { player, recorder } from '@test/phone/fake-audio';
 import { renderApp } from '@test/phone/render-app';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -21,7 +23,10 @@ jest.mock('expo-linking', () => ({
   openSettings: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetAppState();
+});
 
 async function openTask(backend?) {
   const database = await openTestDatabase();
@@ -131,6 +136,41 @@ test('a recording ends by itself at 10 minutes', async () => {
   recorder.durationMillis = 600_900;
   expect(await screen.findByText('10:00 · On this device')).toBeOnTheScreen();
   expect(recorder.isRecording).toBe(false);
+});
+
+test('the screen stays on during a recording', async () => {
+  await openTask();
+  await startRecording();
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('a recording that a call interrupts is attached', async () => {
+  await openTask();
+  await startRecording();
+  Object.assign(recorder, { isRecording: false, durationMillis: 7000 });
+  expect(await screen.findByText('0:07 · On this device')).toBeOnTheScreen();
+});
+
+test('a recording is attached when the app enters the background', async () => {
+  await openTask();
+  await startRecording();
+  recorder.isRecording = false;
+  await setAppState('background');
+  expect(await screen.findByText('0:01 · On this device')).toBeOnTheScreen();
+});
+
+test('playback that the system refuses shows a message', async () => {
+  player.play.mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+  await openTask();
+  await startRecording();
+  await pressButton('Stop and attach');
+  await waitFor(() => {
+    fireEvent.press(screen.getByLabelText(/^Play Voice memo/));
+    expect(player.play).toHaveBeenCalled();
+  });
+  expect(await screen.findByText('The recording cannot be played just now.')).toBeOnTheScreen();
 });
 
 test.each([

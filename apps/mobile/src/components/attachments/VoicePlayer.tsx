@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { type ReactNode, useEffect } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -22,6 +23,18 @@ type Props = {
 export function VoicePlayer({ uri, durationSec, isPaused, onEnded }: Props): ReactNode {
   const player = useAudioPlayer(uri, { updateInterval: 200 });
   const { currentTime } = useAudioPlayerStatus(player);
+  // A phone pauses the player when its screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const startPlayback = useEffectEvent(() => {
+    try {
+      player.play();
+    } catch {
+      // iOS refuses the audio session during a call.
+      showToast({ message: 'The recording cannot be played just now.', isError: true });
+      onEnded();
+    }
+  });
 
   useEffect(() => {
     setAudioModeAsync({ playsInSilentMode: true }).catch(noop);
@@ -29,7 +42,7 @@ export function VoicePlayer({ uri, durationSec, isPaused, onEnded }: Props): Rea
 
   useEffect(() => {
     if (isPaused) player.pause();
-    else player.play();
+    else startPlayback();
   }, [player, isPaused]);
 
   useEffect(() => {

@@ -7,7 +7,9 @@ import {
   useAudioRecorder,
   useAudioRecorderState,
 } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 import { showToast } from '@/lib/feedback/toast';
 
@@ -29,13 +31,16 @@ const RECORDING_OPTIONS: RecordingOptions = {
   web: { mimeType: 'audio/mp4;codecs=mp4a.40.2' },
 };
 
-/** `onRecorded` receives the memo when it is stopped, reaches the time limit or is unmounted. */
+/** `onRecorded` receives the memo when it is stopped, interrupted, at the time limit or unmounted. */
 export function useVoiceRecorder(onRecorded: (source: FileSource) => void): VoiceRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  const elapsedSec = useAudioRecorderState(recorder, 250).durationMillis / 1000;
+  const { isRecording, durationMillis } = useAudioRecorderState(recorder, 250);
+  const elapsedSec = durationMillis / 1000;
   const [phase, setPhase] = useState<VoiceRecorder['phase']>('idle');
   const isRecordingRef = useRef(false);
   const isMountedRef = useRef(true);
+  // A phone pauses the recorder when its screen locks.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function startRecording(): Promise<void> {
     setPhase('starting');
@@ -76,9 +81,19 @@ export function useVoiceRecorder(onRecorded: (source: FileSource) => void): Voic
   // The recorder's own `forDuration` is lost on iOS when the app leaves the foreground.
   const stopAutomatically = useEffectEvent(() => void stopRecording());
   const hasReachedLimit = elapsedSec >= LIMITS.voiceDurationSec;
+  // iOS pauses the recorder for a call or an alarm, and does not always resume it.
+  const isInterrupted = !isRecording && elapsedSec > 0;
   useEffect(() => {
-    if (hasReachedLimit) stopAutomatically();
-  }, [hasReachedLimit]);
+    if (hasReachedLimit || isInterrupted) stopAutomatically();
+  }, [hasReachedLimit, isInterrupted]);
+
+  // Polling stops in the background, and a paused recording is lost if the system ends the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => {
+      if (!recorder.isRecording) stopAutomatically();
+    });
+    return () => subscription.remove();
+  }, [recorder]);
 
   // A layout effect is cleaned up before `useAudioRecorder` releases the recorder.
   useLayoutEffect(() => {
