@@ -4,9 +4,10 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 
 import { useDatabase } from './DatabaseProvider';
+import { useScopeEnabledOption } from './LiveQueryScope';
 import type { Orm } from './orm';
 import type { TableName } from './schema';
 
@@ -20,17 +21,17 @@ type LiveQueryOptions<T> = {
   keepsPreviousData?: boolean;
 };
 
-/** False inside a screen that is mounted but covered. Its queries pause until it is visible. */
+/** False inside a screen that is mounted but covered. */
 export const ScreenVisibilityContext = createContext(true);
 
 export function useLiveQuery<T>(options: LiveQueryOptions<T>): UseQueryResult<T> {
   const database = useDatabase();
+  const isScopeActive = useScopeEnabledOption();
   return useQuery({
     queryKey: options.queryKey,
     queryFn: () => database.read(options.query),
     meta: { tables: options.tables },
-    enabled: options.enabled,
+    enabled: options.enabled !== false && isScopeActive,
     placeholderData: options.keepsPreviousData ? keepPreviousData : undefined,
-    subscribed: use(ScreenVisibilityContext),
   });
 }

@@ -5,12 +5,11 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit/array';
-import { use } from 'react';
 
 import { useDatabase } from '@/lib/db/DatabaseProvider';
+import { useScopeEnabledOption } from '@/lib/db/LiveQueryScope';
 import type { Orm } from '@/lib/db/orm';
 import type { TableName } from '@/lib/db/schema';
-import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 
 import {
   FIRST_PAGE,
@@ -58,6 +57,6 @@ export function useTaskPages(
     select: flattenPages,
     placeholderData: keepPreviousData,
     meta: { tables: [...TASK_SUMMARY_TABLES, ...extraTables] },
-    subscribed: use(ScreenVisibilityContext),
+    enabled: useScopeEnabledOption(),
   });
 }
