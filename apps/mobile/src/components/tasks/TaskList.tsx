@@ -11,7 +11,7 @@ import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 import type { TaskListItem } from './list-items';
 import { SectionHeading } from './SectionHeading';
 import { SubTaskCard } from './SubTaskCard';
-import { useDrawDistance } from './useDrawDistance';
+import { useListDrawProps } from './useListDrawProps';
 
 export type TaskListRef = FlashListRef<TaskListItem>;
 
@@ -41,7 +41,7 @@ export function TaskList({
   refreshControl,
   ref,
 }: Props): ReactNode {
-  const drawDistance = useDrawDistance(items.length > 0);
+  const drawProps = useListDrawProps(items.length > 0);
 
   function renderItem(item: TaskListItem, index: number): ReactNode {
     if (item.type === 'heading') return <SectionHeading title={item.title} />;
@@ -57,7 +57,7 @@ export function TaskList({
     <FlashList
       ref={ref}
       data={items}
-      drawDistance={drawDistance}
+      {...drawProps}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}

@@ -4,7 +4,7 @@ import { type ReactNode, type RefObject, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { AddTaskButton } from '@/components/tasks/AddTaskButton';
-import { useDrawDistance } from '@/components/tasks/useDrawDistance';
+import { useListDrawProps } from '@/components/tasks/useListDrawProps';
 import type { AgendaRow } from '@/lib/calendar/agenda-rows';
 import { createStyles } from '@/theme/create-styles';
 import { PAGE_GUTTER, radius, shadows } from '@/theme/tokens';
@@ -46,7 +46,7 @@ export function AgendaList({
   onEndReached,
 }: AgendaListProps): ReactNode {
   const styles = useStyles();
-  const drawDistance = useDrawDistance(rows.length > 0);
+  const drawProps = useListDrawProps(rows.length > 0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isGridHidden, setIsGridHidden] = useState(false);
 
@@ -65,7 +65,7 @@ export function AgendaList({
         ref={listRef}
         testID="agenda"
         data={rows}
-        drawDistance={drawDistance}
+        {...drawProps}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'item' ? row.item.kind : row.type)}
         renderItem={({ item }) => (

@@ -12,7 +12,7 @@ import type { ManualOrder } from './useManualOrder';
 
 type Props = { task: TaskSummary; index: number; order: ManualOrder; selection: TaskSelection };
 
-const SHIFT_DURATION_MS = 150;
+const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: 150 } as const;
 
 /** A task of the manual section. It has Move up and Move down, and shifts around a dragged row. */
 export function ReorderableRow({ task, index, order, selection }: Props): ReactNode {
@@ -30,9 +30,8 @@ export function ReorderableRow({ task, index, order, selection }: Props): ReactN
       style={{
         opacity: drag?.task.id === task.id ? 0 : 1,
         transform: [{ translateY: drag ? getRowShift(index, drag) : 0 }],
-        transitionProperty: 'transform',
         // On a drop the list moves the row to where it was shifted, so the shift ends at once.
-        transitionDuration: drag && !isMotionReduced ? SHIFT_DURATION_MS : 0,
+        ...(drag && !isMotionReduced && SHIFT_TRANSITION),
       }}
     >
       <SelectableTaskCard task={task} selection={selection} getExtraMenuItems={getMoveItems} />
