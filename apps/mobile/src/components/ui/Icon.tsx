@@ -1,10 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memoize } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { resolveLabelColor } from '@/lib/labels/colors';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
+import { useColorStyles } from '@/theme/useColorStyles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -16,15 +18,20 @@ type Props = {
   labelColor?: string;
 };
 
+// The font loads before the first screen, so the library's two wrapper components are not needed.
+const getGlyphStyle = memoize(
+  (fontSize: number): TextStyle =>
+    StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), fontSize } }).glyph,
+);
+
 /** Icons are decorative: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 22, color = 'accent', labelColor }: Props): ReactNode {
-  const { colors, isDark } = useTheme();
-  // The font loads before the first screen, so the library's two wrapper components are not needed.
-  const style = {
-    fontFamily: Ionicons.getFontFamily(),
-    fontSize: size,
-    color: labelColor ? resolveLabelColor(labelColor, isDark) : colors[color],
-  };
+  const { isDark } = useTheme();
+  const colorStyles = useColorStyles();
+  const style = [
+    getGlyphStyle(size),
+    labelColor ? { color: resolveLabelColor(labelColor, isDark) } : colorStyles[color],
+  ];
   return (
     <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}

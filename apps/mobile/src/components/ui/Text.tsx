@@ -8,6 +8,7 @@ import {
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { type TextVariant, textVariants } from '@/theme/tokens';
+import { useColorStyles } from '@/theme/useColorStyles';
 import { getMaxFontSizeMultiplier, useTextStyle } from '@/theme/useTextStyle';
 
 type TextProps = NativeTextProps & {
@@ -24,7 +25,8 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, fontScale, fontSizeMultiplier } = useTheme();
+  const colorStyles = useColorStyles();
+  const { fontScale, fontSizeMultiplier } = useTheme();
   const variantStyle = useTextStyle(variant);
   const isCapped = maxScale !== undefined && fontSizeMultiplier > maxScale;
   return (
@@ -32,7 +34,7 @@ export function Text({
       maxFontSizeMultiplier={getMaxFontSizeMultiplier(variant, fontScale, maxScale)}
       style={[
         variantStyle,
-        { color: colors[color] },
+        colorStyles[color],
         isCapped && getScaledSize(variant, maxScale),
         style,
       ]}
