@@ -8,8 +8,8 @@ export type TaskPage = { entries: TaskEntry[]; nextCursor: PageCursor | null };
 
 export const FIRST_PAGE: PageCursor = { sectionIndex: 0, offset: 0 };
 /** About three screens, so that a list opens quickly. */
-const FIRST_PAGE_SIZE = 40;
-const PAGE_SIZE = 100;
+const MIN_PAGE_SIZE = 40;
+const MAX_PAGE_SIZE = 500;
 
 /** Reads one page of the list that `sections` form when concatenated. */
 export async function getTaskPage(
@@ -17,8 +17,8 @@ export async function getTaskPage(
   sections: readonly TaskSection[],
   cursor: PageCursor = FIRST_PAGE,
 ): Promise<TaskPage> {
-  const isFirstPage = cursor.sectionIndex === 0 && cursor.offset === 0;
-  const pageSize = isFirstPage ? FIRST_PAGE_SIZE : PAGE_SIZE;
+  // Pages grow, because each read sorts its section and a write repeats every read.
+  const pageSize = Math.min(Math.max(3 * cursor.offset, MIN_PAGE_SIZE), MAX_PAGE_SIZE);
   const entries: TaskEntry[] = [];
   for (const [sectionIndex, section] of sections.entries()) {
     if (sectionIndex < cursor.sectionIndex) continue;

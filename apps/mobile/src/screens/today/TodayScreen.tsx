@@ -23,9 +23,9 @@ import {
   listDatedSubTasks,
 } from '@/lib/tasks/dated-sub-tasks';
 import type { TaskEntry } from '@/lib/tasks/task-pages';
-import { useTaskEntries } from '@/lib/tasks/useTaskEntries';
 import { useCurrentTime } from '@/lib/time/current-time';
 import { getTodaySections } from '@/lib/today/queries';
+import { useTodayEntries } from '@/lib/today/useTodayEntries';
 
 import { TodayHeader } from './TodayHeader';
 
@@ -44,9 +44,8 @@ const EMPTY_STATE: EmptyStateProps = {
 export function TodayScreen(): ReactNode {
   const now = useCurrentTime();
   const today = now.date;
-  const sections = getTodaySections(now);
   const selection = useTaskSelection();
-  const query = useTaskEntries(['today', today, now.time], sections);
+  const query = useTodayEntries();
   const { data: subTasks } = useLiveQuery({
     queryKey: ['datedSubTasks', today],
     tables: DATED_SUB_TASK_TABLES,
@@ -71,7 +70,7 @@ export function TodayScreen(): ReactNode {
       />
 
       {selection.isActive ? (
-        <BulkActionBar selection={selection} sections={sections} />
+        <BulkActionBar selection={selection} sections={getTodaySections(now)} />
       ) : (
         <AddTaskButton />
       )}
