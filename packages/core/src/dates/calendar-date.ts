@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utcPlugin from 'dayjs/plugin/utc.js';
 
-import { DAYS_PER_WEEK } from './durations';
+import { DAY_MS, DAYS_PER_WEEK } from './durations';
 
 dayjs.extend(utcPlugin);
 
@@ -18,7 +18,7 @@ function serializeDate(value: Dayjs): CalendarDate {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return serializeDate(parseDate(date).add(dayCount, 'day'));
+  return serializeDate(dayjs.utc(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** A day of the month that the target month lacks becomes that month's last day. */
@@ -28,7 +28,7 @@ export function addMonths(date: CalendarDate, monthCount: number): CalendarDate 
 
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
-  return parseDate(end).diff(parseDate(start), 'day');
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 /** Counts month boundaries, ignoring the day of the month. */

@@ -58,6 +58,8 @@ export async function listProjections(
   start: CalendarDate,
   end: CalendarDate,
 ): Promise<Projection[]> {
+  if (start > end) return [];
+
   const projections: Projection[] = [];
   for (const series of await listActiveSeries(orm)) {
     if (series.dueDate === null) continue;
