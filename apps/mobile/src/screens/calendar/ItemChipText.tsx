@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, toIconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { CalendarItem } from '@/lib/calendar/calendar-items';
 import { formatItemTime } from '@/lib/calendar/labels';
@@ -10,12 +10,14 @@ import { formatTime } from '@/lib/format/dates';
 import { useTheme } from '@/theme/ThemeProvider';
 import { textVariants } from '@/theme/tokens';
 
+import { CategorySymbol } from './CategorySymbol';
 import { type Density, getChipHeight } from './chip-metrics';
 import { getGridTextScale, GRID_MAX_TEXT_SCALE } from './grid-text';
 
 type Props = { item: CalendarItem; density: Density; width: number; height: number };
 
 const VERTICAL_PADDING = 3;
+const ICON_SIZE = 12;
 const MIN_WIDTHS = { startTime: 44, endTime: 110, categoryName: 200 };
 
 /** The title on as many lines as fit in `height`, then a line of details if there is room. */
@@ -27,21 +29,21 @@ export function ItemChipText({ item, density, width, height }: Props): ReactNode
   const isMultiline = lineCount >= 2;
   const { category } = item;
   const icon = getTitleIcon(item);
+  const iconSize = ICON_SIZE * textScale;
+  const isQuiet = item.isDone || item.kind === 'projection';
   const details = isMultiline ? listDetails(item, width / textScale) : [];
 
   return (
     <View style={[styles.texts, { minHeight: getChipHeight(density, fontScale) }]}>
       <Text
         variant={isMultiline ? 'label' : 'caption'}
-        color={item.isDone || item.kind === 'projection' ? 'quiet' : 'text'}
+        color={isQuiet ? 'quiet' : 'text'}
         maxScale={GRID_MAX_TEXT_SCALE}
         numberOfLines={details.length > 0 ? lineCount - 1 : lineCount}
         style={item.isDone && styles.doneTitle}
       >
-        {icon && <Icon {...icon} size={12} />}
-        {category && (
-          <Icon name={toIconName(category.icon)} labelColor={category.color} size={12} />
-        )}
+        {icon && <Icon {...icon} size={iconSize} />}
+        {category && <CategorySymbol category={category} size={iconSize} isSolid={!isQuiet} />}
         {(icon ?? category) && ' '}
         {item.title}
       </Text>
@@ -65,8 +67,9 @@ function listDetails(item: CalendarItem, width: number): string[] {
 
 function getTitleIcon(item: CalendarItem): ComponentProps<typeof Icon> | null {
   if (item.kind === 'subTask') return { name: 'return-down-forward', color: 'quiet' };
-  const isUrgent = item.kind === 'task' && item.task.urgent && !item.isDone;
-  return isUrgent ? { name: 'flash', color: 'danger' } : null;
+  if (item.kind !== 'task' || item.isDone) return null;
+  if (item.task.urgent) return { name: 'flash', color: 'danger' };
+  return item.task.priority === 'high' ? { name: 'flag', color: 'danger' } : null;
 }
 
 const styles = StyleSheet.create({

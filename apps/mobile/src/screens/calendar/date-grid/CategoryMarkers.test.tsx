@@ -1,6 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { CATEGORY_ICONS } from '@/components/lists/category-icons';
 import { Icon } from '@/components/ui/Icon';
 
 import { CategoryMarkers } from './CategoryMarkers';
@@ -18,12 +17,14 @@ test('a marker has the color of its category', () => {
   ]);
 });
 
-test('categories of one color have markers of different shapes', () => {
-  const names = CATEGORY_ICONS.map(
-    ({ icon }) => renderIcons([{ category: { ...WORK, icon }, status: 'open' }])[0].name,
-  );
+test.each([
+  ['garden', 'G'],
+  ['🌱 Seeds', '🌱'],
+])('the category "%s" with the default icon has the marker %s', (name, expected) => {
+  const category = { ...WORK, name, icon: 'folder-outline' };
+  render(<CategoryMarkers markers={[{ category, status: 'open' }]} />);
 
-  expect(new Set(names).size).toBe(CATEGORY_ICONS.length);
+  expect(screen.getByText(expected, { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test.each([

@@ -77,7 +77,6 @@ const useStyles = createStyles(({ fontScale }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
-    gap: 1,
     paddingTop: spacing.xs,
     borderRadius: radius.sm,
   },
