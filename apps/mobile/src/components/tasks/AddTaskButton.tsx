@@ -36,7 +36,7 @@ export function AddTaskButton({ defaults, bottomInset = 0 }: Props): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   pill: {
     position: 'absolute',
     left: PAGE_GUTTER,
@@ -49,8 +49,10 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.line,
-    backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    // A shadow does not show on a dark page, so the tint separates the pill from the cards.
+    backgroundColor: isDark ? colors.tint : colors.card,
+    // The second shadow fades out the list below the pill.
+    boxShadow: `${shadows.floating}, 0 20px 12px 12px ${colors.page}`,
   },
   label: { flex: 1 },
   iconCircle: {

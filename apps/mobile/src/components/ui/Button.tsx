@@ -19,6 +19,8 @@ type Props = Pick<TouchableProps, 'label' | 'onPress' | 'disabled' | 'style'> & 
   isBusy?: boolean;
   /** Replaces `label` for screen readers when several buttons share one visible label. */
   accessibleName?: string;
+  /** Caps the user's text size in a bar that does not scroll. */
+  maxScale?: number;
 };
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
@@ -35,6 +37,7 @@ export function Button({
   icon,
   isBusy,
   accessibleName,
+  maxScale,
   disabled,
   style,
   onPress,
@@ -52,7 +55,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
-      <Text variant="bodyStrong" color={color} style={styles.label}>
+      <Text variant="bodyStrong" color={color} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -17,7 +17,7 @@ import { listSelectableTasks } from '@/lib/lists/selectable-tasks';
 import { subscribeToBackKey } from '@/lib/platform/back-key';
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 import { createStyles } from '@/theme/create-styles';
-import { PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
+import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
 
 import type { TaskSelection } from './useTaskSelection';
 
@@ -31,6 +31,7 @@ export type SelectionBarProps = {
 
 /** The bar does not scroll, so larger text would leave no room for the list. */
 const MAX_TEXT_SCALE = 1.6;
+const MAX_SINGLE_LINE_SCALE = 1.4;
 
 /** Sits below a list in selection mode: the count, Select all and `actions`. */
 export function SelectionBar({
@@ -71,6 +72,7 @@ export function SelectionBar({
         </Text>
         <Button
           variant="text"
+          maxScale={MAX_TEXT_SCALE}
           label={areAllSelected ? 'Select none' : 'Select all'}
           onPress={areAllSelected ? () => selection.selectTasks([]) : selectAll}
         />
@@ -98,7 +100,7 @@ export function SelectionBar({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   bar: { marginHorizontal: PAGE_GUTTER, borderRadius: radius.xl, boxShadow: shadows.floating },
   header: {
     flexDirection: 'row',
@@ -118,7 +120,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   action: {
     flexGrow: 1,
-    minWidth: '25%',
+    // Four actions that do not fit on one line wrap in pairs.
+    minWidth: fontScale > MAX_SINGLE_LINE_SCALE ? '50%' : MIN_TARGET_SIZE,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,
