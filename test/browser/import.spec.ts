@@ -71,6 +71,7 @@ test('the same file adds nothing a second time', async ({ page }) => {
   await chooseImportFile(page, BACKUP);
 
   await expect(page.getByRole('heading', { name: 'Nothing new to import' })).toBeVisible();
+  await expect(page.getByText('Adjusted to fit')).toBeHidden();
 });
 
 test('an import can be undone after a restart', async ({ page }) => {

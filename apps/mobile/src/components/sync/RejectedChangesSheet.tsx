@@ -79,7 +79,12 @@ export function RejectedChangesSheet({ onClose }: { onClose: () => void }): Reac
       {query.data ? (
         <RowGroup>
           {query.data.map((op) => (
-            <Row key={op.record.opId} label={describeRecord(op)} description={op.reason} />
+            <Row
+              key={op.record.opId}
+              label={describeRecord(op)}
+              isTaskTitle
+              description={op.reason}
+            />
           ))}
           {hiddenCount > 0 && <Row label={`And ${formatCount(hiddenCount, 'other change')}`} />}
         </RowGroup>

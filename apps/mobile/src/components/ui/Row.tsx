@@ -5,6 +5,7 @@ import { createStyles } from '@/theme/create-styles';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
+import { useTitleLineCount } from '@/theme/useTitleLineCount';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,6 +19,8 @@ export type RowProps = Omit<TouchableProps, 'onPress' | 'children' | 'style'> & 
   description?: string;
   value?: string;
   isDestructive?: boolean;
+  /** Truncates `label` as a task card truncates its title. */
+  isTaskTitle?: boolean;
   /** Drawn at the end, inside the pressable area. A pressable row defaults to a chevron. */
   indicator?: ReactNode;
   /** A separate control at the end, outside the pressable area. */
@@ -34,15 +37,18 @@ export function Row(props: RowProps): ReactNode {
     description,
     value,
     isDestructive,
+    isTaskTitle,
     indicator,
     control,
     onPress,
     ...touchableProps
   } = props;
   const styles = useStyles();
+  const titleLineCount = useTitleLineCount();
   // Large text needs the whole width, or its words break.
   const hasDecorations = useTheme().fontScale < LARGE_TEXT_SCALE;
   const hasChevron = hasDecorations && onPress && indicator === undefined && !control;
+  const mainStyle = [styles.main, Boolean(control) && styles.mainBeforeControl];
 
   const content = (
     <>
@@ -51,7 +57,12 @@ export function Row(props: RowProps): ReactNode {
       )}
       <View style={styles.texts}>
         <View style={styles.labels}>
-          <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          <Text
+            color={isDestructive ? 'danger' : 'text'}
+            numberOfLines={isTaskTitle ? titleLineCount : undefined}
+          >
+            {label}
+          </Text>
           {description !== undefined && (
             <Text variant="detail" color="quiet">
               {description}
@@ -75,13 +86,13 @@ export function Row(props: RowProps): ReactNode {
         <Touchable
           label={[label, value, description].filter(Boolean).join(', ')}
           onPress={onPress}
-          style={styles.main}
+          style={mainStyle}
           {...touchableProps}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
       {control && <View style={styles.control}>{control}</View>}
     </View>
@@ -111,6 +122,7 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  mainBeforeControl: { paddingRight: 0 },
   texts: {
     flexGrow: 1,
     flexShrink: 1,

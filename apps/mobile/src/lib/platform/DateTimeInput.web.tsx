@@ -32,7 +32,7 @@ export function DateTimeInput({
         boxSizing: 'border-box',
         minHeight: 44,
         maxWidth: '100%',
-        padding: '0 12px',
+        padding: '0 8px',
         border: 0,
         borderRadius: 8,
         // The value cannot wrap, so the width of the window limits its size.

@@ -32,6 +32,14 @@ test('imports the file that the system picker returns', async () => {
   expect(await screen.findByText('2 tasks imported')).toBeOnTheScreen();
 });
 
+test('the preview limits the lines of a long title', async () => {
+  const title = 'x'.repeat(200);
+  await chooseFile(`title\n${title}`);
+
+  // The test window has a `fontScale` of 2, which doubles the limit.
+  expect(await screen.findByText(title)).toHaveProp('numberOfLines', 4);
+});
+
 test('refuses a file above 50 MB without reading it', async () => {
   await chooseFile('title', 51 * 1024 * 1024);
 

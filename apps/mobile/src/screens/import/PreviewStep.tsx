@@ -43,7 +43,9 @@ export function PreviewStep({ state, flow }: Props): ReactNode {
             </RowGroup>
           </Panel>
         )}
-        <NoticePanel title="Adjusted to fit" groups={noticeGroups.adjusted} fileName={fileName} />
+        {hasNewTasks && (
+          <NoticePanel title="Adjusted to fit" groups={noticeGroups.adjusted} fileName={fileName} />
+        )}
         <Button
           variant="secondary"
           label="Choose another file"

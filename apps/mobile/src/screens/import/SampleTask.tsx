@@ -18,5 +18,5 @@ export function SampleTask({ task }: { task: ImportedTask }): ReactNode {
     task.subTasks.length > 0 && formatCount(task.subTasks.length, 'sub-task'),
     task.category ?? 'Inbox',
   ]);
-  return <Row label={task.title} description={facts.join(' · ')} />;
+  return <Row isTaskTitle label={task.title} description={facts.join(' · ')} />;
 }

@@ -30,6 +30,7 @@ export function RoutineCard({ routine }: { routine: Routine }): ReactNode {
       <Row
         icon="repeat"
         label={routine.title}
+        isTaskTitle
         description={formatRepeatShort(routine.rule)}
         onPress={() => openTask(routine.taskId)}
       />

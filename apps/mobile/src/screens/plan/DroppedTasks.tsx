@@ -18,6 +18,7 @@ export function DroppedTasks({ tasks, actions }: Props): ReactNode {
           <Row
             key={id}
             label={title}
+            isTaskTitle
             control={
               <Button
                 variant="text"

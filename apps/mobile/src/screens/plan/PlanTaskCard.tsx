@@ -18,12 +18,14 @@ import type { TaskSummary } from '@/lib/tasks/task-summaries';
 import { useCurrentTime } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
 import { spacing } from '@/theme/tokens';
+import { useTitleLineCount } from '@/theme/useTitleLineCount';
 
 type Props = { task: TaskSummary; actions: PlanActions; footer?: ReactNode };
 
 export function PlanTaskCard({ task, actions, footer }: Props): ReactNode {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const titleLineCount = useTitleLineCount();
   const durationText = formatDuration(task.durationMin ?? DEFAULT_DURATION_MIN);
 
   function selectDuration(durationMin: number | null): void {
@@ -35,7 +37,7 @@ export function PlanTaskCard({ task, actions, footer }: Props): ReactNode {
     <Card style={styles.card}>
       <View style={styles.body}>
         <View accessible style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={3}>
+          <Text variant="bodyStrong" numberOfLines={titleLineCount}>
             {task.title}
           </Text>
           <TaskMetadata task={task} />

@@ -10,6 +10,7 @@ import type { FixedEntry, TimelineEntry } from '@/lib/planner/preview';
 import type { PlanActions } from '@/lib/planner/useDayPlan';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
+import { useTitleLineCount } from '@/theme/useTitleLineCount';
 
 import { PlanTaskCard } from './PlanTaskCard';
 
@@ -57,10 +58,11 @@ export function Timeline({ entries, actions }: Props): ReactNode {
 
 function FixedBlock({ entry }: { entry: FixedEntry }): ReactNode {
   const styles = useStyles();
+  const titleLineCount = useTitleLineCount();
   const text = `Fixed, until ${formatMinute(getEndMin(entry))}`;
   return (
     <View accessible style={[styles.block, styles.fixedBlock]}>
-      <Text color="quiet" numberOfLines={3}>
+      <Text color="quiet" numberOfLines={titleLineCount}>
         {entry.item.title}
       </Text>
       <MetadataLine items={[{ icon: 'lock-closed-outline', text, description: text }]} />

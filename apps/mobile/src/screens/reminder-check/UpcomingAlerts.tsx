@@ -39,6 +39,7 @@ export function UpcomingAlerts({
             key={`${reminder.id}/${timestamp}`}
             icon={reminder.alarm ? 'alarm-outline' : 'notifications-outline'}
             label={task.title}
+            isTaskTitle
             description={`${formatAlertTime(timestamp, currentTime)} · ${formatSound(getReminderSound(reminder))}`}
             onPress={() => openTask(task.id)}
           />

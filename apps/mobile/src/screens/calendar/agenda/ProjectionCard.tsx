@@ -10,17 +10,19 @@ import { describeItem, formatItemTime } from '@/lib/calendar/labels';
 import { openTask } from '@/lib/navigation/open-task';
 import { createStyles } from '@/theme/create-styles';
 import { LARGE_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
+import { useTitleLineCount } from '@/theme/useTitleLineCount';
 
 /** A future occurrence. It opens the current task of its series. */
 export function ProjectionCard({ item }: { item: ProjectionItem }): ReactNode {
   const styles = useStyles();
+  const titleLineCount = useTitleLineCount();
   return (
     <Touchable label={describeItem(item)} onPress={() => openTask(item.taskId)} style={styles.card}>
       <View style={styles.icon}>
         <Icon name="repeat" color="quiet" labelColor={item.category?.color} />
       </View>
       <View style={styles.texts}>
-        <Text color="quiet" numberOfLines={2}>
+        <Text color="quiet" numberOfLines={titleLineCount}>
           {item.title}
         </Text>
         <Text variant="caption" color="quiet">
