@@ -1,8 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useCallback } from 'react';
 
 import { loadDeferredModule } from '@/deferred/load';
-import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { useMountedRouter } from '@/lib/navigation/mounted-router';
 import type { Services } from '@/lib/services/services';
 import { useAsyncValue } from '@/lib/services/useAsyncValue';
@@ -27,12 +27,15 @@ export function Root({ services, launchScreen }: Props): ReactNode {
 }
 
 function RouterLoader({ launchScreen }: Pick<Props, 'launchScreen'>): ReactNode {
-  const database = useDatabase();
+  const queryCache = useQueryClient().getQueryCache();
   const isRouterMounted = useMountedRouter(({ router }) => router !== null);
   // Evaluating the chunk blocks the main thread, so it waits for the launch screen's queries.
   const loadModule = useCallback(
-    () => database.read(async () => undefined).then(loadDeferredModule),
-    [database],
+    () =>
+      Promise.allSettled(queryCache.getAll().map((query) => query.promise)).then(
+        loadDeferredModule,
+      ),
+    [queryCache],
   );
   const deferredModule = useAsyncValue(loadModule);
 

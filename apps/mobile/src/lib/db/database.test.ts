@@ -129,3 +129,28 @@ test('a database from a newer release is refused and left intact', async () => {
   await expect(openTestDatabase({ driver: database.driver })).rejects.toThrow(NewerDatabaseError);
   expect(await listRows(tasks)).toHaveLength(1);
 });
+
+describe('the queue', () => {
+  test('a read does not wait for another read', async () => {
+    void database.read(() => new Promise(() => undefined));
+    expect(await listRows(tasks)).toEqual([]);
+  });
+
+  test('a write waits for the reads before it', async () => {
+    const slowRead = database.read(async (orm) => {
+      await new Promise((resolve) => setImmediate(resolve));
+      return orm.$count(tasks);
+    });
+    await database.addTask({ title: 'Later' });
+    expect(await slowRead).toBe(0);
+  });
+
+  test('a read waits for the write before it, even while another read runs', async () => {
+    const [, , rows] = await Promise.all([
+      listRows(tasks),
+      database.addTask({ title: 'Earlier' }),
+      listRows(tasks),
+    ]);
+    expect(rows).toMatchObject([{ title: 'Earlier' }]);
+  });
+});

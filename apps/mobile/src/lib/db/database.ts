@@ -1,5 +1,5 @@
 import type { Clock } from '@fernday/core/dates';
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 
 import { runTransaction, type SqliteDriver } from './driver';
 import { migrateDatabase } from './migrate';
@@ -38,6 +38,8 @@ export type DatabaseOptions = Pick<TransactionContext, 'clock' | 'createId'> & {
   loadFieldParser: () => Promise<TransactionContext['parseFields']>;
 };
 
+const PERMIT_COUNT = 8;
+
 // `synchronous = FULL` makes a commit survive power loss. Browsers ignore `journal_mode = WAL`.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
@@ -52,20 +54,21 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   await migrateDatabase(driver);
 
   const orm = createOrm(driver);
-  // There is one connection, so a read that ran during a transaction would see uncommitted rows.
-  const mutex = new Mutex();
+  // Reads overlap, because each takes several round trips to SQLite's thread. A write takes every
+  // permit: there is one connection, so a read during a transaction would see uncommitted rows.
+  const semaphore = new Semaphore(PERMIT_COUNT);
   const listeners = new Set<(change: DatabaseChange) => void>();
 
   return {
     clock,
-    read: (query) => mutex.runExclusive(async () => query(orm)),
+    read: (query) => semaphore.runExclusive(async () => query(orm)),
     async write(command) {
       const log: TransactionLog = { tables: new Set(), edits: [], hasQueuedOps: false };
-      const value = await mutex.runExclusive(async () => {
+      const value = await semaphore.runExclusive(async () => {
         const parseFields = await loadFieldParser();
         const transaction = createTransaction({ orm, clock, createId, parseFields, log });
         return runTransaction(driver, () => command(transaction));
-      });
+      }, PERMIT_COUNT);
       const { tables, hasQueuedOps, edits } = log;
       if (tables.size > 0) listeners.forEach((listener) => listener({ tables, hasQueuedOps }));
       return { value, edits };

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. `Database` serializes all calls to it. */
+/** One SQLite connection. Calls that only read can overlap. */
 export type SqliteDriver = {
   /** Runs one statement and returns its rows as arrays of column values. */
   runQuery(sql: string, params: SqlValue[]): Promise<unknown[][]>;

@@ -2,7 +2,7 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 
 import { waitForDatabaseAccess } from '@/lib/platform/database-access';
 
-import type { SqliteDriver } from './driver';
+import type { SqliteDriver, SqlValue } from './driver';
 
 const DATABASE_NAME = 'fernday.db';
 const STATEMENT_CACHE_SIZE = 100;
@@ -14,37 +14,43 @@ const STATEMENT_CACHE_SIZE = 100;
 export async function openExpoDriver(): Promise<SqliteDriver> {
   await waitForDatabaseAccess();
   const connection = await openDatabaseAsync(DATABASE_NAME);
-  // Preparing and finalizing a statement are each a round trip to another thread.
-  const statements = new Map<string, SQLiteStatement>();
+  // Preparing and finalizing a statement are each a round trip to another thread. A statement has
+  // one cursor, so it leaves this map while it runs. The first entry is the least recently used.
+  const idleStatements = new Map<string, SQLiteStatement>();
 
-  async function evictStatement(sql: string): Promise<void> {
-    // Finalizing a failed statement throws a second error that would hide the first.
-    await statements
-      .get(sql)
-      ?.finalizeAsync()
-      .catch(() => undefined);
-    statements.delete(sql);
+  function takeStatement(sql: string): SQLiteStatement | undefined {
+    const statement = idleStatements.get(sql);
+    idleStatements.delete(sql);
+    return statement;
   }
 
-  async function prepareStatement(sql: string): Promise<SQLiteStatement> {
-    const [oldestSql] = statements.keys();
-    if (oldestSql && statements.size >= STATEMENT_CACHE_SIZE) await evictStatement(oldestSql);
-    const statement = await connection.prepareAsync(sql);
-    statements.set(sql, statement);
-    return statement;
+  async function releaseStatement(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idleStatements.has(sql)) return statement.finalizeAsync();
+
+    idleStatements.set(sql, statement);
+    const [oldestSql = sql] = idleStatements.keys();
+    if (idleStatements.size > STATEMENT_CACHE_SIZE) await takeStatement(oldestSql)?.finalizeAsync();
   }
 
   return {
     runScript: (sql) => connection.execAsync(sql),
     async runQuery(sql, params) {
-      const statement = statements.get(sql) ?? (await prepareStatement(sql));
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-        return await result.getAllAsync();
-      } catch (error) {
-        await evictStatement(sql);
-        throw error;
-      }
+      const statement = takeStatement(sql) ?? (await connection.prepareAsync(sql));
+      const rows = await readRows(statement, params);
+      await releaseStatement(sql, statement);
+      return rows;
     },
   };
+}
+
+/** Finalizes `statement` if it fails. */
+async function readRows(statement: SQLiteStatement, params: SqlValue[]): Promise<unknown[][]> {
+  try {
+    const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
+    return await result.getAllAsync();
+  } catch (error) {
+    // Finalizing a failed statement throws a second error that would hide the first.
+    await statement.finalizeAsync().catch(() => undefined);
+    throw error;
+  }
 }
