@@ -1,12 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memoize } from 'es-toolkit/function';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { resolveLabelColor } from '@/lib/labels/colors';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { useColorStyles } from '@/theme/useColorStyles';
+
+import { Glyph } from './Glyph';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,24 +17,17 @@ type Props = {
   labelColor?: string;
 };
 
-// The font loads before the first screen, so the library's two wrapper components are not needed.
-const getGlyphStyle = memoize(
-  (fontSize: number): TextStyle =>
-    StyleSheet.create({ glyph: { fontFamily: Ionicons.getFontFamily(), fontSize } }).glyph,
-);
-
 /** Icons are decorative: the control or text beside one carries its meaning. */
 export function Icon({ name, size = 22, color = 'accent', labelColor }: Props): ReactNode {
-  const { isDark } = useTheme();
-  const colorStyles = useColorStyles();
-  const style = [
-    getGlyphStyle(size),
-    labelColor ? { color: resolveLabelColor(labelColor, isDark) } : colorStyles[color],
-  ];
+  const { colors, isDark } = useTheme();
+  // The font loads before the first screen, so the library's two wrapper components are not needed.
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
-    </Text>
+    <Glyph
+      character={String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      fontFamily={Ionicons.getFontFamily()}
+      fontSize={size}
+      color={labelColor ? resolveLabelColor(labelColor, isDark) : colors[color]}
+    />
   );
 }
 

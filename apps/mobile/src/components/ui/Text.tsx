@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import type { ReactNode } from 'react';
 import {
   Text as NativeText,
@@ -5,10 +6,10 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { createStyles } from '@/theme/create-styles';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
 import { type TextVariant, textVariants } from '@/theme/tokens';
-import { useColorStyles } from '@/theme/useColorStyles';
 import { getMaxFontSizeMultiplier, useTextStyle } from '@/theme/useTextStyle';
 
 type TextProps = NativeTextProps & {
@@ -47,3 +48,6 @@ function getScaledSize(variant: TextVariant, scale: number): TextStyle {
   const { fontSize, lineHeight } = textVariants[variant];
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
+
+// A browser resolves an inline style on every render.
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
