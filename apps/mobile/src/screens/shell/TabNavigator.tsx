@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { OfflinePill } from '@/components/sync/OfflinePill';
@@ -10,18 +10,21 @@ import { renderScreenLayout } from './ScreenMountLimit';
 import { TabBar } from './TabBar';
 import type { Tab } from './tabs';
 
+type BottomBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
 export function TabNavigator(): ReactNode {
   return (
     <Tabs
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={renderScreenLayout}
-      tabBar={(props) => <BottomBar {...props} />}
+      tabBar={({ state, navigation }) => <BottomBar state={state} navigation={navigation} />}
     />
   );
 }
 
-function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
+// Memoized, because the navigator renders three times for each change of tab.
+const BottomBar = memo(function BottomBar({ state, navigation }: BottomBarProps): ReactNode {
   const reportLayout = useToastClearance();
   if (useIsWideLayout()) return null;
 
@@ -38,4 +41,4 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
       <TabBar selectedRouteName={state.routes[state.index]?.name} onSelect={selectTab} />
     </>
   );
-}
+});
