@@ -2,12 +2,16 @@ import { MINUTE_MS, toTimestamp, toWallClock } from '@fernday/core/dates';
 import {
   type Alert,
   MAX_PLANNED_ALERTS,
+  type PlanOptions,
   type ReminderPlan,
   type ReminderSource,
 } from '@fernday/core/reminders';
 import { uniqBy } from 'es-toolkit';
 
+import type { Orm } from '@/lib/db/orm';
 import type { ReminderPayload } from '@/lib/platform/notifications/notifier.types';
+
+import { getReminderPlan } from './queries';
 
 type CurrentTime = { now: number; timeZone: string };
 
@@ -34,6 +38,16 @@ export function isSkippedByZoneChange(
   );
   const wallClock = toWallClock(payload.timestamp, payload.timeZone);
   return !isStillPlanned && toTimestamp(wallClock, timeZone) <= now;
+}
+
+/** Returns the reminders of open tasks that had an alert between `startTimestamp` and now. */
+export async function listSourcesDueSince(
+  orm: Orm,
+  startTimestamp: number,
+  options: PlanOptions,
+): Promise<ReminderSource[]> {
+  const { alerts } = await getReminderPlan(orm, { ...options, now: startTimestamp });
+  return alerts.filter(({ timestamp }) => timestamp <= options.now).map(({ source }) => source);
 }
 
 /** Returns `plan` with an alert at `now` for each task in `missedSources`. */

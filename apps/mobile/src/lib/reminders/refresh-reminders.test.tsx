@@ -7,7 +7,12 @@ import { completeTasks } from '@/lib/tasks/complete-tasks';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
 import { rescheduleTasks } from '@/lib/tasks/reschedule-tasks';
 import { fireNextRequest, listPendingRequests, system } from '@test/phone/fake-notifications';
-import { createTestPhone, listPendingTimes, restartProcess } from '@test/phone/test-phone';
+import {
+  createTestPhone,
+  listPendingTimes,
+  restartAndroidPhone,
+  restartProcess,
+} from '@test/phone/test-phone';
 
 import { refreshReminders, useReminderStatus } from './refresh-reminders';
 
@@ -207,7 +212,69 @@ describe('reconciliation', () => {
   });
 });
 
+if (Platform.OS === 'android') {
+  describe('after a restart of the phone', () => {
+    function startPhoneAt(localDateTime) {
+      clock.setLocalTime(localDateTime);
+      restartAndroidPhone();
+    }
+
+    test('a reminder that fell due while it was off fires at once', async () => {
+      await scheduleTask({ reminders: [{ offsetMin: 0, ringAgain: true }] });
+      startPhoneAt('2027-01-08T07:00');
+      await refreshReminders(services);
+      expect(listPendingTimes()).toEqual(['2027-01-08T07:00']);
+    });
+
+    test('a later launch does not fire that reminder again', async () => {
+      await scheduleTask();
+      startPhoneAt('2027-01-08T07:00');
+      await refreshReminders(services);
+      system.pending.clear();
+
+      restartProcess();
+      await refreshReminders(services);
+
+      expect(listPendingTimes()).toEqual([]);
+    });
+
+    test('a reminder that fired before the last refresh stays silent', async () => {
+      await scheduleTask({ dueTime: '09:00' });
+      startPhoneAt('2027-01-08T07:00');
+      await refreshReminders(services);
+      expect(listPendingTimes()).toEqual([]);
+    });
+
+    test('a reminder that is in the tray stays silent', async () => {
+      await scheduleTask();
+      startPhoneAt('2027-01-07T10:30');
+      clock.setLocalTime('2027-01-07T12:00');
+      fireNextRequest();
+      await refreshReminders(services);
+      expect(listPendingTimes()).toEqual([]);
+    });
+  });
+}
+
 describe('the tray', () => {
+  async function fireAllRequests() {
+    while (system.pending.size > 0) fireNextRequest();
+    clock.setLocalTime('2027-01-07T12:00');
+    await refreshReminders(services);
+    return [...system.presented.values()].map(({ trigger }) => trigger.date);
+  }
+
+  test('holds only the latest notification of a task', async () => {
+    await scheduleTask({ reminders: [{ offsetMin: 0, ringAgain: true }] });
+    expect(await fireAllRequests()).toEqual([Date.parse('2027-01-07T11:30Z')]);
+  });
+
+  test('holds the latest 30 notifications, which leaves room for new ones', async () => {
+    for (let minute = 10; minute < 50; minute++) await scheduleTask({ dueTime: `11:${minute}` });
+    const timestamps = await fireAllRequests();
+    expect([timestamps.length, timestamps[0]]).toEqual([30, Date.parse('2027-01-07T11:20Z')]);
+  });
+
   const renameTask = (transaction, [id]) =>
     transaction.updateRecords('task', [{ id, title: 'Doctor' }]);
 

@@ -1,5 +1,7 @@
+import type { Clock } from '@fernday/core/dates';
 import type { ReminderPlan } from '@fernday/core/reminders';
 import { Mutex } from 'async-mutex';
+import { noop } from 'es-toolkit';
 import { create } from 'zustand';
 
 import type { Database } from '@/lib/db/database';
@@ -8,6 +10,7 @@ import type { NotificationPermission } from '@/lib/platform/notifications/notifi
 import type { Services } from '@/lib/services/services';
 import { useSettings } from '@/lib/settings/settings';
 
+import { findDowntimeStart, saveUptimeReading, type UptimeReading } from './downtime';
 import { hasActiveReminder } from './queries';
 import { reconcileNotifications } from './reconcile';
 
@@ -30,6 +33,11 @@ export const useReminderStatus = create<ReminderStatus>(() => ({
 // The app and its background tasks share one JavaScript runtime, and their refreshes can overlap.
 const mutex = new Mutex();
 
+async function readUptime(clock: Clock): Promise<UptimeReading | null> {
+  if (!notifier.getUptimeMs) return null;
+  return { uptimeMs: await notifier.getUptimeMs(), timestamp: clock.getNow() };
+}
+
 async function updateNotifications(database: Database): Promise<void> {
   const previous = useReminderStatus.getState();
   const permission = await notifier.getPermission();
@@ -38,8 +46,14 @@ async function updateNotifications(database: Database): Promise<void> {
   const reschedulesAll = permission !== previous.permission || previous.hasFailed;
   if (reschedulesAll) await notifier.configure?.();
 
-  const options = { ...useSettings.getState(), reschedulesAll };
+  const uptime = await readUptime(database.clock);
+  // A storage failure, as on a full disk, must not stop the scheduling.
+  const downtimeStart =
+    uptime && reschedulesAll ? await findDowntimeStart(uptime).catch(() => null) : null;
+  const options = { ...useSettings.getState(), reschedulesAll, downtimeStart };
   const { plan, errors } = await reconcileNotifications(database, notifier, options);
+  if (uptime && errors.length === 0) await saveUptimeReading(uptime).catch(noop);
+
   const isGranted = permission === 'granted';
   const isBlocked =
     !isGranted && (plan.alerts.length > 0 || (await database.read(hasActiveReminder)));

@@ -3,7 +3,12 @@ import * as Notifications from 'expo-notifications';
 
 import type { NotificationRequest, Notifier } from './notifier.types';
 import { parseNotification, parseResponse } from './parse-notification';
-import { configureSystem, listSystemProblems, openNotificationSettings } from './system';
+import {
+  configureSystem,
+  getUptimeMs,
+  listSystemProblems,
+  openNotificationSettings,
+} from './system';
 import { getChannelId, getToneFileName } from './tones';
 
 /** iOS rejects, and Android silently drops, a date that has passed by the time of the native call. */
@@ -35,6 +40,7 @@ export const notifier: Notifier = {
   permissionInstructions: 'Open Settings and allow notifications for Fernday.',
   configure: configureSystem,
   openSettings: openNotificationSettings,
+  getUptimeMs,
   listProblems: listSystemProblems,
   cancelNotification: Notifications.cancelScheduledNotificationAsync,
   dismissNotification: Notifications.dismissNotificationAsync,

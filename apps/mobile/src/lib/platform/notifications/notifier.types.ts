@@ -52,6 +52,8 @@ export type Notifier = {
   requestPermission(): Promise<void>;
   /** Absent in a browser, where a page cannot link to its site settings. */
   openSettings?: () => Promise<void>;
+  /** Present where the system discards the requests that fall due while the device is off. */
+  getUptimeMs?: () => Promise<number>;
   listProblems(): Promise<NotificationProblem[]>;
   listPending(): Promise<ReminderNotification[]>;
   listPresented(): Promise<ReminderNotification[]>;

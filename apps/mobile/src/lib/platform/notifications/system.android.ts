@@ -16,6 +16,8 @@ import type { NotificationProblem } from './notifier.types';
 import { registerCategories } from './register-categories';
 import { formatSound, getChannelId, getToneFileName, type NotificationSound } from './tones';
 
+export { getUptimeAsync as getUptimeMs } from 'expo-device';
+
 export const HAS_BACKGROUND_ACTIONS = true;
 
 /** `NotificationManager.INTERRUPTION_FILTER_ALL`. Higher values are modes of Do Not Disturb. */

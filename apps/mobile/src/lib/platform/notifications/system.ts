@@ -2,11 +2,14 @@
 import { openSettings } from 'expo-linking';
 import { getPermissionsAsync } from 'expo-notifications';
 
-import type { NotificationProblem } from './notifier.types';
+import type { NotificationProblem, Notifier } from './notifier.types';
 import { registerCategories } from './register-categories';
 
 /** iOS runs no background task for a button, so a terminated app must open to apply it. */
 export const HAS_BACKGROUND_ACTIONS: boolean = false;
+
+/** iOS keeps its pending notifications across a restart. */
+export const getUptimeMs: Notifier['getUptimeMs'] = undefined;
 
 export function configureSystem(): Promise<void> {
   return registerCategories({ opensAppToForeground: true });
