@@ -78,5 +78,9 @@ export function startAutoLock(authenticator: Authenticator): () => void {
     if (appState === 'background') handleBackground();
     if (appState === 'active') handleForeground();
   });
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    // Android can destroy the activity behind a system screen and keep the process running.
+    if (lockDeferredAt !== null) lockApp();
+  };
 }

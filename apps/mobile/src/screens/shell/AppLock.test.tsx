@@ -76,6 +76,18 @@ test.each([
   await expectLocked(isLocked);
 });
 
+test('the app is locked when its interface restarts behind a picker', async () => {
+  authenticateAsync.mockResolvedValueOnce(SUCCESS);
+  await launchApp();
+  await expectLocked(false);
+
+  await runWithSystemScreen(() => setAppState('background'));
+  screen.unmount();
+  await launchApp();
+
+  await expectLocked(true);
+});
+
 test('the app is hidden in the app switcher', async () => {
   authenticateAsync.mockResolvedValueOnce(SUCCESS);
   await launchApp();
