@@ -124,7 +124,8 @@ const config: ExpoConfig = {
     './plugins/with-optional-firebase',
     'expo-router',
     'expo-sqlite',
-    'expo-localization',
+    // The text is English, and swipes and drags assume a left-to-right layout.
+    ['expo-localization', { supportsRTL: false }],
     'expo-background-task',
     [
       'expo-splash-screen',

@@ -113,6 +113,11 @@ describe.each([
     ]);
   });
 
+  test('keep a left-to-right layout in every language', () => {
+    expect(readInfoPlist()).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false/);
+    expect(readFile(`${ANDROID_MAIN}/res/values/strings.xml`)).toMatch(/_supportsRTL"[^>]*>false</);
+  });
+
   test('declare the launcher shortcut', () => {
     expect(readInfoPlist()).toMatch(/UIApplicationShortcutItemTitle<\/key>\s*<string>Add task</);
     expect(readManifest()).toContain('android:resource="@xml/shortcuts"');

@@ -25,10 +25,15 @@ type DateStyle = keyof typeof DATE_STYLES;
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const REFERENCE_SUNDAY = '2023-01-01';
 
-// Dates and times carry no zone, so they are parsed and formatted as UTC.
+// Dates and times carry no zone, so they are parsed and formatted as UTC. Month grids and repeat
+// rules are Gregorian, which is not the default calendar of every locale.
 const getDateFormatter = memoize(
   (style: DateStyle) =>
-    new Intl.DateTimeFormat(getDeviceLocale(), { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    new Intl.DateTimeFormat(getDeviceLocale(), {
+      ...DATE_STYLES[style],
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    }),
 );
 
 const hourCycle = getDeviceHourCycle();
