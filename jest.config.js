@@ -28,6 +28,8 @@ const sharedConfig = {
     '^chrono-node/en$': require.resolve('chrono-node/en'),
   },
   modulePathIgnorePatterns: ['<rootDir>/(apps|dev)/[^/]+/dist'],
+  // Looking up a global through Jest's sandbox is slow, and Drizzle and React do it constantly.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
 };
 
 const SOURCE_PATTERN = '\\.[jt]sx?$';
@@ -37,8 +39,6 @@ const nodeProject = {
   ...sharedConfig,
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
-  // Looking up a global through Jest's sandbox is slow, and Drizzle does it constantly.
-  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
   transform: {
     [SOURCE_PATTERN]: [
       'babel-jest',
@@ -60,9 +60,11 @@ function createPhoneProject(platform) {
       [SOURCE_PATTERN]: [
         'babel-jest',
         {
-          presets: ['babel-preset-expo'],
+          // Compiling worklets is slow, and Reanimated's mock runs none.
+          presets: [['babel-preset-expo', { reanimated: false, worklets: false }]],
           plugins: [DYNAMIC_IMPORT_PLUGIN],
-          caller: { name: 'metro', bundler: 'metro', platform },
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
+          inputSourceMap: false,
         },
       ],
     },
