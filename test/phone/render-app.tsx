@@ -4,6 +4,8 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+// Its mock replaces `requestAnimationFrame`, so it must load before the assignment below.
+import 'react-native-worklets';
 
 import { AppProviders } from '@/AppProviders';
 import { loadDeferredModule } from '@/deferred/load';
@@ -22,7 +24,11 @@ timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// Query results and animation frames update components at any point in a test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+globalThis.requestAnimationFrame = (callback) =>
+  setTimeout(() => act(() => void callback(performance.now())));
 
 /** Renders the real routes at `url` on top of `database`. Timers are real. */
 export async function renderApp(
