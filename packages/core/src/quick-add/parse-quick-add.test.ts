@@ -147,6 +147,57 @@ test('"once a week on Monday" starts on the coming Monday', () => {
   expect(parseQuickAdd('Swim once a week on Monday', OPTIONS).dueDate).toBe('2027-01-11');
 });
 
+describe('a request for a reminder', () => {
+  test.each([
+    ['Remind me to call Mum tomorrow at 6pm', 'Call Mum', '18:00', 0],
+    ['Remind me tomorrow at 6pm to call Mum', 'Call Mum', '18:00', 0],
+    ['tomorrow remind me to call Mum', 'Call Mum', undefined, 0],
+    ['please remind me about iPhone repair tomorrow', 'iPhone repair', undefined, 0],
+    ['Dentist Friday 3pm, remind me 30 min before', 'Dentist', '15:00', 30],
+    ['Flight Friday 9am and remind me 3 hours early', 'Flight', '09:00', 180],
+    ['Rent due Friday remind me the day before', 'Rent', undefined, 1440],
+    ['MOT Friday remind me a week in advance #Car', 'MOT', undefined, 10_080],
+  ])('"%s" sets one', (text, title, dueTime, reminderOffsetMin) => {
+    const result = parseQuickAdd(text, OPTIONS);
+    expect(result).toMatchObject({ title, dueDate: '2027-01-08', reminderOffsetMin });
+    expect(result.dueTime).toBe(dueTime);
+  });
+
+  test.each([
+    'Remind Tom about the report',
+    'Ask Tom to remind me',
+    'Have Tom remind me about the keys',
+    'Print photos that remind me of home',
+    'Renew passport remind me 2 weeks before',
+  ])('"%s" sets none', (text) => {
+    expect(parseQuickAdd(text, OPTIONS)).toStrictEqual({ title: text });
+  });
+});
+
+describe('a range with no am or pm', () => {
+  test.each([
+    ['Lab today 11-12', '11:00', 60],
+    ['Lab every Monday 10-11', '10:00', 60],
+    ['Lab every weekday 9-5', '09:00', 480],
+    ['Lab Tuesday 2-5', '14:00', 180],
+    ['Lab Tuesday 12-1', '12:00', 60],
+    ['Lab Tuesday 14-16', '14:00', 120],
+    ['Lab Wed 9:30-11', '09:30', 90],
+    ['Lab Friday from 2 to 4', '14:00', 120],
+  ])('is a time after the day in "%s"', (text, dueTime, durationMin) => {
+    expect(parseQuickAdd(text, OPTIONS)).toMatchObject({ title: 'Lab', dueTime, durationMin });
+  });
+
+  test.each([
+    'Read pages 10-12 tomorrow',
+    'Buy tomorrow 3-4 lemons',
+    'Write up Saturday 3-1',
+    'Shift Saturday 7-9',
+  ])('is not a time in "%s"', (text) => {
+    expect(parseQuickAdd(text, OPTIONS).dueTime).toBeUndefined();
+  });
+});
+
 describe('analyzeQuickAdd', () => {
   const text = 'Dentist on Friday at 3pm #Health';
 
@@ -214,6 +265,7 @@ describe('properties', () => {
         time: result.dueTime,
         duration: result.durationMin,
         repeatEnd: result.repeat?.endType,
+        reminder: result.reminderOffsetMin,
         tag: result.tags,
       };
       expect(spans.filter(({ field }) => values[field] === undefined)).toEqual([]);

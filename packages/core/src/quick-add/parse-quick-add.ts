@@ -4,6 +4,7 @@ import { parseLocalDateTime, toWallClock, type WallClock } from '../dates';
 import { buildTitle } from './build-title';
 import { filterPhrases } from './filter-phrases';
 import { findPhrases, hasOverlap } from './find-phrases';
+import { addReminderConnector, capitalizeRequestedTitle } from './reminder-sentence';
 import { resolveSchedule } from './resolve-schedule';
 import { mergeValues, selectPhrases } from './select-phrases';
 import type {
@@ -36,13 +37,15 @@ function buildResult(text: string, phrases: Phrase[], context: ParseContext): Qu
   const fields: Omit<QuickAddResult, 'title'> = {
     ...resolveSchedule(phrases, context),
     durationMin: values.durationMin ?? values.impliedDurationMin,
+    reminderOffsetMin: values.reminderOffsetMin,
     priority: values.priority,
     urgent: values.urgent,
     category: values.category,
     tags: collectTags(phrases),
   };
   const statedFields = Object.entries(fields).filter(([, value]) => value !== undefined);
-  return { title: buildTitle(text, phrases), ...Object.fromEntries(statedFields) };
+  const title = capitalizeRequestedTitle(buildTitle(text, phrases), text, phrases);
+  return { title, ...Object.fromEntries(statedFields) };
 }
 
 /**
@@ -57,11 +60,10 @@ export function analyzeQuickAdd(
   if (text.length > MAX_TEXT_LENGTH) return { result: { title: text.trim() }, spans: [] };
 
   const context = { ...options, now: getLocalTime(options) };
-  const phrases = selectPhrases(
-    filterPhrases(text, findPhrases(text, context)).filter(
-      (phrase) => !hasOverlap(phrase, excludedRanges),
-    ),
+  const candidates = filterPhrases(text, findPhrases(text, context)).filter(
+    (phrase) => !hasOverlap(phrase, excludedRanges),
   );
+  const phrases = addReminderConnector(text, selectPhrases(candidates));
   return {
     result: buildResult(text, phrases, context),
     spans: phrases.map(({ field, start, end }) => ({ field, start, end })),

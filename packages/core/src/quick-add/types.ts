@@ -21,6 +21,8 @@ export type QuickAddResult = {
   dueTime?: TimeOfDay;
   durationMin?: number;
   repeat?: RepeatPattern;
+  /** Minutes before the due time. */
+  reminderOffsetMin?: number;
   priority?: Exclude<Priority, 'none'>;
   urgent?: true;
   category?: string;
@@ -33,6 +35,7 @@ export type QuickAddField =
   | 'duration'
   | 'repeat'
   | 'repeatEnd'
+  | 'reminder'
   | 'priority'
   | 'urgent'
   | 'category'

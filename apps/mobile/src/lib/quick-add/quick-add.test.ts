@@ -48,6 +48,22 @@ describe('a removed chip', () => {
   });
 });
 
+describe('a typed reminder', () => {
+  test('overrides the default reminder', () => {
+    const draft = createDraft('Dentist at 3pm remind me 1h before');
+    const defaultReminder = { offsetMin: 10, fireAt: null };
+    expect(resolveTask(draft, { defaultReminder }).reminder?.offsetMin).toBe(60);
+  });
+
+  test('returns all its words to the title when its chip is removed', () => {
+    const draft = createDraft('Remind me to breathe');
+    expect(resolveTask(removeValue(draft, getSpans(draft), { reminder: null }))).toMatchObject({
+      title: 'Remind me to breathe',
+      reminder: null,
+    });
+  });
+});
+
 describe('a chosen repeat', () => {
   const repeat = { freq: 'weekly', interval: 1, weekdays: [2] };
 

@@ -84,7 +84,10 @@ export function resolveDraft(draft: Draft, context: DraftContext): ResolvedDraft
     repeat: typed.repeat
       ? { ...typed.repeat, weekStart: options.weekStart }
       : (chosen.repeat ?? null),
-    reminder,
+    reminder:
+      typed.reminderOffsetMin === undefined
+        ? reminder
+        : { offsetMin: typed.reminderOffsetMin, fireAt: null },
     categoryId: categoryId ?? null,
     newCategoryName: categoryId ? null : (typed.category ?? null),
     tagIds: union(chosenTagIds, compact(typedTags.map((tag) => tag.id))),

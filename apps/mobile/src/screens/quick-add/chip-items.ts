@@ -71,7 +71,7 @@ function listScheduleChips({ task, spans }: ResolvedDraft, today: CalendarDate):
       value: formatReminder(reminder, today),
       icon: 'notifications-outline',
       pickerName: 'Reminder',
-      typedRanges: [],
+      typedRanges: filterSpans(spans, ['reminder']),
       emptyChoices: { reminder: null },
     },
   ];

@@ -6,6 +6,7 @@ import { dateOffsetRecognizer, timeOffsetRecognizer } from './offset';
 import { namedMonthEndRecognizer, periodEndRecognizer, periodStartRecognizer } from './period';
 import { priorityRecognizer, urgentRecognizer } from './priority';
 import { relativeDayRecognizer } from './relative-day';
+import { reminderRecognizer } from './reminder';
 import { repeatEndRecognizer } from './repeat-end';
 import { intervalRecognizers } from './repeat-interval';
 import { monthlyRecognizers } from './repeat-monthly';
@@ -36,4 +37,5 @@ export const RECOGNIZERS: Recognizer[] = [
   timeRecognizer,
   timeRangeRecognizer,
   durationRecognizer,
+  reminderRecognizer,
 ];

@@ -12,6 +12,11 @@ const EVENING_CONTEXT = compilePattern(
 
 export const HALF_DAY_MIN = 720;
 
+/** Matches text that ends with a day, after which a bare number is likely to be a time. */
+export const DAY_BEFORE = compilePattern(
+  `\\b(?:${TODAY}|tonight|${TOMORROW}|(?:${WEEKDAY}|weekday)s?|every day) $`,
+);
+
 export const CLOCK_NUMBER = '(?:2[0-3]|[01]?\\d)(?:[:.][0-5]\\d)?';
 export const TWELVE_HOUR_TIME = '(?:1[0-2]|0?[1-9])(?:[:.]?[0-5]\\d)? ?(?:[ap]\\.m\\.?|[ap]m)';
 

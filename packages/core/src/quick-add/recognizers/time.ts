@@ -14,6 +14,7 @@ import type { Ambiguity, PhraseMatch, Recognizer } from '../types';
 import { endsWithWord, NUMBER_LABELS } from '../word-classes';
 import {
   CLOCK_NUMBER,
+  DAY_BEFORE,
   hasMeridiem,
   hasTimeZone,
   inferMeridiem,
@@ -27,7 +28,6 @@ const FRACTION_OFFSETS_MIN: Record<string, number> = {
 };
 const TIME_LEAD = `(?:is )?(?:due |starting )?at(?: about| around)?|@|around|for|${DEADLINE_LEAD}`;
 const DAY_AFTER = compilePattern(`^ (?:${TODAY}|tonight|${TOMORROW}|(?:on )?${WEEKDAY})\\b`);
-const DAY_BEFORE = compilePattern(`\\b(?:${TODAY}|tonight|${TOMORROW}|${WEEKDAY}) $`);
 /** In "every day 8:00", the word "day" belongs to the repeat and does not label the number. */
 const REPEAT_BEFORE = /\b(?:every!?|each)\s+(?:other\s+)?(?:day|week|year)\s*$/i;
 const MIXING_VERB = /\b(?:mix|dilute|blend)\b/i;
