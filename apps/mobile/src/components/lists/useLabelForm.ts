@@ -3,7 +3,7 @@ import { pickBy } from 'es-toolkit';
 import { type FormikErrors, useFormik } from 'formik';
 import { useState } from 'react';
 
-import { DEFAULT_CATEGORY_ICON } from '@/lib/categories/find-or-create';
+import { DEFAULT_CATEGORY_ICON } from '@/lib/categories/icons';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import type { Transaction } from '@/lib/db/transaction';
 import { getFormErrors } from '@/lib/forms/form-errors';

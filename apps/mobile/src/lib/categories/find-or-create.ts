@@ -3,9 +3,8 @@ import { createSortOrder } from '@fernday/core/tasks';
 import type { Transaction } from '@/lib/db/transaction';
 import { type NameIndex, resolveNames } from '@/lib/labels/resolve-names';
 
+import { suggestCategoryIcon } from './icons';
 import { listCategories } from './queries';
-
-export const DEFAULT_CATEGORY_ICON = 'folder-outline';
 
 /** Returns the category id of each name, creating the categories that do not exist. */
 export async function findOrCreateCategories(
@@ -18,7 +17,7 @@ export async function findOrCreateCategories(
     'category',
     created.map((label, index) => ({
       ...label,
-      icon: DEFAULT_CATEGORY_ICON,
+      icon: suggestCategoryIcon(label.name),
       sortOrder: createSortOrder(transaction.now, index),
     })),
   );

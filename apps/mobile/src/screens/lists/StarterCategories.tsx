@@ -4,21 +4,26 @@ import type { ReactNode } from 'react';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { toIconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { suggestCategoryIcon } from '@/lib/categories/icons';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { getDefaultLabelColor } from '@/lib/labels/colors';
 import { type CategoryDraft, createCategory } from '@/lib/lists/commands';
 import { isSameName } from '@/lib/lists/names';
 
 const STARTERS: CategoryDraft[] = [
-  { name: 'Personal', icon: 'person-outline' },
-  { name: 'Work', icon: 'briefcase-outline' },
-  { name: 'Shopping', icon: 'cart-outline' },
-  { name: 'Study', icon: 'school-outline' },
-  { name: 'Habits', icon: 'heart-outline' },
-  { name: 'Travel', icon: 'airplane-outline' },
-  { name: 'Bills', icon: 'card-outline' },
-  { name: 'Events', icon: 'gift-outline' },
-].map((starter, index) => ({ ...starter, color: getDefaultLabelColor(index) }));
+  'Personal',
+  'Work',
+  'Shopping',
+  'Study',
+  'Habits',
+  'Travel',
+  'Bills',
+  'Events',
+].map((name, index) => ({
+  name,
+  icon: suggestCategoryIcon(name),
+  color: getDefaultLabelColor(index),
+}));
 
 /** A user with more categories than this needs no suggestions. */
 const MAX_CATEGORY_COUNT = 3;
