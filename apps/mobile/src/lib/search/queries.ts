@@ -1,24 +1,34 @@
 import { normalizeSearchText } from '@fernday/core/text';
-import { and, desc, type SQL, sql } from 'drizzle-orm';
+import { and, desc, isNull, type SQL, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
-import type { Orm } from '@/lib/db/orm';
-import { tasks } from '@/lib/db/schema';
+import { isAnyOf, type Orm } from '@/lib/db/orm';
+import { attachments, tasks } from '@/lib/db/schema';
 import { COMPLETION_ORDER, IS_DONE, IS_OPEN } from '@/lib/tasks/conditions';
 import { getTasks, listSubTasks } from '@/lib/tasks/queries';
 import { getTaskPage, type PageCursor, type TaskPage } from '@/lib/tasks/task-pages';
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 
 import { createExcerpt } from './excerpt';
+import { createGlobPattern } from './glob-pattern';
+
+/** A text of a task other than its title. `label` introduces an excerpt of it. */
+type TaskText = { taskId: string; label: string; text: string };
 
 const NEWEST_FIRST = [desc(tasks.createdAt), desc(tasks.sortOrder), desc(tasks.id)];
+/** The text of a note, or the name of a file. */
+const ATTACHMENT_TEXT = sql<string>`coalesce(attachments.text, attachments.name, '')`;
 
 // Unlike `like`, `instr` has no wildcard characters. Unlike `id`, `rowid` is part of every index.
 function containsTerm(term: string): SQL {
   return sql`(instr(tasks.search_text, ${term}) or tasks.rowid in (
     select parent.rowid from sub_tasks child cross join tasks parent
     where instr(child.search_text, ${term}) and child.deleted_at is null
-      and parent.id = child.task_id))`;
+      and parent.id = child.task_id
+    union all
+    select parent.rowid from attachments cross join tasks parent
+    where ${ATTACHMENT_TEXT} glob ${createGlobPattern(term)} and attachments.deleted_at is null
+      and parent.id = attachments.task_id))`;
 }
 
 /** With no `terms` there are no sections, and so no results. */
@@ -36,17 +46,24 @@ function findMissingTerm(title: string, terms: readonly string[]): string | unde
   return terms.find((term) => !normalizedTitle.includes(term));
 }
 
-function describeMatch(
-  term: string,
-  notes: string,
-  subTasks: readonly { title: string }[] = [],
-): string | undefined {
-  const notesExcerpt = createExcerpt(notes, term);
-  if (notesExcerpt !== null) return `Notes: ${notesExcerpt}`;
+async function listTaskTexts(orm: Orm, taskIds: readonly string[]): Promise<TaskText[]> {
+  const parents = await getTasks(orm, taskIds);
+  const subTasks = await listSubTasks(orm, taskIds);
+  const attachmentRows = await orm
+    .select({ taskId: attachments.taskId, text: ATTACHMENT_TEXT })
+    .from(attachments)
+    .where(and(isAnyOf(attachments.taskId, taskIds), isNull(attachments.deletedAt)));
+  return [
+    ...parents.map(({ id, notes }) => ({ taskId: id, label: 'Notes', text: notes })),
+    ...subTasks.map(({ taskId, title }) => ({ taskId, label: 'Sub-task', text: title })),
+    ...attachmentRows.map((row) => ({ ...row, label: 'Attachment' })),
+  ];
+}
 
-  for (const { title } of subTasks) {
-    const titleExcerpt = createExcerpt(title, term);
-    if (titleExcerpt !== null) return `Sub-task: ${titleExcerpt}`;
+function describeMatch(term: string, texts: readonly TaskText[] = []): string | undefined {
+  for (const { label, text } of texts) {
+    const excerpt = createExcerpt(text, term);
+    if (excerpt !== null) return `${label}: ${excerpt}`;
   }
   return undefined;
 }
@@ -63,16 +80,11 @@ export async function getSearchPage(
     .map(({ task }) => task.id);
   if (taskIds.length === 0) return page;
 
-  const subTasksByTaskId = groupBy(await listSubTasks(orm, taskIds), ({ taskId }) => taskId);
-  const previewsByTaskId = new Map<string, string | undefined>();
-  for (const { id, title, notes } of await getTasks(orm, taskIds)) {
-    const term = findMissingTerm(title, terms);
-    if (term) previewsByTaskId.set(id, describeMatch(term, notes, subTasksByTaskId[id]));
-  }
-
-  const entries = page.entries.map(({ sectionKey, task }) => ({
-    sectionKey,
-    task: { ...task, notesPreview: previewsByTaskId.get(task.id) ?? task.notesPreview },
-  }));
+  const textsByTaskId = groupBy(await listTaskTexts(orm, taskIds), ({ taskId }) => taskId);
+  const entries = page.entries.map(({ sectionKey, task }) => {
+    const term = findMissingTerm(task.title, terms);
+    const match = term && describeMatch(term, textsByTaskId[task.id]);
+    return { sectionKey, task: { ...task, notesPreview: match ?? task.notesPreview } };
+  });
   return { ...page, entries };
 }

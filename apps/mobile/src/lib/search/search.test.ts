@@ -5,7 +5,7 @@ import { openTestDatabase } from '@test/device/test-database';
 
 import { createExcerpt } from './excerpt';
 import { getSearchPage } from './queries';
-import { parseSearchTerms } from './terms';
+import { MAX_SEARCH_LENGTH, parseSearchTerms } from './terms';
 
 let database;
 beforeEach(async () => {
@@ -42,6 +42,48 @@ test('every term must match, each in any field', async () => {
   await database.addTask({ title: 'Trip', notes: 'Rome', subTasks: [{ title: 'Hotel' }] });
   await database.addTask({ title: 'Trip to Rome' });
   expect(await searchTitles('hotel rome trip')).toEqual(['Trip']);
+});
+
+describe('attachments', () => {
+  async function addTaskWithAttachment(title, fields) {
+    const taskId = await database.addTask({ title });
+    const attachment = { id: randomUUID(), taskId, kind: 'note', sizeBytes: 0, createdAt: 0 };
+    await database.write((transaction) =>
+      transaction.putRecords('attachment', [{ ...attachment, ...fields }]),
+    );
+    return attachment.id;
+  }
+
+  test('a note matches in any case and with any accents, and is quoted', async () => {
+    await addTaskWithAttachment('Essay', { text: 'ÉMILE’s Москва' });
+    expect(await searchTasks("emile's москва")).toMatchObject([
+      { title: 'Essay', notesPreview: 'Attachment: ÉMILE’s Москва' },
+    ]);
+  });
+
+  test('a file matches by its name', async () => {
+    const file = { kind: 'file', name: 'Tickets.pdf', mimeType: 'application/pdf' };
+    await addTaskWithAttachment('Trip', file);
+    expect(await searchTitles('tickets')).toEqual(['Trip']);
+  });
+
+  test.each(['*', '?', '[', ']', '^', '-', '🌿'])('%s is plain text in a note', async (text) => {
+    await addTaskWithAttachment('Match', { text: `a${text}z` });
+    await addTaskWithAttachment('Other', { text: 'abz' });
+    expect(await searchTitles(`a${text}z`)).toEqual(['Match']);
+  });
+
+  test('a deleted note does not match', async () => {
+    const id = await addTaskWithAttachment('Essay', { text: 'Tudors' });
+    await database.write((transaction) => transaction.deleteRecords('attachment', [id]));
+    expect(await searchTitles('tudors')).toEqual([]);
+  });
+
+  test('the longest term is within the pattern limit of SQLite', async () => {
+    const text = 'α'.repeat(MAX_SEARCH_LENGTH / 2) + 'o'.repeat(MAX_SEARCH_LENGTH / 2);
+    await addTaskWithAttachment('Essay', { text });
+    expect(await searchTitles(text)).toEqual(['Essay']);
+  });
 });
 
 test('a deleted task does not match', async () => {

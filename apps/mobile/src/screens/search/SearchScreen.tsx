@@ -22,7 +22,8 @@ const SECTION_TITLES: Record<string, string> = { open: 'To do', done: 'Done' };
 const PROMPT_STATE: EmptyStateProps = {
   icon: 'search-outline',
   title: 'Find any task',
-  message: 'Type a word from its title, notes or sub-tasks. Completed tasks are included.',
+  message:
+    'Type a word from its title, notes, sub-tasks or attachments. Completed tasks are included.',
 };
 
 const NO_RESULTS_STATE: EmptyStateProps = {
