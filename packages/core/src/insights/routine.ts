@@ -1,7 +1,7 @@
-import type { CalendarDate } from '../dates';
+import { addDays, type CalendarDate } from '../dates';
 import { type Occurrence, projectDueDates, type Recurrence } from '../repeats';
 
-/** A run is a sequence of done occurrences with none skipped, deleted or still overdue. */
+/** A run is a sequence of done occurrences with none skipped, deleted, replaced or overdue. */
 export type RoutineSummary = {
   currentRun: number;
   bestRun: number;
@@ -9,34 +9,61 @@ export type RoutineSummary = {
   totalCount: number;
 };
 
-function countOverdueOccurrences(rule: Recurrence, open: Occurrence, today: CalendarDate): number {
-  if (open.dueDate >= today) return 0;
+/** `movedFromDate` is the series' own date of an occurrence that the user moved. */
+export type RoutineOccurrence = Occurrence & { movedFromDate: CalendarDate | null };
 
-  let overdueCount = 1;
-  for (const date of projectDueDates(rule, open, open.dueDate)) {
-    if (date >= today) break;
-    overdueCount++;
+/** Counts the series' dates that follow `origin`, up to and including `end`. */
+function countDatesUntil(rule: Recurrence, origin: Occurrence, end: CalendarDate): number {
+  let dateCount = 0;
+  for (const date of projectDueDates(rule, origin, origin.dueDate)) {
+    if (date > end) break;
+    dateCount++;
   }
-  return overdueCount;
+  return dateCount;
 }
 
-/** `doneIndexes` holds `occurrencesMade` of each done occurrence before `open`, ascending. */
+function countOverdueOccurrences(rule: Recurrence, open: Occurrence, today: CalendarDate): number {
+  return open.dueDate < today ? 1 + countDatesUntil(rule, open, addDays(today, -1)) : 0;
+}
+
+/** An occurrence that is postponed onto or past later dates of its series replaces them. */
+function countReplacedOccurrences(
+  rule: Recurrence,
+  { dueDate, movedFromDate, occurrencesMade }: RoutineOccurrence,
+  today: CalendarDate,
+): number {
+  if (!movedFromDate) return 0;
+  const end = dueDate < today ? dueDate : today;
+  return countDatesUntil(rule, { dueDate: movedFromDate, occurrencesMade }, end);
+}
+
+/** `done` holds the done occurrences before `open`, in ascending order of `occurrencesMade`. */
 export function summarizeRoutine(
   rule: Recurrence,
-  open: Occurrence,
-  doneIndexes: readonly number[],
+  open: RoutineOccurrence,
+  done: readonly RoutineOccurrence[],
   today: CalendarDate,
 ): RoutineSummary {
   let runLength = 0;
   let bestRun = 0;
   let previousIndex = -1;
-  for (const index of doneIndexes) {
-    runLength = index === previousIndex + 1 ? runLength + 1 : 1;
+  let replacedTotal = 0;
+  for (const occurrence of done) {
+    const replacedCount = countReplacedOccurrences(rule, occurrence, today);
+    const continuesRun = occurrence.occurrencesMade === previousIndex + 1 && replacedCount === 0;
+    runLength = continuesRun ? runLength + 1 : 1;
     bestRun = Math.max(bestRun, runLength);
-    previousIndex = index;
+    previousIndex = occurrence.occurrencesMade;
+    replacedTotal += replacedCount;
   }
 
-  const totalCount = open.occurrencesMade + countOverdueOccurrences(rule, open, today);
-  const currentRun = previousIndex === totalCount - 1 ? runLength : 0;
-  return { currentRun, bestRun, keptCount: doneIndexes.length, totalCount };
+  const missedCount =
+    countReplacedOccurrences(rule, open, today) + countOverdueOccurrences(rule, open, today);
+  const isRunUnbroken = open.occurrencesMade === previousIndex + 1 && missedCount === 0;
+  return {
+    currentRun: isRunUnbroken ? runLength : 0,
+    bestRun,
+    keptCount: done.length,
+    totalCount: open.occurrencesMade + replacedTotal + missedCount,
+  };
 }

@@ -4,6 +4,7 @@ import { findOrCreateCategories } from '@/lib/categories/find-or-create';
 import { completeTasks } from '@/lib/tasks/complete-tasks';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
 import { skipOccurrences } from '@/lib/tasks/reschedule-series';
+import { rescheduleTasks } from '@/lib/tasks/reschedule-tasks';
 import { findTableScans } from '@test/device/query-plans';
 import { createTestClock, openTestDatabase } from '@test/device/test-database';
 
@@ -129,6 +130,8 @@ describe('a daily routine from 1 March', () => {
     tick: (transaction, id) => completeTasks(transaction, [id]),
     delete: (transaction, id) => deleteTasks(transaction, [id]),
     skip: (transaction, id) => skipOccurrences(transaction, id, toDate(transaction.now + DAY_MS)),
+    postpone: (transaction, id) =>
+      rescheduleTasks(transaction, [{ id, dueDate: toDate(transaction.now + DAY_MS) }]),
     ignore: async () => undefined,
   };
 
@@ -136,6 +139,8 @@ describe('a daily routine from 1 March', () => {
     ['tick tick tick', { currentRun: 3, bestRun: 3, keptCount: 3, totalCount: 3 }],
     ['tick tick skip tick', { currentRun: 1, bestRun: 2, keptCount: 3, totalCount: 4 }],
     ['tick tick delete', { currentRun: 0, bestRun: 2, keptCount: 2, totalCount: 3 }],
+    ['tick postpone', { currentRun: 0, bestRun: 1, keptCount: 1, totalCount: 2 }],
+    ['tick ignore postpone tick', { currentRun: 1, bestRun: 1, keptCount: 2, totalCount: 4 }],
     ['tick ignore ignore', { currentRun: 0, bestRun: 1, keptCount: 1, totalCount: 3 }],
   ])('%s gives %j', async (days, expected) => {
     const clock = createTestClock('2027-03-01T10:00');
@@ -153,6 +158,22 @@ describe('a daily routine from 1 March', () => {
       await database.read((orm) => getRoutineHistory(orm, routine, toDate(clock.getNow()))),
     ).toMatchObject(expected);
   });
+});
+
+test('a weekly routine keeps its run when an occurrence moves within its week', async () => {
+  const database = await openTestDatabase({ clock: createTestClock('2027-03-10T10:00') });
+  const getRoutine = async () => (await database.read(listRoutines))[0];
+  const repeat = { freq: 'weekly', interval: 1 };
+  const firstId = await database.addTask({ dueDate: '2027-03-01', repeat });
+  await database.write(async (transaction) => {
+    const [{ successor }] = await completeTasks(transaction, [firstId]);
+    await rescheduleTasks(transaction, [{ id: successor.id, dueDate: '2027-03-10' }]);
+    await completeTasks(transaction, [successor.id]);
+  });
+
+  const routine = await getRoutine();
+  const history = await database.read((orm) => getRoutineHistory(orm, routine, '2027-03-10'));
+  expect(history).toMatchObject({ currentRun: 2, totalCount: 2 });
 });
 
 test.each([

@@ -1,7 +1,10 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import { type RoutineSummary, summarizeRoutine } from '@fernday/core/insights';
+import {
+  type RoutineOccurrence,
+  type RoutineSummary,
+  summarizeRoutine,
+} from '@fernday/core/insights';
 import type { RepeatRule } from '@fernday/core/records';
-import type { Occurrence } from '@fernday/core/repeats';
 import { and, desc, eq, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 
@@ -10,7 +13,7 @@ import { repeatRules, type TableName, tasks } from '@/lib/db/schema';
 import { IS_DONE, IS_OPEN } from '@/lib/tasks/conditions';
 
 /** A series, described by its latest open occurrence. */
-export type Routine = Occurrence & {
+export type Routine = RoutineOccurrence & {
   taskId: string;
   seriesId: string;
   title: string;
@@ -22,6 +25,11 @@ type RoutineHistory = RoutineSummary & { completionDates: CalendarDate[] };
 export const ROUTINE_TABLES: TableName[] = ['task', 'completion', 'repeatRule'];
 
 const OCCURRENCES_MADE = sql<number>`${tasks.occurrenceIndex} + ${tasks.skippedCount}`;
+const OCCURRENCE_COLUMNS = {
+  dueDate: sql<CalendarDate>`${tasks.dueDate}`,
+  movedFromDate: tasks.movedFromDate,
+  occurrencesMade: OCCURRENCES_MADE,
+};
 
 /** The routines with the longest history come first. */
 export async function listRoutines(orm: Orm): Promise<Routine[]> {
@@ -30,8 +38,7 @@ export async function listRoutines(orm: Orm): Promise<Routine[]> {
       taskId: tasks.id,
       seriesId: sql<string>`${tasks.seriesId}`,
       title: tasks.title,
-      dueDate: sql<CalendarDate>`${tasks.dueDate}`,
-      occurrencesMade: OCCURRENCES_MADE,
+      ...OCCURRENCE_COLUMNS,
       rule: repeatRules,
     })
     .from(tasks)
@@ -50,7 +57,7 @@ export async function getRoutineHistory(
   today: CalendarDate,
 ): Promise<RoutineHistory> {
   const rows = await orm
-    .select({ index: OCCURRENCES_MADE, completedOn: sql<CalendarDate>`${tasks.completedOn}` })
+    .select({ ...OCCURRENCE_COLUMNS, completedOn: sql<CalendarDate>`${tasks.completedOn}` })
     .from(tasks)
     .where(
       and(
@@ -61,9 +68,9 @@ export async function getRoutineHistory(
     )
     .orderBy(OCCURRENCES_MADE);
   // A skip on one device and a tick on another can give two occurrences the same index.
-  const doneIndexes = uniq(rows.map((row) => row.index));
+  const doneOccurrences = uniqBy(rows, (row) => row.occurrencesMade);
   return {
-    ...summarizeRoutine(routine.rule, routine, doneIndexes, today),
+    ...summarizeRoutine(routine.rule, routine, doneOccurrences, today),
     completionDates: uniq(rows.map((row) => row.completedOn)),
   };
 }
