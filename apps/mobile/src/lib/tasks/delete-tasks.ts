@@ -4,15 +4,15 @@ import { tasks } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 
 import { IS_OPEN } from './conditions';
-import { createSuccessor } from './create-successor';
+import { createSuccessor, type Successor } from './create-successor';
 import { getTask, getTasks } from './queries';
 import { reconcileSuccessors } from './reconcile-successors';
 
-/** Deletes single occurrences: a series continues with its successor. */
+/** Deletes single occurrences: a series continues. Returns the successors. */
 export async function deleteTasks(
   transaction: Transaction,
   taskIds: readonly string[],
-): Promise<void> {
+): Promise<Successor[]> {
   const { orm, today } = transaction;
   const liveTasks = await getTasks(orm, taskIds);
   await transaction.deleteRecords(
@@ -20,10 +20,14 @@ export async function deleteTasks(
     liveTasks.map((task) => task.id),
   );
 
+  const successors: Successor[] = [];
   for (const task of liveTasks) {
     if (task.status !== 'open' || task.dueDate === null) continue;
-    await createSuccessor(transaction, task, task.dueDate > today ? task.dueDate : today);
+    const anchorDate = task.dueDate > today ? task.dueDate : today;
+    const successor = await createSuccessor(transaction, task, anchorDate);
+    if (successor) successors.push(successor);
   }
+  return successors;
 }
 
 /** Deletes the task, its rule and its later open occurrences. Other done occurrences remain. */

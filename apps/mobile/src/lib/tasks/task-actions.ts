@@ -105,10 +105,16 @@ export function createTaskActions({ runCommand }: CommandRunner): TaskActions {
     },
 
     async deleteTasks(taskIds) {
-      const message = `${describeTasks(taskIds)} deleted`;
-      return (
-        (await runCommand((transaction) => deleteTasks(transaction, taskIds), message)) !== null
+      const result = await runCommand(
+        (transaction) => deleteTasks(transaction, taskIds),
+        ([successor]) => ({
+          message:
+            successor && taskIds.length === 1
+              ? `Deleted. Next: ${formatRelativeDate(successor.dueDate, getToday())}`
+              : `${describeTasks(taskIds)} deleted`,
+        }),
       );
+      return result !== null;
     },
 
     async skipOccurrences(taskId, earliest) {

@@ -14,7 +14,8 @@ import { showToast } from '@/lib/feedback/toast';
 import { formatDate } from '@/lib/format/dates';
 import { openTask } from '@/lib/navigation/open-task';
 import { duplicateTask } from '@/lib/tasks/create-tasks';
-import { deleteFutureOccurrences, deleteTasks } from '@/lib/tasks/delete-tasks';
+import { deleteFutureOccurrences } from '@/lib/tasks/delete-tasks';
+import { useTaskActions } from '@/lib/tasks/useTaskActions';
 import { saveTaskAsTemplate } from '@/lib/templates/commands';
 import { useCurrentTime } from '@/lib/time/current-time';
 import { spacing } from '@/theme/tokens';
@@ -26,6 +27,7 @@ type Props = { task: Task; isRepeating: boolean; onDeleted: () => void };
 /** The actions on the task as a whole, and the date of its creation or completion. */
 export function TaskFooter({ task, isRepeating, onDeleted }: Props): ReactNode {
   const { runCommand } = useCommandRunner();
+  const actions = useTaskActions();
   const timeZone = useCurrentTime((currentTime) => currentTime.timeZone);
   const historyDate = task.completedOn ?? toWallClock(task.createdAt, timeZone).date;
 
@@ -50,7 +52,9 @@ export function TaskFooter({ task, isRepeating, onDeleted }: Props): ReactNode {
   }
 
   async function deleteTask(): Promise<void> {
-    const scope = await (isRepeating ? askDeleteScope() : confirmDelete());
+    const scope = await (isRepeating && task.dueDate
+      ? askDeleteScope(task.dueDate)
+      : confirmDelete());
     if (scope === null) return;
 
     const result =
@@ -59,7 +63,7 @@ export function TaskFooter({ task, isRepeating, onDeleted }: Props): ReactNode {
             (transaction) => deleteFutureOccurrences(transaction, task.id),
             'Task and its repeats deleted',
           )
-        : await runCommand((transaction) => deleteTasks(transaction, [task.id]), 'Task deleted');
+        : await actions.deleteTasks([task.id]);
     if (result) onDeleted();
   }
 

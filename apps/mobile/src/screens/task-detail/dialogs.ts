@@ -1,6 +1,8 @@
 import { TOMBSTONE_RETENTION_DAYS } from '@fernday/core/constants';
+import type { CalendarDate } from '@fernday/core/dates';
 
 import { showDialog } from '@/lib/feedback/dialog';
+import { formatDate } from '@/lib/format/dates';
 
 /** The tasks that a change applies to. Each dialog resolves with null when it is cancelled. */
 export type ChangeScope = 'single' | 'future';
@@ -24,10 +26,11 @@ export function confirmDateRemoval(): Promise<ChangeScope | null> {
   });
 }
 
-export function askDeleteScope(): Promise<ChangeScope | null> {
+/** Names `dueDate`, because a future repeat in the calendar opens the series' current occurrence. */
+export function askDeleteScope(dueDate: CalendarDate): Promise<ChangeScope | null> {
   return showDialog({
     title: 'Delete a repeating task',
-    message: 'Delete this one only, or all future ones too? Those you have already done are kept.',
+    message: `Delete only the one on ${formatDate(dueDate, 'long')}, or all future ones too? Those you have already done are kept.`,
     choices: [
       { value: 'single', label: 'This one', variant: 'danger' },
       { value: 'future', label: 'All future', variant: 'danger' },

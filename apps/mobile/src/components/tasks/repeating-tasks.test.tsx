@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTestDatabase } from '@test/device/test-database';
+import { pressControl } from '@test/phone/interactions';
+import { renderApp } from '@test/phone/render-app';
+
+async function renderWeeklyLecture(dueDate) {
+  const database = await openTestDatabase();
+  await database.addTask({ title: 'Lecture', dueDate, repeat: { freq: 'weekly', interval: 1 } });
+  await renderApp(database, '/');
+}
+
+test('deleting one occurrence names the next', async () => {
+  await renderWeeklyLecture('2027-01-07');
+
+  await pressControl('Actions for Lecture');
+  await pressControl('Delete');
+
+  expect(await screen.findByText(/^Deleted\. Next: Thu,? 14 Jan$/)).toBeOnTheScreen();
+});
+
+test('the question before a delete names the date of the occurrence', async () => {
+  await renderWeeklyLecture('2027-01-07');
+
+  await pressControl('Lecture, Repeats');
+  await pressControl('Delete task');
+
+  expect(await screen.findByText(/the one on Thursday,? 7 January/)).toBeOnTheScreen();
+});
