@@ -12,6 +12,7 @@ import { radius, shadows, spacing } from '@/theme/tokens';
 
 import { AutosaveTitleField } from './AutosaveTitleField';
 import { IconToggle } from './IconToggle';
+import { LinkChips } from './LinkChips';
 import type { FieldSheetName, TaskForm } from './task-form';
 import { useChangeDue } from './useChangeDue';
 
@@ -63,6 +64,7 @@ export function SummaryCard({ task, rule, form, onOpenSheet }: Props): ReactNode
           onChangeText={(text) => editField('notes', text)}
           style={styles.notes}
         />
+        <LinkChips text={`${values.title}\n${values.notes}`} />
       </View>
       <View style={styles.toggles}>
         <IconToggle
