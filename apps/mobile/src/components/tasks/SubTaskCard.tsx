@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatTime } from '@/lib/format/dates';
+import { formatDue, formatTime } from '@/lib/format/dates';
 import { openTask } from '@/lib/navigation/open-task';
 import type { DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
 import { useTaskActions } from '@/lib/tasks/useTaskActions';
+import { useToday } from '@/lib/time/current-time';
 import { createStyles } from '@/theme/create-styles';
 import { LARGE_TEXT_SCALE, spacing } from '@/theme/tokens';
 
@@ -15,9 +16,10 @@ import { MetadataLine } from './MetadataLine';
 import type { MetadataItem } from './task-metadata';
 import { useOptimisticValue } from './useOptimisticValue';
 
-/** An open sub-task on its own day. It opens its parent task. */
+/** An open sub-task that has its own date. It opens its parent task. */
 export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
   const styles = useStyles();
+  const today = useToday();
   const actions = useTaskActions();
   const [isDone, setIsDone] = useOptimisticValue<boolean>(subTask, false, (value) =>
     actions.setSubTaskDone(subTask, value),
@@ -31,7 +33,11 @@ export function SubTaskCard({ subTask }: { subTask: DatedSubTask }): ReactNode {
       description: `Sub-task of ${subTask.taskTitle}`,
     },
   ];
-  if (subTask.dueTime !== null) {
+  if (subTask.dueDate < today) {
+    const text = formatDue(subTask.dueDate, subTask.dueTime, today);
+    const description = `Overdue, ${text}`;
+    metadata.unshift({ icon: 'calendar-outline', text, description, color: 'danger' });
+  } else if (subTask.dueTime !== null) {
     const text = formatTime(subTask.dueTime);
     metadata.unshift({ icon: 'time-outline', text, description: text });
   }

@@ -1,9 +1,8 @@
-import { listDatedSubTasks } from '@/lib/tasks/dated-sub-tasks';
 import { getTaskPage } from '@/lib/tasks/task-pages';
 import { findTableScans } from '@test/device/query-plans';
 import { openTestDatabase } from '@test/device/test-database';
 
-import { getTodayProgress, getTodaySections } from './queries';
+import { getTodayProgress, getTodaySections, listTodaySubTasks } from './queries';
 
 const TODAY = '2027-01-07';
 const YESTERDAY = '2027-01-06';
@@ -71,9 +70,20 @@ test('a dated sub-task is listed unless its parent is due the same day', async (
     { title: 'Trip', dueDate: '2027-01-10', subTasks: [{ title: 'Pack', dueDate: TODAY }] },
     { title: 'Report', subTasks: [{ title: 'Draft', dueDate: TODAY }] },
   ]);
-  expect(await database.read((orm) => listDatedSubTasks(orm, TODAY, TODAY))).toMatchObject([
+  expect(await database.read((orm) => listTodaySubTasks(orm, TODAY))).toMatchObject([
     { title: 'Pack', taskTitle: 'Trip' },
   ]);
+});
+
+test.each([
+  ['due later', { dueDate: '2027-01-10' }, 1],
+  ['undated', { dueDate: null }, 1],
+  ['on Today itself', { dueDate: TODAY }, 0],
+  ['done', { dueDate: '2027-01-10', completion: { completedAt: 1, completedOn: TODAY } }, 0],
+])('the number of missed sub-tasks listed when the parent is %s', async (_, parent, expected) => {
+  const subTasks = [{ title: 'Outline', dueDate: YESTERDAY }];
+  const database = await openDatabaseWith([{ ...parent, subTasks }]);
+  expect(await database.read((orm) => listTodaySubTasks(orm, TODAY))).toHaveLength(expected);
 });
 
 test('the second page continues where the first ended', async () => {
@@ -89,7 +99,7 @@ test('the second page continues where the first ended', async () => {
 test.each([
   ['the list', (orm) => getTaskPage(orm, SECTIONS)],
   ['the progress', (orm) => getTodayProgress(orm, TODAY)],
-  ['the sub-tasks', (orm) => listDatedSubTasks(orm, TODAY, TODAY)],
+  ['the sub-tasks', (orm) => listTodaySubTasks(orm, TODAY)],
 ])('reading %s scans no table', async (_, query) => {
   expect(await findTableScans(query)).toEqual([]);
 });

@@ -1,9 +1,10 @@
-import type { CalendarDate, WallClock } from '@fernday/core/dates';
-import { and, eq, gte, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { addDays, type CalendarDate, type WallClock } from '@fernday/core/dates';
+import { and, eq, gt, gte, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Orm } from '@/lib/db/orm';
-import { tasks } from '@/lib/db/schema';
+import { subTasks, tasks } from '@/lib/db/schema';
 import { COMPLETION_ORDER, IMPORTANCE_ORDER, IS_DONE, IS_OPEN } from '@/lib/tasks/conditions';
+import { type DatedSubTask, listOpenSubTasks } from '@/lib/tasks/dated-sub-tasks';
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 
 export type TodayProgress = {
@@ -13,6 +14,9 @@ export type TodayProgress = {
   /** The open tasks of earlier days. They are outside `totalCount`. */
   earlierOpenCount: number;
 };
+
+/** Bounds the query, because the date index of sub-tasks also holds every done one. */
+const MISSED_SUB_TASK_DAYS = 30;
 
 function isDoneForDate(date: CalendarDate): SQL {
   // Each branch of the union has its own index.
@@ -51,4 +55,12 @@ export async function getTodayProgress(orm: Orm, date: CalendarDate): Promise<To
       ${orm.$count(tasks, and(IS_OPEN, eq(tasks.dueDate, date)))},
       ${orm.$count(tasks, and(IS_OPEN, lt(tasks.dueDate, date)))}`);
   return { doneCount, totalCount: doneCount + openCount, earlierOpenCount };
+}
+
+/** Lists today's sub-tasks, after the missed ones whose parent Today does not show. */
+export function listTodaySubTasks(orm: Orm, today: CalendarDate): Promise<DatedSubTask[]> {
+  const isParentUnlisted = or(isNull(tasks.dueDate), gt(tasks.dueDate, today));
+  const isDueAfterParent = and(eq(subTasks.dueDate, today), lt(tasks.dueDate, today));
+  const start = addDays(today, -MISSED_SUB_TASK_DAYS);
+  return listOpenSubTasks(orm, start, today, or(isParentUnlisted, isDueAfterParent));
 }
