@@ -14,7 +14,7 @@ import type { Database } from '@/lib/db/database';
 import { isAnyOf, type Orm } from '@/lib/db/orm';
 import { categories, tasks } from '@/lib/db/schema';
 import type { MailDraft } from '@/lib/platform/mail-files.types';
-import { IS_LIVE, MANUAL_ORDER } from '@/lib/tasks/conditions';
+import { IS_LIVE } from '@/lib/tasks/conditions';
 
 const PAGE_SIZE = 1000;
 
@@ -26,13 +26,16 @@ const CSV_COLUMNS = {
   categoryName: categories.name,
 };
 
+/** The occurrences of a series share one `sortOrder`. */
+const CSV_ORDER = [tasks.sortOrder, tasks.dueDate, tasks.id];
+
 function listCsvTasks(orm: Orm, taskIds: string[]): Promise<CsvTask[]> {
   return orm
     .select(CSV_COLUMNS)
     .from(tasks)
     .leftJoin(categories, and(eq(categories.id, tasks.categoryId), isNull(categories.deletedAt)))
     .where(isAnyOf(tasks.id, taskIds))
-    .orderBy(...MANUAL_ORDER);
+    .orderBy(...CSV_ORDER);
 }
 
 async function collectCsvParts(read: Reader, onProgress: ProgressListener): Promise<string[]> {
@@ -42,7 +45,7 @@ async function collectCsvParts(read: Reader, onProgress: ProgressListener): Prom
       .select({ id: tasks.id })
       .from(tasks)
       .where(IS_LIVE)
-      .orderBy(...MANUAL_ORDER),
+      .orderBy(...CSV_ORDER),
   );
   const taskIds = rows.map(({ id }) => id);
   const pages = chunk(taskIds, PAGE_SIZE);
