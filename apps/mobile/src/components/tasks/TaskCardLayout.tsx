@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import { isOverdue } from '@fernday/core/tasks';
-import { type ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -17,6 +17,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { LARGE_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 
 import { CardTitle } from './CardTitle';
+import { ImpliedLabelContext } from './implied-label';
 import { MetadataLine } from './MetadataLine';
 import { getTaskMetadata } from './task-metadata';
 
@@ -52,6 +53,7 @@ export function TaskCardLayout({
     categories: useCategories(),
     tags: useTags(),
     impliedDate,
+    impliedLabelId: use(ImpliedLabelContext),
   });
   const isInPane = usePaneTaskId((id) => id === task.id);
   // Large text needs the whole width, or its words break, so the controls move above it.

@@ -27,6 +27,8 @@ type MetadataContext = {
   tags: readonly Tag[];
   /** The date that the surrounding list already shows. */
   impliedDate?: CalendarDate;
+  /** The category or tag that the surrounding list already shows. */
+  impliedLabelId?: string;
 };
 
 function getDueItem(task: TaskSummary, context: MetadataContext): MetadataItem | null {
@@ -49,8 +51,11 @@ function getDueItem(task: TaskSummary, context: MetadataContext): MetadataItem |
 export function getTaskMetadata(task: TaskSummary, context: MetadataContext): MetadataItem[] {
   const { durationMin, subTaskCount, doneSubTaskCount, reminderCount, attachmentCount } = task;
   const priority = PRIORITY_DISPLAY[task.priority];
-  const category = context.categories.find(({ id }) => id === task.categoryId);
-  const tags = context.tags.filter(({ id }) => task.tagIds.includes(id));
+  const { impliedLabelId } = context;
+  const category = context.categories.find(
+    ({ id }) => id === task.categoryId && id !== impliedLabelId,
+  );
+  const tags = context.tags.filter(({ id }) => task.tagIds.includes(id) && id !== impliedLabelId);
 
   return compact<MetadataItem | false | null | undefined>([
     task.urgent && { icon: 'flash', text: 'Urgent', description: 'Urgent', color: 'danger' },

@@ -1,16 +1,21 @@
 import type { Fields } from '@fernday/core/records';
 import { planReorder, SORT_ORDER_GAP } from '@fernday/core/tasks';
+import { union } from 'es-toolkit';
 
 import { listCategories } from '@/lib/categories/queries';
 import { tasks } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 import { deleteFutureOccurrences } from '@/lib/tasks/delete-tasks';
+import { getTasks } from '@/lib/tasks/queries';
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 
 import { isSameName } from './names';
 import { getCategorySection } from './sections';
 
 export type CategoryDraft = Omit<Fields<'category'>, 'sortOrder'>;
+
+/** The fields that can be set on several tasks at once. */
+export type SharedTaskFields = Partial<Pick<Fields<'task'>, 'categoryId' | 'priority'>>;
 
 /** Appends a category and returns its id. A name that exists returns that category's id instead. */
 export async function createCategory(
@@ -75,13 +80,25 @@ export async function reorderTask(
   );
 }
 
-export function setTasksCategory(
+export function setTasksFields(
   transaction: Transaction,
   taskIds: readonly string[],
-  categoryId: string | null,
+  fields: SharedTaskFields,
 ): Promise<void> {
   return transaction.updateRecords(
     'task',
-    taskIds.map((id) => ({ id, categoryId })),
+    taskIds.map((id) => ({ ...fields, id })),
+  );
+}
+
+export async function addTasksTag(
+  transaction: Transaction,
+  taskIds: readonly string[],
+  tagId: string,
+): Promise<void> {
+  const currentTasks = await getTasks(transaction.orm, taskIds);
+  await transaction.updateRecords(
+    'task',
+    currentTasks.map(({ id, tagIds }) => ({ id, tagIds: union(tagIds, [tagId]) })),
   );
 }

@@ -15,12 +15,13 @@ import {
   deleteCategoryWithTasks,
   reorderCategory,
   reorderTask,
-  setTasksCategory,
+  setTasksFields,
 } from './commands';
 import { countOpenTasks } from './queries';
 import {
   COMPLETED_SECTION,
   getCategorySection,
+  getLabelDoneSection,
   getTagSection,
   getUpcomingSection,
   IMPORTANT_SECTION,
@@ -57,6 +58,18 @@ async function listCategoryNames() {
 }
 
 describe('sections', () => {
+  test.each(['category', 'tag'])('a %s lists its tasks that were done today', async (entity) => {
+    const id = randomUUID();
+    const label = entity === 'category' ? { categoryId: id } : { tagIds: [id] };
+    await addTasks(
+      { title: 'Today', ...label, ...DONE },
+      { title: 'Earlier', ...label, completion: { completedOn: '2027-01-06', completedAt: 1 } },
+      { title: 'Open', ...label },
+      { title: 'Unlabeled', ...DONE },
+    );
+    expect(await listTitles(getLabelDoneSection(entity, id, TODAY))).toEqual(['Today']);
+  });
+
   test('the Inbox lists open undated tasks, with or without a category', async () => {
     await addTasks(
       { title: 'Undated' },
@@ -147,6 +160,8 @@ describe('query plans', () => {
     getUpcomingSection(TODAY),
     getCategorySection(randomUUID()),
     getTagSection(randomUUID()),
+    getLabelDoneSection('category', randomUUID(), TODAY),
+    getLabelDoneSection('tag', randomUUID(), TODAY),
   ])('listing and selecting the $key section scans no table', async (section) => {
     const scans = await findTableScans(async (orm) => {
       await getTaskPage(orm, [section]);
@@ -217,7 +232,7 @@ describe('categories', () => {
     const [workId, homeId] = [await addCategory('Work'), await addCategory('Home')];
     const taskIds = await addTasks({ title: 'A' }, { title: 'B', categoryId: workId });
     const { edits } = await database.write((transaction) =>
-      setTasksCategory(transaction, taskIds, homeId),
+      setTasksFields(transaction, taskIds, { categoryId: homeId }),
     );
 
     await database.write((transaction) => undoEdits(transaction, edits));

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { tasks } from '@/lib/db/schema';
 import {
@@ -54,8 +54,25 @@ export function getCategorySection(categoryId: string): TaskSection {
   };
 }
 
+// The other conditions drive the query, because the tag's index covers its whole history.
+function hasTag(tagId: string): SQL {
+  return sql`exists (select 1 from task_tags where task_id = tasks.id and tag_id = ${tagId})`;
+}
+
 export function getTagSection(tagId: string): TaskSection {
-  // The open tasks drive the query, because the tag's index also covers its whole history.
-  const hasTag = sql`exists (select 1 from task_tags where task_id = tasks.id and tag_id = ${tagId})`;
-  return { key: 'tag', where: and(IS_OPEN, hasTag), orderBy: MANUAL_ORDER };
+  return { key: 'tag', where: and(IS_OPEN, hasTag(tagId)), orderBy: MANUAL_ORDER };
+}
+
+/** The tasks of a category or a tag that were completed on `date`. */
+export function getLabelDoneSection(
+  entity: 'category' | 'tag',
+  labelId: string,
+  date: CalendarDate,
+): TaskSection {
+  const hasLabel = entity === 'category' ? eq(tasks.categoryId, labelId) : hasTag(labelId);
+  return {
+    key: 'done',
+    where: and(IS_DONE, eq(tasks.completedOn, date), hasLabel),
+    orderBy: COMPLETION_ORDER,
+  };
 }

@@ -141,11 +141,38 @@ describe('a task list', () => {
     await addCategory('Work');
     await selectWholeInbox();
 
-    await pressControl('Move');
+    await pressControl('Organise');
+    await pressControl('Move to a category…');
     await pressControl('Work');
 
     expect(await findButton('First, Work')).toBeOnTheScreen();
     expect(await findButton('Second, Work')).toBeOnTheScreen();
+  });
+
+  test('selected tasks get a priority', async () => {
+    await selectWholeInbox();
+
+    await pressControl('Organise');
+    await pressControl('Set the priority…');
+    await pressControl('High');
+
+    expect(await findButton('First, High priority')).toBeOnTheScreen();
+    expect(await findButton('Second, High priority')).toBeOnTheScreen();
+  });
+
+  test('a tag is added to the tags that a selected task has', async () => {
+    const tagIds = await database.runCommand((transaction) =>
+      findOrCreateTags(transaction, ['call', 'errand']),
+    );
+    await database.addTask({ title: 'Third', tagIds: [tagIds.get('call')] });
+    await renderApp(database, '/list/inbox');
+    await runAccessibilityAction('Third, Tag call', 'Select');
+
+    await pressControl('Organise');
+    await pressControl('Add a tag…');
+    await pressControl('errand');
+
+    expect(await findButton('Third, Tag call, Tag errand')).toBeOnTheScreen();
   });
 
   test('selected tasks are rescheduled', async () => {
@@ -179,6 +206,25 @@ describe('a task list', () => {
     await typeText('Search tasks', 'second');
 
     await waitFor(() => expect(screen.getByRole('checkbox')).toHaveAccessibleName('Second'));
+  });
+});
+
+describe('the list of a category', () => {
+  beforeEach(async () => {
+    const categoryId = await addCategory('Shopping');
+    await database.addTask({ title: 'Milk', categoryId });
+    await renderApp(database, `/list/${categoryId}`);
+  });
+
+  test('its cards omit the name of the category', async () => {
+    expect(await findButton(/^Milk/)).toHaveAccessibleName('Milk');
+  });
+
+  test('a ticked task stays, under Done today', async () => {
+    await pressControl('Milk', 'checkbox');
+
+    await screen.findByRole('heading', { name: 'Done today' });
+    expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
   });
 });
 

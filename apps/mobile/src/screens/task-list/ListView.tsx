@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LabelSheet } from '@/components/lists/LabelSheet';
 import { useSyncRefreshControl } from '@/components/sync/useSyncRefreshControl';
 import { AddTaskButton } from '@/components/tasks/AddTaskButton';
+import { ImpliedLabelContext } from '@/components/tasks/implied-label';
 import { createTaskItems } from '@/components/tasks/list-items';
 import { BulkActionBar } from '@/components/tasks/selection/BulkActionBar';
 import { SelectableTaskCard } from '@/components/tasks/selection/SelectableTaskCard';
@@ -24,7 +25,13 @@ import { ReorderArea } from './reorder/ReorderArea';
 import { useManualOrder } from './reorder/useManualOrder';
 
 export function ListView({ list }: { list: ListDefinition }): ReactNode {
-  const { sections, getHeading, labelTarget, quickAddDefaults } = list;
+  const {
+    sections,
+    selectableSections = sections,
+    getHeading,
+    labelTarget,
+    quickAddDefaults,
+  } = list;
   const bottomInset = useSafeAreaInsets().bottom;
   const listRef = useRef<TaskListRef>(null);
   const refreshControl = useSyncRefreshControl();
@@ -58,22 +65,28 @@ export function ListView({ list }: { list: ListDefinition }): ReactNode {
           />
         )}
       </NavigationBar>
-      <ReorderArea
-        listRef={listRef}
-        order={order}
-        isEnabled={list.manualSection !== undefined && !selection.isActive}
-      >
-        <TaskList
-          ref={listRef}
-          query={query}
-          items={items}
-          renderTask={renderTask}
-          emptyState={{ icon: list.icon, ...list.emptyState }}
-          refreshControl={refreshControl}
-        />
-      </ReorderArea>
+      <ImpliedLabelContext value={labelTarget?.label.id}>
+        <ReorderArea
+          listRef={listRef}
+          order={order}
+          isEnabled={list.manualSection !== undefined && !selection.isActive}
+        >
+          <TaskList
+            ref={listRef}
+            query={query}
+            items={items}
+            renderTask={renderTask}
+            emptyState={{ icon: list.icon, ...list.emptyState }}
+            refreshControl={refreshControl}
+          />
+        </ReorderArea>
+      </ImpliedLabelContext>
       {selection.isActive && (
-        <BulkActionBar selection={selection} sections={sections} bottomInset={bottomInset} />
+        <BulkActionBar
+          selection={selection}
+          sections={selectableSections}
+          bottomInset={bottomInset}
+        />
       )}
       {!selection.isActive && quickAddDefaults && (
         <AddTaskButton defaults={quickAddDefaults} bottomInset={bottomInset} />

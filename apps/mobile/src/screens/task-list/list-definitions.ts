@@ -9,6 +9,7 @@ import type { Labels } from '@/lib/lists/queries';
 import {
   COMPLETED_SECTION,
   getCategorySection,
+  getLabelDoneSection,
   getTagSection,
   getUpcomingSection,
   IMPORTANT_SECTION,
@@ -23,6 +24,8 @@ type ListContent = {
   sections: TaskSection[];
   /** The section that the user can reorder. It is the first of `sections`, and has no heading. */
   manualSection?: TaskSection;
+  /** The sections that Select all covers. Defaults to `sections`. */
+  selectableSections?: TaskSection[];
   getHeading?: (entry: TaskEntry) => string | undefined;
   /** The date that the headings show. A card omits a due date that equals it. */
   headingDateField?: 'dueDate' | 'completedOn';
@@ -91,7 +94,7 @@ function getBuiltInContent(id: BuiltInList['id'], today: CalendarDate): ListCont
   }
 }
 
-function getLabelList(labelTarget: LabelTarget): ListDefinition {
+function getLabelList(labelTarget: LabelTarget, today: CalendarDate): ListDefinition {
   const { entity, label } = labelTarget;
   const { id, name, icon = 'pricetag-outline' } = label;
   const section = entity === 'category' ? getCategorySection(id) : getTagSection(id);
@@ -100,8 +103,10 @@ function getLabelList(labelTarget: LabelTarget): ListDefinition {
     name,
     icon: toIconName(icon),
     labelTarget,
-    sections: [section],
+    sections: [section, getLabelDoneSection(entity, id, today)],
     manualSection: section,
+    selectableSections: [section],
+    getHeading: ({ sectionKey }) => (sectionKey === section.key ? undefined : 'Done today'),
     quickAddDefaults: entity === 'category' ? { categoryId: id } : { tagIds: [id] },
     emptyState: {
       title: 'No open tasks',
@@ -120,8 +125,8 @@ export function findListDefinition(
   if (builtInList) return { ...builtInList, ...getBuiltInContent(builtInList.id, today) };
 
   const category = labels?.categories.find(({ id }) => id === listId);
-  if (category) return getLabelList({ entity: 'category', label: category });
+  if (category) return getLabelList({ entity: 'category', label: category }, today);
 
   const tag = labels?.tags.find(({ id }) => id === listId);
-  return tag ? getLabelList({ entity: 'tag', label: tag }) : null;
+  return tag ? getLabelList({ entity: 'tag', label: tag }, today) : null;
 }
