@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
-export function AppRouter(): ReactNode {
+// Memoized, because `ExpoRoot` mounts every screen anew each time it renders.
+export const AppRouter = memo(function AppRouter(): ReactNode {
   return <ExpoRoot context={require.context('../app', true, /\.tsx$/)} />;
-}
+});
