@@ -181,3 +181,33 @@ describe('the hour grid', () => {
     expect(screen.queryByText('Plan my day')).toBeNull();
   });
 });
+
+describe('the week list', () => {
+  async function renderWeek(mondayTaskCount) {
+    for (let index = 0; index < mondayTaskCount; index++) {
+      await database.addTask({ title: `Errand ${index}`, dueDate: '2027-01-04' });
+    }
+    await renderCalendar('view=week');
+    await screen.findByText('Dentist');
+  }
+
+  test('starts at today when the earlier days would fill the screen', async () => {
+    await renderWeek(4);
+    expect(screen.queryByText('Errand 0')).toBeNull();
+  });
+
+  test.each([['Show earlier days'], [/^Monday,? (4 January|January 4), 4 tasks/]])(
+    'shows the earlier days after a press on %s',
+    async (name) => {
+      await renderWeek(4);
+      fireEvent.press(screen.getByRole('button', { name }));
+      expect(await screen.findByText('Errand 0')).toBeVisible();
+    },
+  );
+
+  test('keeps showing the earlier days when they grow', async () => {
+    await renderWeek(3);
+    await act(() => database.addTask({ title: 'Late errand', dueDate: '2027-01-05' }));
+    expect(await screen.findByText('Late errand')).toBeVisible();
+  });
+});

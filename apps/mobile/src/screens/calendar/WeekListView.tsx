@@ -1,21 +1,20 @@
 import type { CalendarDate } from '@fernday/core/dates';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { QueryStatus } from '@/components/ui/QueryStatus';
-import { type AgendaRow, createAgendaRows } from '@/lib/calendar/agenda-rows';
+import type { AgendaRow } from '@/lib/calendar/agenda-rows';
 import { getWeekRange } from '@/lib/calendar/periods';
 import { useCalendarDays } from '@/lib/calendar/useCalendarDays';
-import { useToday } from '@/lib/time/current-time';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
 import { AgendaList } from './agenda/AgendaList';
 import { DateGrid } from './date-grid/DateGrid';
+import { ITEMS_PER_DAY, useWeekRows } from './useWeekRows';
 import type { CalendarViewProps } from './view-props';
-
-const ITEMS_PER_DAY = 10;
 
 /** The week on a narrow screen: its seven agendas in one list. */
 export function WeekListView({
@@ -28,30 +27,32 @@ export function WeekListView({
   const isMotionReduced = useReducedMotion();
   const range = getWeekRange(location.date, weekStart);
   const query = useCalendarDays(range, { timed: ITEMS_PER_DAY, allDay: ITEMS_PER_DAY });
-  const rows = useMemo(
-    () => query.data?.flatMap((day) => createAgendaRows(day, ITEMS_PER_DAY)) ?? [],
-    [query.data],
-  );
-  const today = useToday();
-  const todayIndex = rows.findIndex((row) => row.date === today);
-  const hasShownTodayRef = useRef(false);
+  const { rows, isCollapsed, expandEarlierDays } = useWeekRows(query.data, location.date);
+  // An object, so that a second press on the same date scrolls again.
+  const [pressedDay, setPressedDay] = useState<{ date: CalendarDate }>();
   const isGridPinned = header === null;
 
-  function scrollToDay(date: CalendarDate): void {
+  const scrollToDay = useEffectEvent((date: CalendarDate) => {
     const index = rows.findIndex((row) => row.date === date);
     if (index !== -1) void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+  });
+  useEffect(() => {
+    if (pressedDay) scrollToDay(pressedDay.date);
+  }, [pressedDay]);
+
+  function handleDatePress(date: CalendarDate): void {
+    if (!rows.some((row) => row.date === date)) expandEarlierDays();
+    setPressedDay({ date });
   }
 
-  // The current week opens at today, once, so that a later change to the rows does not scroll.
-  useEffect(() => {
-    if (todayIndex > 0 && isGridPinned && !hasShownTodayRef.current) {
-      void listRef.current?.scrollToIndex({ index: todayIndex, animated: false });
-    }
-    hasShownTodayRef.current = todayIndex !== -1;
-  }, [todayIndex, isGridPinned]);
-
   const weekGrid = (
-    <DateGrid location={location} navigation={navigation} range={range} onDatePress={scrollToDay} />
+    <DateGrid
+      location={location}
+      navigation={navigation}
+      range={range}
+      itemLimit={ITEMS_PER_DAY}
+      onDatePress={handleDatePress}
+    />
   );
   const scrollingGrid = isGridPinned ? null : weekGrid;
 
@@ -64,7 +65,19 @@ export function WeekListView({
         date={location.date}
         navigation={navigation}
         header={header}
-        dateGrid={scrollingGrid}
+        dateGrid={
+          <>
+            {scrollingGrid}
+            {isCollapsed && (
+              <Button
+                variant="text"
+                icon="chevron-up"
+                label="Show earlier days"
+                onPress={expandEarlierDays}
+              />
+            )}
+          </>
+        }
         dropGrid={scrollingGrid}
         footer={!query.isSuccess && <QueryStatus query={query} />}
         isMultiDay

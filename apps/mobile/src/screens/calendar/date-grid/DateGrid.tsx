@@ -16,6 +16,8 @@ import { type DateCellData, type DateGridProps, useDateGrid } from './useDateGri
 import { WeekdayNames } from './WeekdayNames';
 
 type Props = DateGridProps & {
+  /** The grid draws no items. It shares one query with a list that has the same limit. */
+  itemLimit?: number;
   /** Called after the pressed date has been selected. */
   onDatePress?: (date: CalendarDate) => void;
 };
@@ -24,9 +26,9 @@ type CellProps = DateCellData & { onPress: (date: CalendarDate) => void };
 
 /** A week or a month of dates, each with markers for its categories. */
 export function DateGrid(props: Props): ReactNode {
-  const { location, navigation, onDatePress } = props;
+  const { location, navigation, itemLimit = 0, onDatePress } = props;
   const styles = useStyles();
-  const { weeks, frameRef, weeksRef } = useDateGrid(props, 0);
+  const { weeks, frameRef, weeksRef } = useDateGrid(props, itemLimit);
   const selectDate = useCallback(
     (date: CalendarDate) => {
       navigation.selectDate(date);
