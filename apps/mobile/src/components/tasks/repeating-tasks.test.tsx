@@ -4,10 +4,10 @@ import { openTestDatabase } from '@test/device/test-database';
 import { pressControl } from '@test/phone/interactions';
 import { renderApp } from '@test/phone/render-app';
 
-async function renderWeeklyLecture(dueDate) {
+async function renderWeeklyLecture(dueDate, url = '/') {
   const database = await openTestDatabase();
   await database.addTask({ title: 'Lecture', dueDate, repeat: { freq: 'weekly', interval: 1 } });
-  await renderApp(database, '/');
+  await renderApp(database, url);
 }
 
 test('deleting one occurrence names the next', async () => {
@@ -26,4 +26,12 @@ test('the question before a delete names the date of the occurrence', async () =
   await pressControl('Delete task');
 
   expect(await screen.findByText(/the one on Thursday,? 7 January/)).toBeOnTheScreen();
+});
+
+test('a future repeat says that it opened the current occurrence', async () => {
+  await renderWeeklyLecture('2026-12-31', '/calendar');
+
+  await pressControl(/^Lecture/);
+
+  expect(await screen.findByText(/^This is the one due first/)).toBeOnTheScreen();
 });

@@ -10,7 +10,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CalendarItem, SubTaskItem, TaskItem } from '@/lib/calendar/calendar-items';
 import { describeItem } from '@/lib/calendar/labels';
 import { useItemActions } from '@/lib/calendar/useItemActions';
-import { openTask } from '@/lib/navigation/open-task';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/tokens';
@@ -20,6 +19,7 @@ import { Draggable } from './drag/Draggable';
 import { getGridTextScale } from './grid-text';
 import { getCategoryColor, toTint } from './item-colors';
 import { ItemChipText } from './ItemChipText';
+import { openItem } from './open-item';
 import { useItemMenu } from './useItemMenu';
 
 type Props = {
@@ -68,7 +68,7 @@ export const ItemChip = memo(function ItemChip({
       )}
       <Touchable
         label={describeItem(item)}
-        onPress={() => openTask(item.taskId)}
+        onPress={() => openItem(item)}
         style={[styles.body, fitsCheckbox && !isProjection && styles.bodyAfterCheckbox]}
         {...getAccessibilityActionProps(menuItems)}
       >

@@ -7,17 +7,18 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ProjectionItem } from '@/lib/calendar/calendar-items';
 import { describeItem, formatItemTime } from '@/lib/calendar/labels';
-import { openTask } from '@/lib/navigation/open-task';
 import { createStyles } from '@/theme/create-styles';
 import { LARGE_TEXT_SCALE, radius, spacing } from '@/theme/tokens';
 import { useTitleLineCount } from '@/theme/useTitleLineCount';
+
+import { openItem } from '../open-item';
 
 /** A future occurrence. It opens the current task of its series. */
 export function ProjectionCard({ item }: { item: ProjectionItem }): ReactNode {
   const styles = useStyles();
   const titleLineCount = useTitleLineCount();
   return (
-    <Touchable label={describeItem(item)} onPress={() => openTask(item.taskId)} style={styles.card}>
+    <Touchable label={describeItem(item)} onPress={() => openItem(item)} style={styles.card}>
       <View style={styles.icon}>
         <Icon name="repeat" color="quiet" labelColor={item.category?.color} />
       </View>
