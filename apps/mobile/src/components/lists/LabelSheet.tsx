@@ -10,6 +10,7 @@ import { confirmDiscard } from '@/lib/forms/discard-confirmation';
 
 import { ColorField, IconField } from './AppearanceFields';
 import type { LabelEntity, LabelTarget } from './label-target';
+import { MergeRow } from './MergeRow';
 import { useDeleteLabel } from './useDeleteLabel';
 import { useLabelForm } from './useLabelForm';
 
@@ -39,10 +40,13 @@ export function LabelSheet({
   const form = useLabelForm(entity, label, onClose);
   const { values, errors, setFieldValue } = form;
 
-  async function confirmDelete(target: LabelTarget): Promise<void> {
-    if (!(await deleteLabel(target))) return;
+  function handleDeleted(): void {
     onClose();
     onDeleted?.();
+  }
+
+  async function confirmDelete(target: LabelTarget): Promise<void> {
+    if (await deleteLabel(target)) handleDeleted();
   }
 
   async function closeForm(): Promise<void> {
@@ -66,6 +70,7 @@ export function LabelSheet({
           />
         </RowGroup>
         {moveItems.length > 0 && <Menu items={moveItems} onSelect={onClose} />}
+        <MergeRow entity={entity} label={label} onMerged={handleDeleted} />
         <RowGroup>
           <Row
             icon="trash-outline"

@@ -21,9 +21,10 @@ type Props = {
 export function Menu({ items, onSelect }: Props): ReactNode {
   return (
     <RowGroup>
-      {items.map(({ onPress, ...item }) => (
+      {items.map(({ onPress, ...item }, index) => (
         <Row
-          key={item.label}
+          // Two categories can have the same name.
+          key={index}
           {...item}
           indicator={null}
           onPress={() => {

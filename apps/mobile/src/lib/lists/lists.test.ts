@@ -17,6 +17,7 @@ import {
   reorderTask,
   setTasksFields,
 } from './commands';
+import { mergeLabel } from './merge-label';
 import { countOpenTasks } from './queries';
 import {
   COMPLETED_SECTION,
@@ -238,6 +239,31 @@ describe('categories', () => {
     await database.write((transaction) => undoEdits(transaction, edits));
 
     expect(await listTitles(getCategorySection(workId), getCategorySection(homeId))).toEqual(['B']);
+  });
+});
+
+describe('mergeLabel', () => {
+  test('moves open and done tasks to the other category', async () => {
+    const [sourceId, targetId] = [await addCategory('Source'), await addCategory('Target')];
+    await addTasks(
+      { title: 'Open', categoryId: sourceId },
+      { title: 'Done', categoryId: sourceId, ...DONE },
+    );
+
+    await database.write((transaction) => mergeLabel(transaction, 'category', sourceId, targetId));
+
+    const doneSection = getLabelDoneSection('category', targetId, TODAY);
+    expect(await listTitles(getCategorySection(targetId), doneSection)).toEqual(['Open', 'Done']);
+  });
+
+  test('a task with both tags keeps one of them, and its other tags', async () => {
+    const [sourceId, targetId, otherId] = [randomUUID(), randomUUID(), randomUUID()];
+    await addTasks({ title: 'Task', tagIds: [sourceId, otherId, targetId] });
+
+    await database.write((transaction) => mergeLabel(transaction, 'tag', sourceId, targetId));
+
+    const { entries } = await database.read((orm) => getTaskPage(orm, [INBOX_SECTION]));
+    expect(entries[0].task.tagIds).toEqual([targetId, otherId]);
   });
 });
 

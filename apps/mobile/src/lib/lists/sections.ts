@@ -46,21 +46,22 @@ export function getUpcomingSection(today: CalendarDate): TaskSection {
   return { key: 'upcoming', where: and(IS_OPEN, gt(tasks.dueDate, today)), orderBy: DUE_ORDER };
 }
 
+export function hasLabel(entity: 'category' | 'tag', labelId: string): SQL {
+  if (entity === 'category') return eq(tasks.categoryId, labelId);
+  // The other conditions drive the query, because the tag's index covers its whole history.
+  return sql`exists (select 1 from task_tags where task_id = tasks.id and tag_id = ${labelId})`;
+}
+
 export function getCategorySection(categoryId: string): TaskSection {
   return {
     key: 'category',
-    where: and(IS_OPEN, eq(tasks.categoryId, categoryId)),
+    where: and(IS_OPEN, hasLabel('category', categoryId)),
     orderBy: MANUAL_ORDER,
   };
 }
 
-// The other conditions drive the query, because the tag's index covers its whole history.
-function hasTag(tagId: string): SQL {
-  return sql`exists (select 1 from task_tags where task_id = tasks.id and tag_id = ${tagId})`;
-}
-
 export function getTagSection(tagId: string): TaskSection {
-  return { key: 'tag', where: and(IS_OPEN, hasTag(tagId)), orderBy: MANUAL_ORDER };
+  return { key: 'tag', where: and(IS_OPEN, hasLabel('tag', tagId)), orderBy: MANUAL_ORDER };
 }
 
 /** The tasks of a category or a tag that were completed on `date`. */
@@ -69,10 +70,9 @@ export function getLabelDoneSection(
   labelId: string,
   date: CalendarDate,
 ): TaskSection {
-  const hasLabel = entity === 'category' ? eq(tasks.categoryId, labelId) : hasTag(labelId);
   return {
     key: 'done',
-    where: and(IS_DONE, eq(tasks.completedOn, date), hasLabel),
+    where: and(IS_DONE, eq(tasks.completedOn, date), hasLabel(entity, labelId)),
     orderBy: COMPLETION_ORDER,
   };
 }

@@ -37,6 +37,22 @@ describe('the Lists tab', () => {
     expect(await findButton('Actions for Shopping')).toBeOnTheScreen();
   });
 
+  test('two categories with the same name are merged', async () => {
+    await database.addTask({ categoryId: await addCategory('Work') });
+    const id = await addCategory('Other');
+    await database.addTask({ categoryId: id });
+    await database.write((transaction) =>
+      transaction.updateRecords('category', [{ id, name: 'work' }]),
+    );
+    await renderApp(database, '/lists');
+
+    await pressControl('Actions for work');
+    await pressControl('Merge with the other “Work”');
+
+    expect(await findButton('Work, 2 open')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Actions for work' })).toBeNull();
+  });
+
   test('a category is renamed, recolored and given an icon', async () => {
     await addCategory('Work');
     await renderApp(database, '/lists');
@@ -226,6 +242,15 @@ describe('the list of a category', () => {
     await screen.findByRole('heading', { name: 'Done today' });
     expect(screen.getByRole('checkbox', { name: 'Milk' })).toBeChecked();
   });
+});
+
+test('Search opens a category by its name', async () => {
+  await database.addTask({ title: 'Budget', categoryId: await addCategory('Finance') });
+  await renderApp(database, '/search?q=fin');
+
+  await pressControl('Open the list Finance');
+
+  expect(await findButton('Budget')).toBeOnTheScreen();
 });
 
 test('Trash restores several tasks at once', async () => {

@@ -14,6 +14,7 @@ import { getSearchPage, getSearchSections } from '@/lib/search/queries';
 import { parseSearchTerms } from '@/lib/search/terms';
 import { useTaskPages } from '@/lib/tasks/useTaskEntries';
 
+import { MatchingLists } from './MatchingLists';
 import { SearchField } from './SearchField';
 import { useSearchText } from './useSearchText';
 
@@ -67,6 +68,7 @@ export function SearchScreen(): ReactNode {
         query={query}
         items={items}
         renderTask={({ task }) => <SelectableTaskCard task={task} selection={selection} />}
+        header={<MatchingLists terms={terms} />}
         emptyState={emptyState}
       />
       {selection.isActive && (
