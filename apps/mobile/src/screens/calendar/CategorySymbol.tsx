@@ -1,7 +1,7 @@
 import type { Category } from '@fernday/core/records';
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 
+import { Glyph } from '@/components/ui/Glyph';
 import { Icon, toIconName } from '@/components/ui/Icon';
 import { DEFAULT_CATEGORY_ICON } from '@/lib/categories/find-or-create';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -20,15 +20,13 @@ export function CategorySymbol({ category, size, isSolid }: Props): ReactNode {
     return <Icon name={name} size={size} labelColor={category.color} />;
   }
 
-  const [initial] = category.name.toUpperCase();
-  const style = {
-    fontFamily: isSolid ? fonts.bold : fonts.regular,
-    fontSize: size,
-    color: getCategoryColor(category, theme),
-  };
+  const [initial = ''] = category.name.toUpperCase();
   return (
-    <Text aria-hidden allowFontScaling={false} style={style}>
-      {initial}
-    </Text>
+    <Glyph
+      character={initial}
+      fontFamily={isSolid ? fonts.bold : fonts.regular}
+      fontSize={size}
+      color={getCategoryColor(category, theme)}
+    />
   );
 }
