@@ -6,8 +6,6 @@ import { type NameIndex, resolveNames } from '@/lib/labels/resolve-names';
 import { suggestCategoryIcon } from './icons';
 import { listCategories } from './queries';
 
-export { DEFAULT_CATEGORY_ICON } from './icons';
-
 /** Returns the category id of each name, creating the categories that do not exist. */
 export async function findOrCreateCategories(
   transaction: Transaction,

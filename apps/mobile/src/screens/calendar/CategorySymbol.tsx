@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Glyph } from '@/components/ui/Glyph';
 import { Icon, toIconName } from '@/components/ui/Icon';
-import { DEFAULT_CATEGORY_ICON } from '@/lib/categories/find-or-create';
+import { DEFAULT_CATEGORY_ICON } from '@/lib/categories/icons';
 import { useTheme } from '@/theme/ThemeProvider';
 import { fonts } from '@/theme/tokens';
 
