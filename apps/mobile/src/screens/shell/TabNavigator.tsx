@@ -9,6 +9,7 @@ import { useIsWideLayout } from '@/theme/useIsWideLayout';
 import { renderScreenLayout } from './ScreenMountLimit';
 import { TabBar } from './TabBar';
 import type { Tab } from './tabs';
+import { useCalendarPreload } from './useCalendarPreload';
 
 type BottomBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
@@ -26,7 +27,10 @@ export function TabNavigator(): ReactNode {
 // Memoized, because the navigator renders three times for each change of tab.
 const BottomBar = memo(function BottomBar({ state, navigation }: BottomBarProps): ReactNode {
   const reportLayout = useToastClearance();
-  if (useIsWideLayout()) return null;
+  const isWide = useIsWideLayout();
+  // The sidebar opens a tab in a new navigator, which a preloaded screen would not be part of.
+  useCalendarPreload(navigation, !isWide);
+  if (isWide) return null;
 
   // A tab keeps its search parameters, such as the calendar's date.
   function selectTab({ routeName }: Tab): void {

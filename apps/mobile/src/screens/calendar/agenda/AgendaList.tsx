@@ -87,7 +87,7 @@ export function AgendaList({
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
       />
-      <AddTaskButton defaults={{ dueDate: date }} />
+      {rows.length > 0 && <AddTaskButton defaults={{ dueDate: date }} />}
       {isGridHidden && dropGrid && <DropGridOverlay>{dropGrid}</DropGridOverlay>}
     </View>
   );

@@ -23,7 +23,6 @@ export type DateGridProps = Pick<CalendarViewProps, 'location' | 'navigation'> &
 export type DateCellData = DateState & { date: CalendarDate; day: CalendarDay | undefined };
 
 type DateGrid = {
-  /** Each week is empty until the first read ends, which saves drawing every cell twice. */
   weeks: DateCellData[][];
   /** For the whole grid, which hides any drop zone beneath it. */
   frameRef: RefObject<View | null>;
@@ -34,7 +33,7 @@ type DateGrid = {
 /** Loads the cells of a grid with up to `itemLimit` items each, and makes them drop targets. */
 export function useDateGrid({ location, range }: DateGridProps, itemLimit: number): DateGrid {
   const today = useToday();
-  const { data: days, isPending } = useCalendarDays(range, { timed: itemLimit, allDay: itemLimit });
+  const { data: days } = useCalendarDays(range, { timed: itemLimit, allDay: itemLimit });
   const dates = listRangeDates(range);
   const frameRef = useRef<View>(null);
   const weeksRef = useRef<View>(null);
@@ -54,6 +53,6 @@ export function useDateGrid({ location, range }: DateGridProps, itemLimit: numbe
     isSelected: date === location.date,
     isOutsideMonth: location.view === 'month' && !date.startsWith(selectedMonth),
   }));
-  const weeks = chunk(cells, DAYS_PER_WEEK).map((week) => (isPending ? [] : week));
+  const weeks = chunk(cells, DAYS_PER_WEEK);
   return { weeks, frameRef, weeksRef };
 }
