@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { findOrCreateCategories } from '@/lib/categories/find-or-create';
+import { createSignInFlow } from '@test/api';
 
 import { expect, openApp, test } from './support';
 import { getButton } from './support/controls';
@@ -52,6 +53,13 @@ test('every tab keeps its words whole and inside a narrow window', async ({ page
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     expect.soft(await listUnreadableWords(page), name).toEqual([]);
   }
+});
+
+test('the sign-in page keeps its words whole', async ({ page, server }) => {
+  await page.goto(createSignInFlow(server.url).pageUrl);
+  await page.getByRole('heading', { name: 'Fernday' }).waitFor();
+
+  expect(await listUnreadableWords(page)).toEqual([]);
 });
 
 test('a list name without spaces leaves the actions of its bar in reach', async ({ page }) => {

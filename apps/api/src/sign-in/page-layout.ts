@@ -19,7 +19,7 @@ const STYLES = `
     background: var(--page); color: var(--text); font: 1rem/1.5 Figtree, system-ui, sans-serif;
   }
   main { width: 100%; max-width: 24rem; text-align: center; overflow-wrap: anywhere; }
-  h1 { margin: 8px 0; font-size: 1.875rem; line-height: 1.2; }
+  h1 { margin: 8px 0; font-size: min(1.875rem, 19vw); line-height: 1.2; }
   p { color: var(--quiet); }
   strong { color: var(--text); font-weight: 600; }
   form { display: flex; flex-direction: column; margin-top: 32px; text-align: start; }
@@ -34,7 +34,7 @@ const STYLES = `
   button.primary { min-height: 52px; margin: 16px 0 8px; background: var(--accent); color: var(--on-accent); }
   :focus-visible { outline: 2px solid var(--accent); outline-offset: 2px; }
   input:focus-visible { outline-offset: -1px; }
-  #code { font-size: 1.5rem; font-weight: 600; letter-spacing: 0.3em; text-align: center; }
+  #code { font-size: min(1.5rem, 13vw); font-weight: 600; letter-spacing: 0.3em; text-align: center; }
   #error { margin-top: 8px; color: var(--danger); font-size: 0.875rem; }
   .note { margin-top: 16px; font-size: 0.8125rem; }
 `;

@@ -65,7 +65,11 @@ export function Banner({
 const useStyles = createStyles(({ colors }) => ({
   banner: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   // Gives large text the whole width, with the Dismiss button above it.
-  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  stacked: {
+    flexDirection: 'column-reverse',
+    alignItems: 'stretch',
+    paddingHorizontal: spacing.sm,
+  },
   stackedAction: { paddingHorizontal: 0 },
   stackedDismiss: { alignSelf: 'flex-end' },
   accent: { backgroundColor: colors.panel },

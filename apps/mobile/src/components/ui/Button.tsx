@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { createStyles } from '@/theme/create-styles';
 import type { ColorName } from '@/theme/palettes';
 import { useTheme } from '@/theme/ThemeProvider';
-import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE, MIN_TARGET_SIZE, radius, spacing } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -43,7 +43,7 @@ export function Button({
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -54,7 +54,9 @@ export function Button({
       style={[styles.button, styles[variant], style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && fontScale < LARGE_TEXT_SCALE && (
+        <Icon name={icon} size={20} color={color} />
+      )}
       <Text variant="bodyStrong" color={color} maxScale={maxScale} style={styles.label}>
         {label}
       </Text>

@@ -16,6 +16,8 @@ import { SampleTask } from './SampleTask';
 type Props = { state: PreviewState; flow: ImportFlow };
 
 const SAMPLE_TASK_COUNT = 5;
+/** The button does not scroll, so larger text would leave no room for the preview. */
+const MAX_BUTTON_TEXT_SCALE = 2;
 
 export function PreviewStep({ state, flow }: Props): ReactNode {
   const { file, preview, dateOrder } = state;
@@ -60,6 +62,7 @@ export function PreviewStep({ state, flow }: Props): ReactNode {
                 ? 'Answer the date question first'
                 : `Import ${formatCount(newTasks.length, 'task')}`
             }
+            maxScale={MAX_BUTTON_TEXT_SCALE}
             disabled={needsAnswer}
             onPress={() => void flow.confirmImport(state)}
           />

@@ -7,13 +7,14 @@ import {
 } from '@fernday/core/dates';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { formatCount } from '@/lib/format/quantities';
 import { useSettings } from '@/lib/settings/settings';
 import { useTheme } from '@/theme/ThemeProvider';
+import { spacing } from '@/theme/tokens';
 
 type Props = { completionDates: CalendarDate[]; today: CalendarDate };
 
@@ -35,6 +36,7 @@ export function RoutineGrid({ completionDates, today }: Props): ReactNode {
   return (
     <View
       accessible
+      style={styles.grid}
       role="img"
       aria-label={`Done on ${formatCount(doneIndexes.length, 'day')} in the last ${WEEK_COUNT} weeks`}
     >
@@ -58,3 +60,5 @@ function drawDots(dayIndexes: number[]): string {
     )
     .join('');
 }
+
+const styles = StyleSheet.create({ grid: { gap: spacing.xs } });

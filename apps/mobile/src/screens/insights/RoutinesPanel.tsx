@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Panel } from '@/components/ui/Panel';
@@ -6,12 +7,16 @@ import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Text } from '@/components/ui/Text';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { listRoutines, ROUTINE_TABLES } from '@/lib/insights/routines';
+import { createStyles } from '@/theme/create-styles';
+import { spacing } from '@/theme/tokens';
 
 import { RoutineCard } from './RoutineCard';
 
 const PAGE_SIZE = 6;
+const MIN_CARD_WIDTH = 280;
 
 export function RoutinesPanel(): ReactNode {
+  const styles = useStyles();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const query = useLiveQuery({
     queryKey: ['routines'],
@@ -28,9 +33,15 @@ export function RoutinesPanel(): ReactNode {
           Set a task to repeat, and its runs will show up here.
         </Text>
       )}
-      {routines?.slice(0, visibleCount).map((routine) => (
-        <RoutineCard key={routine.seriesId} routine={routine} />
-      ))}
+      <View style={styles.grid}>
+        {routines?.slice(0, visibleCount).map((routine) => (
+          <View key={routine.seriesId} style={[styles.column, styles.cell]}>
+            <RoutineCard routine={routine} />
+          </View>
+        ))}
+        {/* Keeps an odd last card as wide as the others. */}
+        <View style={styles.column} />
+      </View>
       {routines && routines.length > visibleCount && (
         <Button
           label="Show more routines"
@@ -41,3 +52,9 @@ export function RoutinesPanel(): ReactNode {
     </Panel>
   );
 }
+
+const useStyles = createStyles(({ fontScale }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: -spacing.md },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH * fontScale },
+  cell: { marginTop: spacing.md },
+}));

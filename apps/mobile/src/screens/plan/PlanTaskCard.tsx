@@ -84,7 +84,6 @@ const useStyles = createStyles(({ fontScale }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
     paddingLeft: spacing.md,
     paddingVertical: spacing.xs,
   },
@@ -92,8 +91,9 @@ const useStyles = createStyles(({ fontScale }) => ({
     // The controls grow only after they have wrapped to a line of their own.
     flexGrow: 1000,
     flexShrink: 1,
-    flexBasis: 130 * fontScale,
+    flexBasis: 138 * fontScale,
     gap: 2,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
   },
   controls: {

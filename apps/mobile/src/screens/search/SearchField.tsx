@@ -7,11 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_SEARCH_LENGTH } from '@/lib/search/terms';
 import { createStyles } from '@/theme/create-styles';
+import { useTheme } from '@/theme/ThemeProvider';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, spacing } from '@/theme/tokens';
 
 export function SearchField({ value, onChange }: PickerProps<string>): ReactNode {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
+  // A placeholder cannot wrap.
+  const placeholder = useTheme().fontScale > 1 ? 'Search' : 'Titles, notes and sub-tasks';
 
   function clearText(): void {
     onChange('');
@@ -25,7 +28,7 @@ export function SearchField({ value, onChange }: PickerProps<string>): ReactNode
         testID="search-field"
         appearance="plain"
         label="Search tasks"
-        placeholder="Titles, notes and sub-tasks"
+        placeholder={placeholder}
         autoFocus={value === ''}
         autoCapitalize="none"
         autoCorrect={false}

@@ -49,7 +49,13 @@ export const SelectionCard = memo(function SelectionCard({
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  box: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  box: {
+    width: 48,
+    minHeight: MIN_TARGET_SIZE,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // Keeps the text width of `TaskCard`, so rows do not change height when selection starts.
   menuSpacer: { width: MIN_TARGET_SIZE },
   outline: {

@@ -31,9 +31,12 @@ export function SlotHighlight({ date, minuteHeight }: Props): ReactNode {
   const height = Math.min(span.durationMin, MINUTES_PER_DAY - span.startMin) * minuteHeight;
   return (
     <View testID="slot-highlight" style={[styles.highlight, { top, minHeight: height }]}>
-      <Text variant="label" color="accent" maxScale={GRID_MAX_TEXT_SCALE} numberOfLines={1}>
-        {formatTimeSpan(span)}
-      </Text>
+      {/* A drag's preview shows the time, and would cover this text. */}
+      {!dropSpan && (
+        <Text variant="label" color="accent" maxScale={GRID_MAX_TEXT_SCALE} numberOfLines={1}>
+          {formatTimeSpan(span)}
+        </Text>
+      )}
     </View>
   );
 }
