@@ -33,6 +33,8 @@
         outline: 2px solid light-dark(#161b18, #f1f4f1);
         outline-offset: -2px;
         box-shadow: inset 0 0 0 3px Canvas;
+        /* Scrolls a focused control clear of the floating Add button. */
+        scroll-margin-bottom: 88px;
       }
       /* The caret shows the focus of a text field. */
       :is(input:not([type='date'], [type='time']), textarea, [tabindex='-1']):focus-visible {

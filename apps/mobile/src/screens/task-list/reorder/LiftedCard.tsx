@@ -1,11 +1,12 @@
 import { noop } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { TaskCardLayout } from '@/components/tasks/TaskCardLayout';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
+import { createStyles } from '@/theme/create-styles';
 import { MIN_TARGET_SIZE, PAGE_GUTTER, radius, shadows, spacing } from '@/theme/tokens';
 
 import type { RowDrag } from './row-drag';
@@ -14,6 +15,7 @@ type Props = { drag: RowDrag; pointerY: SharedValue<number> };
 
 /** A copy of the dragged card that follows the pointer on the UI thread. It takes no input. */
 export function LiftedCard({ drag: { task, grabOffsetY }, pointerY }: Props): ReactNode {
+  const styles = useStyles();
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, pointerY.get() - grabOffsetY) }],
   }));
@@ -34,7 +36,7 @@ export function LiftedCard({ drag: { task, grabOffsetY }, pointerY }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   card: {
     position: 'absolute',
     // A row's layout includes the gap above its card.
@@ -42,8 +44,9 @@ const styles = StyleSheet.create({
     left: PAGE_GUTTER,
     right: PAGE_GUTTER,
     borderRadius: radius.md,
-    boxShadow: shadows.floating,
+    // The outline shows the lift on a dark page, where the shadow does not.
+    boxShadow: `0 0 0 2px ${colors.accent}, ${shadows.floating}`,
     pointerEvents: 'none',
   },
   handle: { width: MIN_TARGET_SIZE, alignItems: 'center' },
-});
+}));
