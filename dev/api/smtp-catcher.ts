@@ -12,12 +12,15 @@ export type SmtpCatcher = {
   messages: CaughtMail[];
   /** While false, every connection is refused. */
   setAvailable(isAvailable: boolean): void;
+  /** Answers `RCPT TO` for `address` with the SMTP reply `responseCode`. */
+  refuseRecipient(address: string, responseCode: number): void;
   close(): Promise<void>;
 };
 
 /** Starts an SMTP server on a free loopback port that keeps messages and delivers none. */
 export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Promise<SmtpCatcher> {
   const messages: CaughtMail[] = [];
+  const refusalCodes = new Map<string, number>();
   let acceptsConnections = true;
 
   const server = new SMTPServer({
@@ -25,6 +28,12 @@ export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Pro
     disableReverseLookup: true,
     onConnect(_session, callback) {
       callback(acceptsConnections ? null : new Error('Service unavailable'));
+    },
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = refusalCodes.get(address);
+      callback(
+        responseCode ? Object.assign(new Error(`<${address}> refused`), { responseCode }) : null,
+      );
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', attachments }) => {
@@ -44,6 +53,9 @@ export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Pro
     messages,
     setAvailable(isAvailable) {
       acceptsConnections = isAvailable;
+    },
+    refuseRecipient(address, responseCode) {
+      refusalCodes.set(address, responseCode);
     },
     close: () => new Promise((resolve) => server.close(resolve)),
   };

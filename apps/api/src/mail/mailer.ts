@@ -14,9 +14,15 @@ export type MailMessage = {
 };
 
 export type Mailer = {
-  /** Rejects with a 503 `ApiError` when the SMTP server does not accept the message. */
+  /** Rejects with an `ApiError`: 400 when the SMTP server refuses the recipient, otherwise 503. */
   sendMail(message: MailMessage): Promise<void>;
 };
+
+/** A 4xx reply is temporary, and 530 means that `SMTP_URL` lacks credentials. */
+function isRecipientRefused(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 500 && responseCode !== 530;
+}
 
 export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   const transport = createTransport({
@@ -31,6 +37,10 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
       try {
         await transport.sendMail({ ...message, from: fromAddress });
       } catch (cause) {
+        if (isRecipientRefused(cause)) {
+          const reason = 'The mail server refused your e-mail address. Check that it is right.';
+          throw new ApiError(400, 'address_refused', reason, { cause });
+        }
         const reason = 'We could not send the e-mail. Try again in a few minutes.';
         throw new ApiError(503, 'mail_unavailable', reason, { cause });
       }

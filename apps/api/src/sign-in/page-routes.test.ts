@@ -171,6 +171,15 @@ describe('the page', () => {
     expect(await (await flow.requestCode(email)).text()).toContain('We could not send the e-mail.');
   });
 
+  test.each([
+    [550, 'The mail server refused your e-mail address.'],
+    [450, 'We could not send the e-mail.'],
+    [530, 'We could not send the e-mail.'],
+  ])('answers SMTP reply %i to the recipient with "%s"', async (responseCode, expectedMessage) => {
+    server.smtp.refuseRecipient(email, responseCode);
+    expect(await (await flow.requestCode(email)).text()).toContain(expectedMessage);
+  });
+
   test('sends a code as soon as an SMTP outage ends, however often it was tried', async () => {
     server.smtp.setAvailable(false);
     await countReplies(503, 5, () => flow.requestCode(email));
