@@ -8,8 +8,10 @@ const DRIVER_MESSAGE_PATTERN =
 
 export function isDatabaseUnavailableError(error: unknown): boolean {
   if (typeof error !== 'object' || error === null) return false;
-  const { code = '', message = '', cause } = error as Partial<NodeJS.ErrnoException>;
+  const { code = '', message = '', syscall, cause } = error as Partial<NodeJS.ErrnoException>;
   return (
+    // Covers ENOENT: a stopped PostgreSQL server removes its Unix socket.
+    syscall === 'connect' ||
     NETWORK_CODE_PATTERN.test(code) ||
     SQLSTATE_PATTERN.test(code) ||
     DRIVER_MESSAGE_PATTERN.test(message) ||
