@@ -12,6 +12,7 @@ services:
       PUBLIC_URL: ${PUBLIC_URL:?Set PUBLIC_URL in .env}
       # The API publishes no port, so Caddy is the only client on a private address.
       TRUST_PROXY: uniquelocal
+      ALLOWED_EMAILS: ${ALLOWED_EMAILS:-}
       LOG_LEVEL: ${LOG_LEVEL:-info}
     volumes:
       - files:/data/files

@@ -28,6 +28,7 @@ export type TestServer = {
 type TestServerOptions = Partial<AppOptions> & {
   /** An existing database, which `close` does not drop. */
   databaseUrl?: string;
+  allowedEmails?: string[];
 };
 
 /** Starts the real API on loopback with its own database, files directory and SMTP server. */
@@ -44,7 +45,8 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const filesDirectory = await mkdtemp(path.join(os.tmpdir(), 'fernday-files-'));
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const services = { database, mailer, clock, publicUrl: url, filesDirectory };
+  const { allowedEmails } = options;
+  const services = { database, mailer, clock, publicUrl: url, filesDirectory, allowedEmails };
 
   const logLines: string[] = [];
   const app = await buildApp(services, {

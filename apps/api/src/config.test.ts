@@ -17,6 +17,11 @@ test.each(['http://localhost:3000', 'http://[::1]:3000'])('PUBLIC_URL can be %s'
   expect(parseConfig({ ...environment, PUBLIC_URL: url }).PUBLIC_URL).toBe(url);
 });
 
+test('ALLOWED_EMAILS is split, trimmed and lower-cased', () => {
+  const config = parseConfig({ ...environment, ALLOWED_EMAILS: 'Ann@Example.com, @example.org' });
+  expect(config.ALLOWED_EMAILS).toEqual(['ann@example.com', '@example.org']);
+});
+
 test('by default the API listens on loopback and trusts no proxy', () => {
   const { HOST, TRUST_PROXY } = parseConfig(environment);
   expect([HOST, TRUST_PROXY]).toEqual(['localhost', undefined]);
@@ -36,6 +41,7 @@ test.each([
     'http://tasks.example.com',
     'must use https://, because browsers run the app over http:// only on localhost',
   ],
+  ['ALLOWED_EMAILS', 'example.com', 'must be e-mail addresses or @domains, separated by commas'],
   ['PORT', '70000', 'must be a number from 0 to 65535'],
 ])('%s=%s is reported without its value', (name, value, problem) => {
   expect(() => parseConfig({ ...environment, [name]: value })).toThrow(

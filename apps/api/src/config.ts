@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
+import { allowListSchema } from './sign-in/allow-list';
+
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
 /** Outside a secure context, browsers withhold the storage APIs that the web app needs to start. */
@@ -26,6 +28,7 @@ const environmentSchema = z.object({
   FILES_DIR: z.string().transform((directory) => path.resolve(directory)),
   HOST: z.string().default('localhost'),
   TRUST_PROXY: z.string().optional(),
+  ALLOWED_EMAILS: allowListSchema.optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 

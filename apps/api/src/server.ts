@@ -25,6 +25,7 @@ async function startServer(): Promise<void> {
       clock: Date,
       publicUrl: config.PUBLIC_URL,
       filesDirectory: config.FILES_DIR,
+      allowedEmails: config.ALLOWED_EMAILS,
     },
     { log: { level: config.LOG_LEVEL }, trustProxy: config.TRUST_PROXY },
   );

@@ -14,4 +14,6 @@ export type Services = {
   /** The origin at which clients reach the API, with no trailing slash. */
   publicUrl: string;
   filesDirectory: string;
+  /** The addresses and `@domain` entries that may sign in. Without it, anyone may. */
+  allowedEmails?: string[];
 };

@@ -13,6 +13,7 @@ import {
   resetRateLimit,
 } from '../rate-limits/service';
 import type { Services } from '../services';
+import { isEmailAllowed } from './allow-list';
 import { emailCodes } from './tables';
 
 export const EMAIL_CODE_LENGTH = 6;
@@ -68,6 +69,17 @@ function composeCodeMessage(email: string, code: string): MailMessage {
   };
 }
 
+function composeRefusalMessage(email: string): MailMessage {
+  return {
+    to: email,
+    subject: 'Signing in to Fernday',
+    text: [
+      'This Fernday server is private, and your address is not on its list. Ask the person who runs it to add you.',
+      'If you did not try to sign in, you can ignore this e-mail.',
+    ].join('\n\n'),
+  };
+}
+
 /** Earlier codes stay valid, because fetching one from a mail app can close the sign-in page. */
 export async function sendEmailCode(services: Services, requester: Requester): Promise<void> {
   const { database, mailer, clock } = services;
@@ -75,8 +87,12 @@ export async function sendEmailCode(services: Services, requester: Requester): P
   await enforceLimits(services, SEND_LIMITS, requester);
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  // Only the mail differs, so neither the reply nor its timing reveals who is on the allow-list.
+  const message = isEmailAllowed(email, services.allowedEmails)
+    ? composeCodeMessage(email, code)
+    : composeRefusalMessage(email);
   try {
-    await mailer.sendMail(composeCodeMessage(email, code));
+    await mailer.sendMail(message);
   } catch (error) {
     for (const rule of SEND_LIMITS.perEmail) await refundRateLimit(services, rule, email);
     throw error;
@@ -115,7 +131,7 @@ export async function redeemEmailCode(
 ): Promise<boolean> {
   await enforceLimits(services, GUESS_LIMITS, requester);
   const codeId = await findCodeId(services, requester.email, code);
-  if (!codeId) return false;
+  if (!codeId || !isEmailAllowed(requester.email, services.allowedEmails)) return false;
 
   const deletedCodes = await services.database
     .delete(emailCodes)
