@@ -27,6 +27,8 @@ import { syncRoutes } from './sync/routes';
 
 /** The time allowed for receiving a request: a 20 MB upload on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+/** Each chunk is a round trip to the thread pool. The default is a quarter of this. */
+const ZLIB_CHUNK_BYTES = 64 * 1024;
 
 export type AppOptions = {
   log: LogOptions;
@@ -44,12 +46,12 @@ const apiPlugin: FastifyPluginAsync<ApiOptions> = async (api, { services, extraA
   api.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  await api.register(authenticationPlugin, services);
   await api.register(requestLimitPlugin, services);
+  await api.register(authenticationPlugin, services);
   await api.register(fastifyCompress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
-    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED, chunkSize: ZLIB_CHUNK_BYTES },
   });
   await api.register(openApiPlugin, services);
 
