@@ -51,6 +51,11 @@ test('the OpenAPI document describes a sync op', () => {
   expect(schema.properties.ops.items.required).toContain('baseOpId');
 });
 
+test('the OpenAPI document describes a pulled record', () => {
+  const { schema } = document.paths['/sync'].post.responses[200].content['application/json'];
+  expect(schema.properties.records.items.required).toContain('payload');
+});
+
 test.each([
   [APP_ORIGIN, APP_ORIGIN],
   ['https://other.example.com', undefined],

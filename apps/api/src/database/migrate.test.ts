@@ -49,3 +49,13 @@ test.each(readdirSync(FIXTURES_DIRECTORY))(
     }
   },
 );
+
+test('the due dates in the dump of 1.0.0 are indexed for the calendar feed', async () => {
+  await database.$client.query(readFileSync(path.join(FIXTURES_DIRECTORY, '1.0.0.sql'), 'utf8'));
+  // The dump clears the connection's search path.
+  await database.execute('reset search_path');
+  await migrateDatabase(database);
+
+  const { rows } = await database.execute('select due_date from records order by seq');
+  expect(rows.map((row) => row.due_date)).toEqual(['2027-01-08', null, null]);
+});

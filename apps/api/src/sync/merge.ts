@@ -1,7 +1,7 @@
 import { isNewerVersion, SYNC_LIMITS, type SyncRejection } from '@fernday/core';
 
 import { areConcurrentEdits, createReplacedEdit } from './replaced-edits';
-import { formatRecordKey, type Version } from './versions';
+import { formatRecordKey, type NewVersion, type Version } from './versions';
 
 export const MAX_ACCOUNT_RECORD_BYTES = 256 * 1024 * 1024;
 /** The most that the timestamps of a deletion add to a payload. */
@@ -12,7 +12,7 @@ const QUOTA_EXCEEDED_MESSAGE =
   'Your account is full. Deleted tasks free their space after 30 days.';
 
 type MergeInput = {
-  incomingVersions: Version[];
+  incomingVersions: NewVersion[];
   /** The stored version of each incoming record that exists. */
   storedVersions: Version[];
   recordBytes: number;
@@ -21,10 +21,10 @@ type MergeInput = {
 
 export type MergeResult = {
   /** The versions to store, at most one per record. */
-  writes: Version[];
+  writes: NewVersion[];
   /** The final version of each record for which an incoming version lost or was ahead. */
   winners: Version[];
-  replacedEdits: Version[];
+  replacedEdits: NewVersion[];
   rejections: SyncRejection[];
   /** The account's size after `writes`. */
   recordBytes: number;
@@ -58,8 +58,8 @@ function exceedsQuota(
 export function mergeVersions(input: MergeInput): MergeResult {
   const { incomingVersions, storedVersions, now } = input;
   const currentByKey = new Map(storedVersions.map((stored) => [formatRecordKey(stored), stored]));
-  const writesByKey = new Map<string, Version>();
-  const replacedEditsByKey = new Map<string, Version>();
+  const writesByKey = new Map<string, NewVersion>();
+  const replacedEditsByKey = new Map<string, NewVersion>();
   const losingKeys = new Set<string>();
   const rejections: SyncRejection[] = [];
   let { recordBytes } = input;

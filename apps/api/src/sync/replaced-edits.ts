@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { deriveId, isGeneratedVersion, type Payload } from '@fernday/core';
 
-import { measurePayloadBytes, type Version } from './versions';
+import { type NewVersion, serializePayload, type Version } from './versions';
 
 /** Fields that the app maintains itself. A difference in these alone is not worth restoring. */
 const AUTOMATIC_FIELDS = new Set([
@@ -37,7 +37,11 @@ function isRestorable({ entity, payload }: Version): boolean {
 }
 
 /** Returns the record that preserves `loser`, or null when it holds nothing to restore. */
-export function createReplacedEdit(loser: Version, winner: Version, now: number): Version | null {
+export function createReplacedEdit(
+  loser: Version,
+  winner: Version,
+  now: number,
+): NewVersion | null {
   if (!isRestorable(loser) || !differsInUserFields(loser.payload, winner.payload)) return null;
 
   const id = deriveId(loser.opId, 'replacedEdit');
@@ -58,6 +62,6 @@ export function createReplacedEdit(loser: Version, winner: Version, now: number)
     baseOpId: null,
     deviceId: null,
     payload,
-    sizeBytes: measurePayloadBytes(payload),
+    ...serializePayload(payload),
   };
 }

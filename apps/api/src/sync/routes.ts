@@ -18,6 +18,7 @@ import { createChangePublisher } from './change-publisher';
 import { parseCursor } from './cursor';
 import { createLongPollRegistry } from './long-polls';
 import { purgeExpiredRecords } from './purge';
+import { serializeReply, type SyncReply } from './reply';
 import { syncAccount } from './service';
 import { createSyncStore } from './store';
 import { validateOps } from './validate-ops';
@@ -27,6 +28,8 @@ const uncheckedOpSchema = z.unknown().meta({ ...z.toJSONSchema(syncOpSchema) });
 const requestSchema = syncRequestSchema.extend({
   ops: z.array(uncheckedOpSchema).max(SYNC_LIMITS.opsPerRequest),
 });
+/** Documents the response that `serializeReply` writes. */
+const replySchema = z.custom<SyncReply>().meta({ ...z.toJSONSchema(syncResponseSchema) });
 
 /** These routes carry nearly all traffic: they log failures only, and send no page headers. */
 const highTrafficOptions = { logLevel: 'warn', helmet: false } as const;
@@ -69,10 +72,9 @@ export const syncRoutes: FastifyPluginAsyncZod<Services> = async (app, services)
       schema: {
         summary: 'Push changes and pull one page of changes',
         body: requestSchema,
-        response: { 200: syncResponseSchema },
+        response: { 200: replySchema },
       },
-      // The records were validated when they were stored.
-      serializerCompiler: () => JSON.stringify,
+      serializerCompiler: () => serializeReply,
     },
     async ({ session, body }) => {
       assertSupportedProtocol(body.protocolVersion);

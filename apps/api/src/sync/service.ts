@@ -1,12 +1,13 @@
-import type { SyncRecord, SyncRejection, SyncResponse } from '@fernday/core';
+import type { SyncRejection } from '@fernday/core';
 
 import { ApiError } from '../api-error';
 import type { Clock } from '../services';
 import type { ChangePublisher } from './change-publisher';
 import { type Cursor, formatCursor, getResetReason } from './cursor';
 import { type MergeResult, mergeVersions } from './merge';
+import type { ReplyRecord, SyncReply } from './reply';
 import type { Snapshot, SyncStore } from './store';
-import { formatRecordKey, type Version } from './versions';
+import { formatRecordKey, type NewVersion, serializePayload } from './versions';
 
 /** An attempt fails only when another write to the same account succeeded during it. */
 const MAX_ATTEMPTS = 50;
@@ -16,7 +17,7 @@ type SyncContext = { store: SyncStore; publisher: ChangePublisher; clock: Clock 
 type SyncInput = {
   accountId: string;
   cursor: Cursor | null;
-  versions: Version[];
+  versions: NewVersion[];
   /** The ops that failed validation. */
   rejections: SyncRejection[];
 };
@@ -25,8 +26,8 @@ type SyncInput = {
 async function findNewReplacedEdits(
   store: SyncStore,
   accountId: string,
-  replacedEdits: Version[],
-): Promise<Version[]> {
+  replacedEdits: NewVersion[],
+): Promise<NewVersion[]> {
   if (replacedEdits.length === 0) return [];
   const { storedVersions } = await store.readSnapshot(
     accountId,
@@ -37,33 +38,32 @@ async function findNewReplacedEdits(
   return replacedEdits.filter(({ entityId }) => !storedIds.has(entityId));
 }
 
-/** Keeps the last entry for each record. */
-function deduplicateByRecord(entries: SyncRecord[]): SyncRecord[] {
-  return [...new Map(entries.map((entry) => [formatRecordKey(entry), entry])).values()];
-}
-
 /** Returns the versions that the client lacks, as they stand after the merge. */
 function selectReplyRecords(
   input: SyncInput,
   snapshot: Snapshot,
   merge: MergeResult,
-  replacedEdits: Version[],
-): SyncRecord[] {
+  replacedEdits: NewVersion[],
+): ReplyRecord[] {
+  if (input.versions.length === 0) return snapshot.page;
+
+  const winners = merge.winners.map((winner) => ({
+    ...winner,
+    ...serializePayload(winner.payload),
+  }));
   const sentOpIds = new Set(input.versions.map(({ opId }) => opId));
-  const writtenKeys = new Set(merge.writes.map(formatRecordKey));
+  const mergedKeys = new Set([...merge.writes, ...winners, ...replacedEdits].map(formatRecordKey));
   const changes = snapshot.page.filter(
-    (row) => !sentOpIds.has(row.opId) && !writtenKeys.has(formatRecordKey(row)),
+    (row) => !sentOpIds.has(row.opId) && !mergedKeys.has(formatRecordKey(row)),
   );
-  return deduplicateByRecord([...changes, ...merge.winners, ...replacedEdits]).map(
-    ({ entity, entityId, opId, payload }) => ({ entity, entityId, opId, payload }),
-  );
+  return [...changes, ...winners, ...replacedEdits];
 }
 
 /** Returns null when a concurrent write invalidated the snapshot. */
 async function attemptSync(
   { store, publisher, clock }: SyncContext,
   input: SyncInput,
-): Promise<SyncResponse | null> {
+): Promise<SyncReply | null> {
   const { accountId, cursor } = input;
   const snapshot = await store.readSnapshot(accountId, input.versions, cursor?.seq ?? 0);
   const { state, storedVersions, page, hasMore } = snapshot;
@@ -95,8 +95,9 @@ async function attemptSync(
       (total, edit) => total + edit.sizeBytes,
       merge.recordBytes,
     );
-    const isWritten = await store.writeVersions({ accountId, state, versions, recordBytes, now });
-    if (!isWritten) return null;
+    const isInsertOnly = storedVersions.length === 0;
+    const write = { accountId, state, versions, isInsertOnly, recordBytes, now };
+    if (!(await store.writeVersions(write))) return null;
   }
 
   const headSeq = state.headSeq + versions.length;
@@ -114,7 +115,7 @@ async function attemptSync(
 }
 
 /** Stores the client's versions atomically and returns one page of changes. */
-export async function syncAccount(context: SyncContext, input: SyncInput): Promise<SyncResponse> {
+export async function syncAccount(context: SyncContext, input: SyncInput): Promise<SyncReply> {
   for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt += 1) {
     const response = await attemptSync(context, input);
     if (response) return response;

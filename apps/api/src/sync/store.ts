@@ -1,13 +1,16 @@
 // A sync is one read statement and one write statement, with optimistic concurrency control between
 // them. No lock is held across a round trip, and a killed process leaves nothing half written.
-import { SYNC_LIMITS, type SyncRecord } from '@fernday/core';
+import { SYNC_LIMITS } from '@fernday/core';
 import { and, eq, sql } from 'drizzle-orm';
 
 import { accounts } from '../accounts/tables';
 import { ApiError, UnauthorizedError } from '../api-error';
+import { getCalendarColumns } from './calendar-columns';
 import type { SyncState } from './cursor';
+import type { ReplyRecord } from './reply';
 import { records } from './tables';
-import type { RecordKey, Version } from './versions';
+import type { NewVersion, RecordKey, Version } from './versions';
+import { formatArrayLiteral } from '../database/array-literal';
 import type { Database } from '../database/connection';
 
 const PAGE_BYTES = 2 * 1024 * 1024;
@@ -16,7 +19,7 @@ const MAX_STORED_VERSION_BYTES = 4 * SYNC_LIMITS.requestBytes;
 /** A larger batch is planned afresh: a plan cached while the table was small scans it per key. */
 const MAX_PREPARED_KEY_COUNT = 10;
 
-type PageRow = SyncRecord & { seq: number; sizeBytes: number };
+type PageRow = ReplyRecord & { seq: number; sizeBytes: number };
 
 /** All fields are read from one PostgreSQL snapshot. */
 export type Snapshot = {
@@ -30,7 +33,9 @@ type Write = {
   accountId: string;
   /** The state that `versions` were computed from. */
   state: SyncState;
-  versions: Version[];
+  versions: NewVersion[];
+  /** True when none of the records existed in `state`, which allows a faster statement. */
+  isInsertOnly?: boolean;
   recordBytes: number;
   now: number;
 };
@@ -78,27 +83,32 @@ const storedVersionsSubquery = sql<Version[] | null>`(
   ) as stored
 )`;
 
-const pageSubquery = sql<PageRow[]>`(
-  select coalesce(json_agg(page), '[]')
+/**
+ * One line of tab-separated values per record, or null for an empty page. `JSON.stringify` wrote the
+ * payloads, so they contain no tab or line feed. Neither PostgreSQL nor the API has to parse them.
+ *
+ * The subquery hides the limit from the planner, which then reads the index in order. It takes a new
+ * account to be smaller than one page, and would otherwise sort all its records for each page.
+ */
+const pageSubquery = sql<string | null>`(
+  select string_agg(
+    concat_ws(E'\\t', entity, entity_id, op_id, seq, size_bytes, payload), E'\\n' order by seq)
   from (
-    select entity, entity_id as "entityId", op_id as "opId", seq, size_bytes as "sizeBytes", payload
-    from (
-      select *, sum(size_bytes) over (order by seq rows unbounded preceding) as end_offset
-      from ${records}
-      where account_id = ${placeholder('accountId')} and seq > ${placeholder('afterSeq')}
-      order by seq
-      limit ${sql.raw(String(SYNC_LIMITS.recordsPerPage))}
-    ) as changes
-    where end_offset - size_bytes < ${PAGE_BYTES}
+    select entity, entity_id, op_id, seq, size_bytes, payload,
+      sum(size_bytes) over (order by seq rows unbounded preceding) as end_offset
+    from ${records}
+    where account_id = ${placeholder('accountId')} and seq > ${placeholder('afterSeq')}
     order by seq
-  ) as page
+    limit (select ${sql.raw(String(SYNC_LIMITS.recordsPerPage))})
+  ) as changes
+  where end_offset - size_bytes < ${PAGE_BYTES}
 )`;
 
 /** Selects the columns of `records` in table order, and no rows unless `account` was updated. */
 const incomingRowsQuery = sql`
   select account.id, entity, entity_id, ${placeholder('headSeq')}::bigint + ordinality,
     op_id, base_op_id, device_id, ${placeholder('receivedAt')}::timestamptz,
-    is_deleted, size_bytes, payload
+    is_deleted, size_bytes, payload::json, due_date, series_id, occurrence_index
   from account, rows from (
     unnest(${placeholder('entities')}::text[]),
     unnest(${placeholder('entityIds')}::uuid[]),
@@ -107,9 +117,12 @@ const incomingRowsQuery = sql`
     unnest(${placeholder('deviceIds')}::uuid[]),
     unnest(${placeholder('deletedFlags')}::boolean[]),
     unnest(${placeholder('sizes')}::integer[]),
-    json_array_elements(${placeholder('payloads')})
-  ) with ordinality
-    as incoming (entity, entity_id, op_id, base_op_id, device_id, is_deleted, size_bytes, payload)`;
+    string_to_table(${placeholder('payloadLines')}, E'\\n'),
+    unnest(${placeholder('dueDates')}::date[]),
+    unnest(${placeholder('seriesIds')}::uuid[]),
+    unnest(${placeholder('occurrenceIndexes')}::integer[])
+  ) with ordinality as incoming (entity, entity_id, op_id, base_op_id, device_id, is_deleted,
+    size_bytes, payload, due_date, series_id, occurrence_index)`;
 
 const replacedColumns = {
   seq: sql`excluded.seq`,
@@ -120,6 +133,9 @@ const replacedColumns = {
   isDeleted: sql`excluded.is_deleted`,
   sizeBytes: sql`excluded.size_bytes`,
   payload: sql`excluded.payload`,
+  dueDate: sql`excluded.due_date`,
+  seriesId: sql`excluded.series_id`,
+  occurrenceIndex: sql`excluded.occurrence_index`,
 };
 
 /** The account can be deleted after its request was authenticated. */
@@ -128,11 +144,33 @@ function requireAccountRow<Row>([row]: Row[]): Row {
   return row;
 }
 
-function getKeyColumns(keys: RecordKey[]): { entities: string[]; entityIds: string[] } {
+function getKeyColumns(keys: RecordKey[]): { entities: string; entityIds: string } {
   return {
-    entities: keys.map(({ entity }) => entity),
-    entityIds: keys.map(({ entityId }) => entityId),
+    entities: formatArrayLiteral(keys.map(({ entity }) => entity)),
+    entityIds: formatArrayLiteral(keys.map(({ entityId }) => entityId)),
   };
+}
+
+function getVersionColumns(versions: NewVersion[]): Record<string, string> {
+  const calendarRows = versions.map(getCalendarColumns);
+  return {
+    ...getKeyColumns(versions),
+    opIds: formatArrayLiteral(versions.map(({ opId }) => opId)),
+    baseOpIds: formatArrayLiteral(versions.map(({ baseOpId }) => baseOpId)),
+    deviceIds: formatArrayLiteral(versions.map(({ deviceId }) => deviceId)),
+    deletedFlags: formatArrayLiteral(versions.map(({ payload }) => payload.deletedAt !== null)),
+    sizes: formatArrayLiteral(versions.map(({ sizeBytes }) => sizeBytes)),
+    payloadLines: versions.map(({ payloadJson }) => payloadJson).join('\n'),
+    dueDates: formatArrayLiteral(calendarRows.map(({ dueDate }) => dueDate)),
+    seriesIds: formatArrayLiteral(calendarRows.map(({ seriesId }) => seriesId)),
+    occurrenceIndexes: formatArrayLiteral(calendarRows.map((row) => row.occurrenceIndex)),
+  };
+}
+
+function parsePageLine(line: string): PageRow {
+  const [entity = '', entityId = '', opId = '', seq, sizeBytes, payloadJson = ''] =
+    line.split('\t');
+  return { entity, entityId, opId, seq: Number(seq), sizeBytes: Number(sizeBytes), payloadJson };
 }
 
 function isPageFull(page: PageRow[]): boolean {
@@ -148,7 +186,11 @@ export function createSyncStore(database: Database): SyncStore {
     .prepare('select_sync_state');
 
   const snapshotQuery = database
-    .select({ state: stateColumns, storedVersions: storedVersionsSubquery, page: pageSubquery })
+    .select({
+      state: stateColumns,
+      storedVersions: storedVersionsSubquery,
+      pageLines: pageSubquery,
+    })
     .from(accounts)
     .where(isRequestedAccount);
   const preparedSnapshotQuery = snapshotQuery.prepare('select_sync_snapshot');
@@ -164,9 +206,9 @@ export function createSyncStore(database: Database): SyncStore {
       .where(and(isRequestedAccount, eq(accounts.headSeq, placeholder('headSeq'))))
       .returning({ id: accounts.id }),
   );
-  const upsertVersions = database
-    .with(updatedAccount)
-    .insert(records)
+  const insertBuilder = database.with(updatedAccount).insert(records);
+  const insertVersions = insertBuilder.select(incomingRowsQuery).prepare('insert_versions');
+  const upsertVersions = insertBuilder
     .select(incomingRowsQuery)
     .onConflictDoUpdate({
       target: [records.accountId, records.entity, records.entityId],
@@ -181,28 +223,24 @@ export function createSyncStore(database: Database): SyncStore {
 
     async readSnapshot(accountId, keys, afterSeq) {
       const query = keys.length > MAX_PREPARED_KEY_COUNT ? snapshotQuery : preparedSnapshotQuery;
-      const { state, storedVersions, page } = requireAccountRow(
+      const { state, storedVersions, pageLines } = requireAccountRow(
         await query.execute({ accountId, afterSeq, ...getKeyColumns(keys) }),
       );
       if (!storedVersions) throw new ApiError(413, 'too_large', 'Send fewer changes at a time.');
+      const page = pageLines?.split('\n').map(parsePageLine) ?? [];
       const hasMore = isPageFull(page) && page.at(-1)!.seq < state.headSeq;
       return { state, storedVersions, page, hasMore };
     },
 
-    async writeVersions({ accountId, state, versions, recordBytes, now }) {
-      const { rowCount } = await upsertVersions.execute({
+    async writeVersions({ accountId, state, versions, isInsertOnly, recordBytes, now }) {
+      const statement = isInsertOnly ? insertVersions : upsertVersions;
+      const { rowCount } = await statement.execute({
         accountId,
         headSeq: state.headSeq,
         nextHeadSeq: state.headSeq + versions.length,
         recordBytes,
         receivedAt: new Date(now).toISOString(),
-        ...getKeyColumns(versions),
-        opIds: versions.map(({ opId }) => opId),
-        baseOpIds: versions.map(({ baseOpId }) => baseOpId),
-        deviceIds: versions.map(({ deviceId }) => deviceId),
-        deletedFlags: versions.map(({ payload }) => payload.deletedAt !== null),
-        sizes: versions.map(({ sizeBytes }) => sizeBytes),
-        payloads: JSON.stringify(versions.map(({ payload }) => payload)),
+        ...getVersionColumns(versions),
       });
       return rowCount === versions.length;
     },

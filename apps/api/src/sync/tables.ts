@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  date,
   index,
   integer,
   json,
@@ -34,13 +35,23 @@ export const records = pgTable(
     sizeBytes: integer().notNull(),
     /** Payloads are written and read whole, which is faster as `json` than as `jsonb`. */
     payload: json().$type<Payload>().notNull(),
+    // Copies of payload fields, which the calendar feed finds records by. See `getCalendarColumns`.
+    dueDate: date(),
+    seriesId: uuid(),
+    occurrenceIndex: integer(),
   },
   (table) => [
-    // With two indexes that start with `accountId`, the planner confuses them for a new account.
+    // With two full indexes that start with `accountId`, the planner confuses them for a new account.
     primaryKey({ columns: [table.entityId, table.entity, table.accountId] }),
     index().on(table.accountId, table.seq),
     index('records_expiring_index')
       .on(table.receivedAt)
       .where(sql`${table.isDeleted} or ${table.entity} = 'replacedEdit'`),
+    index('records_due_date_index')
+      .on(table.accountId, table.dueDate)
+      .where(sql`${table.dueDate} is not null`),
+    index('records_series_index')
+      .on(table.accountId, table.seriesId, table.occurrenceIndex)
+      .where(sql`${table.seriesId} is not null`),
   ],
 );

@@ -1,7 +1,7 @@
 import { parsePayload, sanitizeJson, syncOpSchema, type SyncRejection } from '@fernday/core';
 import { z } from 'zod';
 
-import { measurePayloadBytes, type Version } from './versions';
+import { type NewVersion, serializePayload } from './versions';
 
 const MAX_PAYLOAD_BYTES = 1024 * 1024;
 /** Unknown fields are kept, and deep nesting in one would overflow the stack. */
@@ -9,10 +9,10 @@ const MAX_PAYLOAD_DEPTH = 16;
 const INVALID_TEXT_PATTERN = /[\0\p{Surrogate}]/u;
 
 /** `parsePayload` checks the payload. */
-const envelopeSchema = syncOpSchema.extend({ payload: z.unknown() });
+const envelopeSchema = z.compile(syncOpSchema.extend({ payload: z.unknown() }));
 const rejectedOpSchema = z.object({ id: z.string().max(100) }).catch({ id: '' });
 
-type OpResult = { success: true; version: Version } | { success: false; message: string };
+type OpResult = { success: true; version: NewVersion } | { success: false; message: string };
 
 function exceedsDepth(value: unknown, maxDepth: number): boolean {
   if (typeof value !== 'object' || value === null) return false;
@@ -44,7 +44,7 @@ function validateOp(input: unknown, deviceId: string): OpResult {
   if ((op.op === 'delete') !== (payload.deletedAt !== null)) {
     return { success: false, message: 'op: Must be "delete" exactly when deletedAt is set.' };
   }
-  const sizeBytes = measurePayloadBytes(payload);
+  const { payloadJson, sizeBytes } = serializePayload(payload);
   if (sizeBytes > MAX_PAYLOAD_BYTES) {
     return { success: false, message: `payload: Larger than ${MAX_PAYLOAD_BYTES} bytes.` };
   }
@@ -52,7 +52,7 @@ function validateOp(input: unknown, deviceId: string): OpResult {
   const { id: opId, entity, entityId, baseOpId } = op;
   return {
     success: true,
-    version: { entity, entityId, opId, baseOpId, deviceId, payload, sizeBytes },
+    version: { entity, entityId, opId, baseOpId, deviceId, payload, payloadJson, sizeBytes },
   };
 }
 
@@ -60,8 +60,8 @@ function validateOp(input: unknown, deviceId: string): OpResult {
 export function validateOps(
   inputs: unknown[],
   deviceId: string,
-): { versions: Version[]; rejections: SyncRejection[] } {
-  const versions: Version[] = [];
+): { versions: NewVersion[]; rejections: SyncRejection[] } {
+  const versions: NewVersion[] = [];
   const rejections: SyncRejection[] = [];
   for (const input of inputs) {
     const result = validateOp(input, deviceId);

@@ -12,10 +12,14 @@ export type Version = RecordKey & {
   sizeBytes: number;
 };
 
+/** A version to be stored. Its payload is serialized once, for its size and for PostgreSQL. */
+export type NewVersion = Version & { payloadJson: string };
+
 export function formatRecordKey({ entity, entityId }: RecordKey): string {
   return `${entity}/${entityId}`;
 }
 
-export function measurePayloadBytes(payload: Payload): number {
-  return Buffer.byteLength(JSON.stringify(payload));
+export function serializePayload(payload: Payload): Pick<NewVersion, 'payloadJson' | 'sizeBytes'> {
+  const payloadJson = JSON.stringify(payload);
+  return { payloadJson, sizeBytes: Buffer.byteLength(payloadJson) };
 }

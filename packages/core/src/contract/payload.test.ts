@@ -1,10 +1,21 @@
 import { parsePayload } from './payload';
+import { entitySchemas } from '../records';
 
 const task = { title: 'Buy milk', createdAt: 1, updatedAt: 2 };
 
 test('unknown fields are preserved', () => {
   expect(parsePayload('task', { ...task, location: 'shop' }).payload.location).toBe('shop');
 });
+
+test.each(Object.entries(entitySchemas))(
+  'a null field of a %s can be omitted',
+  (_entity, { shape }) => {
+    const fieldNames = Object.keys(shape);
+    const listFieldsReadAsNull = (input) =>
+      fieldNames.filter((name) => shape[name].safeParse(input).data === null);
+    expect(listFieldsReadAsNull(undefined)).toEqual(listFieldsReadAsNull(null));
+  },
+);
 
 test('a title of 200 emoji is within the limit', () => {
   expect(parsePayload('task', { ...task, title: '🌿'.repeat(200) }).success).toBe(true);

@@ -1,6 +1,7 @@
-import type { z } from 'zod';
+import { memoize } from 'es-toolkit/function';
+import { z } from 'zod';
 
-import { ENTITIES, type Envelope, entitySchemas, timestampSchema } from '../records';
+import { type Entity, type Envelope, entitySchemas, isEntity, timestampSchema } from '../records';
 
 /** A record without its id. Keys that this release does not know are preserved. */
 export type Payload = Omit<Envelope, 'id'> & Record<string, unknown>;
@@ -13,19 +14,17 @@ const envelopeShape = {
   deletedAt: timestampSchema.nullable().default(null),
 };
 
-const payloadSchemas = new Map<string, z.ZodType>(
-  ENTITIES.map((entity) => {
-    const fieldsSchema: z.ZodObject = entitySchemas[entity];
-    return [entity, fieldsSchema.safeExtend(envelopeShape).loose()];
-  }),
-);
+/** A compiled schema parses about four times as fast. Under a CSP, zod returns it uncompiled. */
+const getPayloadSchema = memoize((entity: Entity): z.ZodType => {
+  const fieldsSchema: z.ZodObject = entitySchemas[entity];
+  return z.compile(fieldsSchema.safeExtend(envelopeShape).loose());
+});
 
 /** A failure message names the invalid fields and never contains their values. */
 export function parsePayload(entity: string, input: unknown): PayloadResult {
-  const schema = payloadSchemas.get(entity);
-  if (!schema) return { success: false, message: 'entity: Unknown entity name.' };
+  if (!isEntity(entity)) return { success: false, message: 'entity: Unknown entity name.' };
 
-  const result = schema.safeParse(input);
+  const result = getPayloadSchema(entity).safeParse(input);
   if (result.success) return { success: true, payload: result.data as Payload };
 
   const messages = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
