@@ -9,7 +9,7 @@ import {
   type SyncRecord,
   TOMBSTONE_RETENTION_DAYS,
 } from '@fernday/core';
-import { isEqual } from 'es-toolkit';
+import { isEqual, isNull, omitBy } from 'es-toolkit';
 
 import type { Orm } from '@/lib/db/orm';
 import { selectRecordsById } from '@/lib/db/rows';
@@ -83,7 +83,8 @@ export function createEditLog() {
     function isStoredOrReplaced(op: SyncOp) {
       const record = recordsByKey.get(formatKey(op.entity, op.entityId));
       if (!record) return false;
-      if (record.opId === op.id) return isEqual(record.payload, op.payload);
+      // An op omits its null fields.
+      if (record.opId === op.id) return isEqual(omitBy(record.payload, isNull), op.payload);
       return isNewerVersion(
         { opId: record.opId, updatedAt: Number(record.payload.updatedAt) },
         { opId: op.id, updatedAt: Number(op.payload.updatedAt) },

@@ -29,9 +29,11 @@ const LONG_POLL_TIMEOUT_MS = SYNC_LIMITS.longPollTimeoutMs + 10_000;
 
 // Each payload is validated when it is applied, so it is not traversed here as well.
 const payloadSchema = z.custom<SyncRecord['payload']>(isPlainObject);
-const responseSchema = syncResponseSchema.extend({
-  records: z.array(syncRecordSchema.extend({ payload: payloadSchema })),
-});
+const responseSchema = z.compile(
+  syncResponseSchema.extend({
+    records: z.array(syncRecordSchema.extend({ payload: payloadSchema })),
+  }),
+);
 
 function compressText(text: string): Uint8Array {
   return gzipSync(strToU8(text), { level: 1 });

@@ -49,12 +49,8 @@ export function selectRecordsById<E extends Entity>(
   return selectRecords(orm, entity, isAnyOf(entityTables[entity].id, ids));
 }
 
-/** Inserts or replaces `records` in one statement. It validates nothing and queues no SyncOp. */
-export async function upsertRecords<E extends Entity>(
-  orm: Orm,
-  entity: E,
-  records: readonly StoredRecord<E>[],
-): Promise<void> {
+/** Returns a statement that inserts or replaces `records`. It validates nothing and queues no op. */
+export function buildUpsert<E extends Entity>(entity: E, records: readonly StoredRecord<E>[]): SQL {
   const columns = Object.entries(getRecordColumns(entity));
   const searchableFields = SEARCHABLE_FIELDS[entity];
 
@@ -74,10 +70,18 @@ export async function upsertRecords<E extends Entity>(
     .map((name) => `${name} = excluded.${name}`);
 
   // Materializing each row as JSONB parses it once, instead of once per column.
-  await orm.run(sql`
+  return sql`
     with input as materialized (
       select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
     insert into ${entityTables[entity]} (${sql.raw(names.join())})
     select ${sql.raw(selectList.join())} from input where true
-    on conflict (id) do update set ${sql.raw(assignments.join())}`);
+    on conflict (id) do update set ${sql.raw(assignments.join())}`;
+}
+
+export async function upsertRecords<E extends Entity>(
+  orm: Orm,
+  entity: E,
+  records: readonly StoredRecord<E>[],
+): Promise<void> {
+  await orm.run(buildUpsert(entity, records));
 }

@@ -1,4 +1,4 @@
-import type { SyncOp, SyncRecord, SyncResponse } from '@fernday/core/contract';
+import type { SyncOp, SyncRecord } from '@fernday/core/contract';
 import { attemptAsync } from 'es-toolkit';
 
 import { hasStatus } from '@/lib/api/backend-error';
@@ -10,10 +10,9 @@ import type { Transaction } from '@/lib/db/transaction';
 import { syncCheckpoint, updateCheckpoint } from './checkpoint';
 import { MAX_BATCH_OP_COUNT, type OutboxBatch, readOutboxBatch } from './outbox-batches';
 import { applyPushResults } from './outbox-updates';
+import { type Page, pullPages } from './pull-pages';
 import { deleteUnreadableRecords, storePulledRecords } from './pulled-records';
 import { confirmRecords, isResyncInProgress, startFullUpload, startResync } from './resets';
-
-export type Page = SyncResponse & { /** The device time. */ receivedAt: number };
 
 /** The database and the server, as seen by one sync of one session. */
 export type SyncContext = {
@@ -53,9 +52,18 @@ export async function exchangePages(context: SyncContext): Promise<boolean> {
 
   let { cursor } = await context.read(syncCheckpoint.read);
   let batch = await readBatch(0);
+  let isStoring = false;
   // The error is returned, because a rejection during the database work would go unhandled.
   const startRequest = (): Promise<[null, Page] | [unknown, null]> =>
-    attemptAsync(() => context.requestPage(cursor, batch.ops));
+    attemptAsync(() =>
+      batch.ops.length > 0
+        ? context.requestPage(cursor, batch.ops)
+        : pullPages(
+            (pageCursor) => context.requestPage(pageCursor, []),
+            cursor,
+            () => isStoring,
+          ),
+    );
   let request = startRequest();
 
   while (true) {
@@ -77,7 +85,9 @@ export async function exchangePages(context: SyncContext): Promise<boolean> {
       batch = nextBatch;
       request = startRequest();
     }
+    isStoring = true;
     await context.write((transaction) => applyPage(transaction, sentBatch, page));
+    isStoring = false;
     context.onRecordsStored(page.records);
     if (isLastPage) return page.reset === null;
   }

@@ -1,17 +1,20 @@
 import type { SyncOp } from '@fernday/core/contract';
-import type { Entity } from '@fernday/core/records';
-import { and, gt, isNull } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { ENTITIES, type Entity } from '@fernday/core/records';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { isNull, omit, omitBy } from 'es-toolkit';
 
+import { formatJsonMembers } from '@/lib/db/json-members';
 import type { Orm } from '@/lib/db/orm';
-import { selectRecordsById, type StoredRecord } from '@/lib/db/rows';
-import { syncOps } from '@/lib/db/schema';
+import { getRecordColumns } from '@/lib/db/rows';
+import { entityTables, syncOps } from '@/lib/db/schema';
 
 export const MAX_BATCH_OP_COUNT = 1000;
 /** In UTF-16 code units of JSON. It keeps a request below `SYNC_LIMITS.requestBytes`. */
 const MAX_BATCH_LENGTH = 1_000_000;
 
 type OutboxRow = typeof syncOps.$inferSelect;
+type JsonObject = Record<string, unknown>;
+type RecordRow = [fields: JsonObject, extra: JsonObject | null];
 
 export type OutboxBatch = {
   ops: (SyncOp & { entity: Entity })[];
@@ -20,28 +23,25 @@ export type OutboxBatch = {
   lastSequence: number;
 };
 
-async function selectRecordsByOpId(
-  orm: Orm,
-  rows: OutboxRow[],
-): Promise<Map<string, StoredRecord<Entity>>> {
-  const recordsByOpId = new Map<string, StoredRecord<Entity>>();
-  for (const [entity, entityRows] of Object.entries(groupBy(rows, (row) => row.entity))) {
-    const ids = entityRows.map((row) => row.entityId);
-    for (const record of await selectRecordsById(orm, entity as Entity, ids)) {
-      recordsByOpId.set(record.opId, record);
-    }
-  }
-  return recordsByOpId;
+function formatRecordCase(entity: Entity): string {
+  const fields = formatJsonMembers(omit(getRecordColumns(entity), ['id', 'opId', 'extra']));
+  return `when '${entity}' then (
+    select json_array(json_object(${fields}), json(extra)) from ${getTableName(entityTables[entity])}
+    where id = sync_ops.entity_id and op_id = sync_ops.id)`;
 }
 
-function createOp(row: OutboxRow, record: StoredRecord<Entity>): OutboxBatch['ops'][number] {
-  const { id, opId, extra, ...fields } = record;
+const OUTBOX_ROW_JSON = sql.raw(`json_object(${formatJsonMembers(getTableColumns(syncOps))})`);
+const RECORD_ROW_JSON = sql.raw(`case entity ${ENTITIES.map(formatRecordCase).join(' ')} end`);
+
+function createOp(row: OutboxRow, [fields, extra]: RecordRow): OutboxBatch['ops'][number] {
+  // Every nullable field defaults to null, so a quarter of the request need not be sent.
+  const payload = omitBy(fields, isNull);
   return {
-    id: opId,
+    id: row.id,
     entity: row.entity,
-    entityId: id,
+    entityId: row.entityId,
     op: fields.deletedAt === null ? 'upsert' : 'delete',
-    payload: extra ? { ...extra, ...fields } : fields,
+    payload: extra ? { ...omit(extra, Object.keys(fields)), ...payload } : payload,
     baseOpId: row.baseOpId,
     createdAt: row.createdAt,
   };
@@ -53,24 +53,20 @@ export async function readOutboxBatch(
   afterSequence: number,
   maxOpCount: number,
 ): Promise<OutboxBatch> {
-  const rows = await orm
-    .select()
-    .from(syncOps)
-    .where(and(gt(syncOps.sequence, afterSequence), isNull(syncOps.rejection)))
-    .orderBy(syncOps.sequence)
-    .limit(maxOpCount);
-  const recordsByOpId = await selectRecordsByOpId(orm, rows);
+  const rows = await orm.values<[string, string | null]>(sql`
+    select ${OUTBOX_ROW_JSON}, ${RECORD_ROW_JSON} from ${syncOps}
+    where sequence > ${afterSequence} and rejection is null
+    order by sequence limit ${maxOpCount}`);
 
   const batch: OutboxBatch = { ops: [], afterSequence, lastSequence: afterSequence };
   let batchLength = 0;
-  for (const row of rows) {
-    const record = recordsByOpId.get(row.id);
-    if (!record) throw new Error(`No ${row.entity} row has the opId of outbox row ${row.id}.`);
+  for (const [rowJson, recordJson] of rows) {
+    const row = JSON.parse(rowJson) as OutboxRow;
+    if (!recordJson) throw new Error(`No ${row.entity} row has the opId of outbox row ${row.id}.`);
 
-    const op = createOp(row, record);
-    batch.ops.push(op);
+    batch.ops.push(createOp(row, JSON.parse(recordJson) as RecordRow));
     batch.lastSequence = row.sequence;
-    batchLength += JSON.stringify(op).length;
+    batchLength += rowJson.length + recordJson.length;
     if (batchLength >= MAX_BATCH_LENGTH) break;
   }
   return batch;

@@ -1,10 +1,10 @@
 import { parsePayload, type SyncRecord } from '@fernday/core/contract';
 import { type Entity, entitySchemas, isEntity } from '@fernday/core/records';
-import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { chunk, groupBy, memoize, partition, pick } from 'es-toolkit';
 
-import { isAnyOf, type Orm } from '@/lib/db/orm';
-import { type StoredRecord, upsertRecords } from '@/lib/db/rows';
+import type { Orm } from '@/lib/db/orm';
+import { buildUpsert, type StoredRecord } from '@/lib/db/rows';
 import { syncOps, unreadableRecords } from '@/lib/db/schema';
 
 import { revivedTasks } from './tables';
@@ -13,11 +13,16 @@ import { revivedTasks } from './tables';
 const CHUNK_SIZE = 500;
 
 type RecordKey = Pick<SyncRecord, 'entity' | 'entityId'>;
+type ParsedChunk = { upsert: SQL | null; unreadable: SyncRecord[] };
 
 const getKnownKeys = memoize(
   (entity: Entity) =>
     new Set([...Object.keys(entitySchemas[entity].shape), 'updatedAt', 'deletedAt']),
 );
+
+export function formatRecordKey({ entity, entityId }: RecordKey): string {
+  return `${entity}/${entityId}`;
+}
 
 /** A condition that matches the rows of `table` that have one of `keys`. */
 export function matchesAnyKey(table: Record<keyof RecordKey, SQLWrapper>, keys: RecordKey[]): SQL {
@@ -40,41 +45,58 @@ function parseRecord(entity: Entity, record: SyncRecord): StoredRecord<Entity> |
 }
 
 async function storeUnreadableRecords(orm: Orm, records: SyncRecord[]): Promise<void> {
-  if (records.length === 0) return;
-  await orm
-    .insert(unreadableRecords)
-    .values(records)
-    .onConflictDoUpdate({
-      target: [unreadableRecords.entity, unreadableRecords.entityId],
-      set: { opId: sql`excluded.op_id`, payload: sql`excluded.payload` },
-    });
+  for (const recordChunk of chunk(records, CHUNK_SIZE)) {
+    await orm
+      .insert(unreadableRecords)
+      .values(recordChunk)
+      .onConflictDoUpdate({
+        target: [unreadableRecords.entity, unreadableRecords.entityId],
+        set: { opId: sql`excluded.op_id`, payload: sql`excluded.payload` },
+      });
+  }
 }
 
-async function storeChunk(orm: Orm, entity: Entity, records: SyncRecord[]): Promise<void> {
-  const ids = records.map(({ entityId }) => entityId);
+/** Returns the records that have no op in the outbox. */
+async function skipQueuedRecords(orm: Orm, records: SyncRecord[]): Promise<SyncRecord[]> {
+  const keyColumns = { entity: syncOps.entity, entityId: syncOps.entityId };
+  const [firstOp] = await orm.select(keyColumns).from(syncOps).limit(1);
+  if (!firstOp) return records;
+
   const queuedOps = await orm
-    .select({ entityId: syncOps.entityId })
+    .select(keyColumns)
     .from(syncOps)
-    .where(and(isAnyOf(syncOps.entityId, ids), eq(syncOps.entity, entity)));
-  const queuedIds = new Set(queuedOps.map(({ entityId }) => entityId));
-  const [skipped, accepted] = partition(records, ({ entityId }) => queuedIds.has(entityId));
+    .where(matchesAnyKey(syncOps, records));
+  const queuedKeys = new Set(queuedOps.map(formatRecordKey));
+  const [skipped, accepted] = partition(records, (record) =>
+    queuedKeys.has(formatRecordKey(record)),
+  );
 
   // The queued op replaces this tombstone, possibly after the server has purged its children.
   const revivedTaskRows = skipped
-    .filter(({ payload }) => entity === 'task' && payload.deletedAt !== null)
+    .filter(({ entity, payload }) => entity === 'task' && payload.deletedAt !== null)
     .map(({ entityId }) => ({ id: entityId }));
-  if (revivedTaskRows.length > 0) {
-    await orm.insert(revivedTasks).values(revivedTaskRows).onConflictDoNothing();
+  for (const rows of chunk(revivedTaskRows, CHUNK_SIZE)) {
+    await orm.insert(revivedTasks).values(rows).onConflictDoNothing();
   }
+  return accepted;
+}
+
+function parseChunk(entity: string, records: SyncRecord[]): ParsedChunk {
+  if (!isEntity(entity)) return { upsert: null, unreadable: records };
 
   const readable: StoredRecord<Entity>[] = [];
   const unreadable: SyncRecord[] = [];
-  for (const record of accepted) {
+  for (const record of records) {
     const parsedRecord = parseRecord(entity, record);
     if (parsedRecord) readable.push(parsedRecord);
     else unreadable.push(record);
   }
-  await upsertRecords(orm, entity, readable);
+  return { upsert: buildUpsert(entity, readable), unreadable };
+}
+
+async function storeChunk(orm: Orm, { upsert, unreadable }: ParsedChunk): Promise<void> {
+  // `execute` starts the statement at once, where `await` alone would start it in a microtask.
+  if (upsert) await orm.run(upsert).execute();
   await storeUnreadableRecords(orm, unreadable);
 }
 
@@ -83,11 +105,21 @@ async function storeChunk(orm: Orm, entity: Entity, records: SyncRecord[]): Prom
  * record that has one is skipped, because pushing the op returns the winner. Announces no change.
  */
 export async function storePulledRecords(orm: Orm, records: SyncRecord[]): Promise<void> {
-  for (const [entity, entityRecords] of Object.entries(groupBy(records, ({ entity }) => entity))) {
-    for (const recordChunk of chunk(entityRecords, CHUNK_SIZE)) {
-      if (isEntity(entity)) await storeChunk(orm, entity, recordChunk);
-      else await storeUnreadableRecords(orm, recordChunk);
+  if (records.length === 0) return;
+
+  const recordsByEntity = groupBy(await skipQueuedRecords(orm, records), ({ entity }) => entity);
+  // SQLite stores one chunk on its own thread while this thread parses the next.
+  let pendingWrite = Promise.resolve();
+  try {
+    for (const [entity, entityRecords] of Object.entries(recordsByEntity)) {
+      for (const recordChunk of chunk(entityRecords, CHUNK_SIZE)) {
+        const parsedChunk = parseChunk(entity, recordChunk);
+        await pendingWrite;
+        pendingWrite = storeChunk(orm, parsedChunk);
+      }
     }
+  } finally {
+    await pendingWrite;
   }
 }
 
