@@ -74,9 +74,10 @@ function createPhoneProject(platform) {
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: fs
-      .readdirSync(MOCKS_DIRECTORY)
-      .map((name) => path.join(MOCKS_DIRECTORY, name)),
+    setupFilesAfterEnv: [
+      '<rootDir>/test/phone/unmount-after-each.ts',
+      ...fs.readdirSync(MOCKS_DIRECTORY).map((name) => path.join(MOCKS_DIRECTORY, name)),
+    ],
   };
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useAudioPlayer } from 'expo-audio';
 import { openSettings, sendIntent } from 'expo-linking';
 import { AndroidImportance } from 'expo-notifications';
@@ -19,6 +19,7 @@ import {
   sendResponse,
   system,
 } from '@test/phone/fake-notifications';
+import { pressControl } from '@test/phone/interactions';
 import { renderApp } from '@test/phone/render-app';
 import { createTestPhone, listPendingTimes } from '@test/phone/test-phone';
 import { createSyncFixture, deleteTask, EMAIL, syncDevices } from '@test/sync/fixtures';
@@ -43,10 +44,6 @@ beforeEach(async () => {
   ({ clock, database, services } = await createTestPhone());
 });
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function expectPendingTimes(times) {
   await waitFor(() => expect(listPendingTimes()).toEqual(times));
 }
@@ -63,10 +60,10 @@ describe('Task detail', () => {
     const taskId = await database.addTask({ ...TASK, dueTime: '10:01', reminders: [] });
     await renderApp(database, `/task/${taskId}`);
 
-    await pressControl('button', 'Add reminder');
-    await pressControl('radio', 'At the due time');
-    await pressControl('switch', /^Alarm/);
-    await pressControl('radio', 'Bell');
+    await pressControl('Add reminder');
+    await pressControl('At the due time', 'radio');
+    await pressControl(/^Alarm/, 'switch');
+    await pressControl('Bell', 'radio');
 
     await waitFor(() =>
       expect(listPendingRequests()).toEqual([
@@ -122,7 +119,7 @@ describe('the permission', () => {
     await renderApp(database);
 
     await database.addTask(TASK);
-    await pressControl('button', 'Open Settings');
+    await pressControl('Open Settings');
 
     expect(screen.getByText('Dentist')).toBeOnTheScreen();
     expect(screen.getByText(/allow notifications for Fernday/)).toBeOnTheScreen();
@@ -171,8 +168,8 @@ describe('Settings', () => {
     await renderApp(database, '/settings');
     useAudioPlayer().play.mockClear();
 
-    await pressControl('button', /^Default tone/);
-    await pressControl('radio', 'Pulse');
+    await pressControl(/^Default tone/);
+    await pressControl('Pulse', 'radio');
 
     await waitFor(() => expect(useAudioPlayer().play).toHaveBeenCalledTimes(1));
   });
@@ -205,7 +202,7 @@ describe('Settings', () => {
     await renderApp(database, '/reminder-check');
     await screen.findByText('Notifications are allowed');
 
-    await pressControl('button', 'Send a test');
+    await pressControl('Send a test');
     await act(() => refreshReminders(services));
 
     expect(listPendingRequests()).toMatchObject([{ content: { title: 'Test from Fernday' } }]);
@@ -229,7 +226,7 @@ describe('a signed-in phone', () => {
   test('cancels the reminder of a task that another device deleted', async () => {
     const { client, otherDevice, taskId } = await renderWithSharedTask();
     await deleteTask(otherDevice, taskId);
-    await syncDevices(otherDevice);
+    await act(() => syncDevices(otherDevice));
 
     await act(() => client.syncNow());
 
