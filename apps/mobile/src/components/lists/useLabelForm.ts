@@ -8,9 +8,9 @@ import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import type { Transaction } from '@/lib/db/transaction';
 import { getFormErrors } from '@/lib/forms/form-errors';
 import { getDefaultLabelColor } from '@/lib/labels/colors';
+import { useLabels } from '@/lib/labels/useLabels';
 import { type CategoryDraft, createCategory } from '@/lib/lists/commands';
 import { isSameName } from '@/lib/lists/names';
-import { useLabels } from '@/lib/lists/useLabels';
 
 import type { LabelEntity, LabelTarget } from './label-target';
 

@@ -1,22 +1,13 @@
 import type { CalendarDate } from '@fernday/core/dates';
-import type { Category, Tag } from '@fernday/core/records';
 import { sql } from 'drizzle-orm';
 
-import { listCategories } from '@/lib/categories/queries';
 import type { Orm } from '@/lib/db/orm';
-import { listTags } from '@/lib/tags/queries';
 import { IS_OPEN } from '@/lib/tasks/conditions';
 
 import { getUpcomingSection, IMPORTANT_SECTION, INBOX_SECTION } from './sections';
 
-export type Labels = { categories: Category[]; tags: Tag[] };
-
 /** The number of open tasks by list id. A category or tag that has none is absent. */
 export type OpenCounts = Record<string, number>;
-
-export async function listLabels(orm: Orm): Promise<Labels> {
-  return { categories: await listCategories(orm), tags: await listTags(orm) };
-}
 
 export async function countOpenTasks(orm: Orm, today: CalendarDate): Promise<OpenCounts> {
   const rows = await orm.values<[string, number]>(sql`

@@ -10,7 +10,7 @@ import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { useLabels } from '@/lib/lists/useLabels';
+import { useLabels } from '@/lib/labels/useLabels';
 import { useOpenCounts } from '@/lib/lists/useOpenCounts';
 
 import { CategoriesPanel } from './CategoriesPanel';

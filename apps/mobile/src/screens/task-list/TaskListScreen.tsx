@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
-import { useLabels } from '@/lib/lists/useLabels';
+import { useLabels } from '@/lib/labels/useLabels';
 import { useToday } from '@/lib/time/current-time';
 
 import { findListDefinition } from './list-definitions';

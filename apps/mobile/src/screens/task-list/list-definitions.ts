@@ -5,7 +5,7 @@ import { BUILT_IN_LISTS, type BuiltInList } from '@/components/lists/built-in-li
 import type { LabelTarget } from '@/components/lists/label-target';
 import { type IconName, toIconName } from '@/components/ui/Icon';
 import { formatRelativeDate } from '@/lib/format/dates';
-import type { Labels } from '@/lib/lists/queries';
+import type { Labels } from '@/lib/labels/useLabels';
 import {
   COMPLETED_SECTION,
   getCategorySection,
