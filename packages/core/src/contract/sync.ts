@@ -84,4 +84,3 @@ export type SyncResponse = z.output<typeof syncResponseSchema>;
 /** `GET /sync/changes` replies when records exist after `cursor`, or at `longPollTimeoutMs`. */
 export const changesQuerySchema = z.object({ cursor: cursorSchema });
 export const changesResponseSchema = z.object({ changed: z.boolean() });
-export type ChangesResponse = z.output<typeof changesResponseSchema>;
