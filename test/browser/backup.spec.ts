@@ -12,6 +12,7 @@ import {
   test,
 } from './support';
 import { signInThroughPopup } from './support/account';
+import { openTab } from './support/controls';
 import { chooseFiles, readDownload } from './support/files';
 
 const TASKS = [
@@ -28,7 +29,6 @@ const EXPECTED_CSV = [
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 function expectExportFiles([csv, json]: Buffer[]) {
   expect(String(csv)).toBe(EXPECTED_CSV);

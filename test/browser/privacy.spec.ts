@@ -9,6 +9,7 @@ import { listBundledDirectories, PRODUCTION_DIRECTORIES } from '@test/release/bu
 import { expect, getTaskCard, openApp, test } from './support';
 import { signInThroughPopup } from './support/account';
 import { takePhoto } from './support/camera';
+import { openTab } from './support/controls';
 import { chooseFiles } from './support/files';
 import { WEB_APP_DIRECTORY } from '../../apps/api/src/paths';
 
@@ -22,7 +23,6 @@ const TASKS_CSV = {
 test.use({ bypassCSP: true, permissions: ['camera'] });
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 function recordRequests(context: BrowserContext) {
   const urls: URL[] = [];

@@ -20,17 +20,10 @@ import {
   test,
 } from './support';
 import { signInThroughPopup } from './support/account';
+import { getButton, openTab } from './support/controls';
 
 const TODAY = '2027-01-07';
 const TASK = { title: 'Buy milk', dueDate: TODAY };
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 async function signInAndSync(page: Page, server: TestServer, email = createEmailAddress()) {
   await openTab(page, 'Settings');

@@ -12,6 +12,10 @@ export function getTextField(page: Page, name: string) {
   return page.getByRole('textbox', { name, exact: true });
 }
 
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
 /** Returns the titles in the order of the DOM, which follows the stored order and not a drag. */
 export function listSubTaskTitles(page: Page) {
   return page

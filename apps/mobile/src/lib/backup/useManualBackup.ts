@@ -1,9 +1,10 @@
 import type { BackupConflict } from '@fernday/core/backup';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage, hasCode } from '@/lib/api/backend-error';
+import { hasCode } from '@/lib/api/backend-error';
 import { useDatabase } from '@/lib/db/DatabaseProvider';
 import { showDialog } from '@/lib/feedback/dialog';
+import { showErrorToast } from '@/lib/feedback/error-toast';
 import { showToast } from '@/lib/feedback/toast';
 import { useSyncClient } from '@/lib/sync/useSyncClient';
 
@@ -29,7 +30,7 @@ export function useManualBackup(): ManualBackup {
       if (hasCode(error, SMALLER_BACKUP_CODE)) {
         void confirmSmallerBackup(error.message);
       } else {
-        showToast({ message: getErrorMessage(error), isError: true });
+        showErrorToast(error);
       }
     },
   });

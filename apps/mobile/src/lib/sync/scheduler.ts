@@ -57,7 +57,7 @@ export function startSyncScheduler(options: SchedulerOptions): SyncScheduler {
       const hasChanged = await client.session.callBackend((backend, { token }) =>
         backend.waitForChanges({ token, signal }, cursor),
       );
-      // Backoff ends here and not after a sync, so that a proxy that breaks polls is not hammered.
+      // Only a successful poll resets the backoff: a proxy can pass syncs and still break polls.
       failureCount = 0;
       if (!hasChanged) continue;
 
