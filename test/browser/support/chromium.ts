@@ -8,6 +8,26 @@ const EXECUTABLE_NAMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+// Every browser context would load these pages, which costs about 0.7 s of CPU time.
+const ADDRESS_BAR_FEATURES = ['WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'];
+
+// Chromium reads only the last `--disable-features`, so ours must repeat what Playwright disables.
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -19,7 +39,11 @@ function findChromium(): string {
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu'],
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--disable-gpu',
+    `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join()}`,
+  ],
 };
 
 export const phoneContextOptions = {
