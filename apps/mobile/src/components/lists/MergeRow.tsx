@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
+import { useLabels } from '@/lib/labels/useLabels';
 import { mergeLabel } from '@/lib/lists/merge-label';
 import { isSameName } from '@/lib/lists/names';
-import { useLabels } from '@/lib/lists/useLabels';
 
 import type { LabelTarget } from './label-target';
 
