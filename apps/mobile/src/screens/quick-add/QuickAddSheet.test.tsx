@@ -4,6 +4,7 @@ import { findOrCreateCategories } from '@/lib/categories/find-or-create';
 import { categories, reminders, repeatRules, tags, tasks } from '@/lib/db/schema';
 import { takeDraft } from '@/lib/quick-add/draft-store';
 import { closeQuickAdd, openQuickAdd } from '@/lib/quick-add/quick-add-request';
+import { getSyncClient } from '@/lib/sync/app-sync-client';
 import { openTestDatabase } from '@test/device/test-database';
 import { renderApp } from '@test/phone/render-app';
 
@@ -111,4 +112,41 @@ test('a failed write keeps the text and the chips', async () => {
 
   expect(await screen.findByDisplayValue('Buy milk tomorrow')).toBeOnTheScreen();
   expect(screen.getByLabelText('Priority: High')).toBeOnTheScreen();
+});
+
+describe('the draft', () => {
+  async function restartApp() {
+    await act(() => database.read(async () => undefined));
+    screen.unmount();
+    takeDraft();
+    await renderApp(database);
+    await act(() => database.read(async () => undefined));
+  }
+
+  test('survives a restart', async () => {
+    await renderQuickAdd('Buy milk');
+
+    await restartApp();
+
+    expect(getField()).toHaveDisplayValue('Buy milk');
+  });
+
+  test('does not return after its task was added', async () => {
+    await renderQuickAdd('Buy milk');
+    await submitAndWaitFor('Added to Inbox');
+
+    await restartApp();
+
+    expect(getField()).toHaveDisplayValue('');
+  });
+
+  test('is erased with the tasks', async () => {
+    await renderQuickAdd('Buy milk');
+
+    await act(() => getSyncClient({ database }).session.signOut('erase'));
+
+    expect(getField()).toHaveDisplayValue('');
+    await restartApp();
+    expect(getField()).toHaveDisplayValue('');
+  });
 });
