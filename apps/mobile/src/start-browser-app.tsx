@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
 import { Spinner } from '@/components/ui/QueryStatus';
+import { dismissModalsOnBack } from '@/lib/platform/browser-back';
 import { browserKeyboard } from '@/lib/platform/browser-keyboard';
 import type { Services } from '@/lib/services/services';
 
@@ -14,6 +15,7 @@ export function startBrowserApp(baseServices: Services): void {
 
   // In the sign-in popup, this hands the redirect to the tab that opened it.
   maybeCompleteAuthSession();
+  dismissModalsOnBack();
   // The database opens in its worker during the first render. `Startup` reports a failure.
   services.getDatabase().catch(() => undefined);
   registerRootComponent(() => <Root services={services} launchScreen={launchScreen} />);

@@ -31,4 +31,6 @@ export const MIN_TARGET_SIZE = 44;
 export const LARGE_TEXT_SCALE = 2.5;
 export const PAGE_GUTTER = spacing.md;
 export const PAGE_MAX_WIDTH = 760;
+export const SIDEBAR_WIDTH = 240;
+export const PANE_SIZE = { width: '37%', maxWidth: 440 } as const;
 export const ENTER_DURATION_MS = 260;

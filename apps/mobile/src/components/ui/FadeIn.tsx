@@ -1,11 +1,11 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, type ViewProps } from 'react-native';
+import { type ComponentPropsWithRef, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Easing, type View } from 'react-native';
 
 import { ENTER_DURATION_MS, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
 /** Fades its children in with a short rise on mount. It avoids reanimated, which loads later. */
-export function FadeIn({ style, ...props }: ViewProps): ReactNode {
+export function FadeIn({ style, ...props }: ComponentPropsWithRef<typeof View>): ReactNode {
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 

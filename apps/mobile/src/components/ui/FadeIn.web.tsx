@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ENTER_DURATION_MS, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
 /** A CSS animation runs off the main thread, where `Animated` would render every frame. */
-export function FadeIn({ style, ...props }: ViewProps): ReactNode {
+export function FadeIn({ style, ...props }: ComponentPropsWithRef<typeof View>): ReactNode {
   return <View style={[style, !useReducedMotion() && styles.animation]} {...props} />;
 }
 

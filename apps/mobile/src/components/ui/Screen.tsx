@@ -14,13 +14,14 @@ import { PAGE_GUTTER, PAGE_MAX_WIDTH, spacing } from '@/theme/tokens';
 type Props = {
   /** Lets the content use the whole width of a wide window. */
   isFullWidth?: boolean;
+  testID?: string;
   children: ReactNode;
 };
 
 const TOAST_AREA_HEIGHT = 72;
 
 /** The root of every screen. It keeps content clear of the status bar, cut-outs and the keyboard. */
-export function Screen({ isFullWidth, children }: Props): ReactNode {
+export function Screen({ isFullWidth, testID, children }: Props): ReactNode {
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const pageStyle = {
@@ -31,7 +32,7 @@ export function Screen({ isFullWidth, children }: Props): ReactNode {
   };
   return (
     // Android draws edge to edge and no longer resizes the window, so both phones need padding.
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, pageStyle]}>
+    <KeyboardAvoidingView testID={testID} behavior="padding" style={[styles.page, pageStyle]}>
       <View style={[styles.column, !isFullWidth && styles.limitedWidth]}>{children}</View>
     </KeyboardAvoidingView>
   );

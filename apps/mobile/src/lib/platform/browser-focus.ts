@@ -3,6 +3,7 @@
 /** The first checkbox of a card ticks its task, and the first button opens it. */
 const CARD_SELECTOR = '[data-testid="task-card"]';
 const PANE_SELECTOR = '[data-testid="task-pane"]';
+const TASK_SCREEN_SELECTOR = '[data-testid="task-screen"]';
 export const SEARCH_FIELD_SELECTOR = '[data-testid="search-field"]';
 
 /** Returns the matches from top to bottom. A recycling list does not keep the DOM in order. */
@@ -49,10 +50,10 @@ export function focusPaneTitle(): boolean {
   return field !== null;
 }
 
-/** Presses the pane's Close button, which asks about invalid edits, and focuses the task's card. */
-export function closePane(): boolean {
-  const closeButton = document.querySelector<HTMLElement>(`${PANE_SELECTOR} button`);
+/** Presses Task detail's Close button, which asks about invalid edits, and focuses the task's card. */
+export function closeTask(): boolean {
+  const detail = listVisibleElements(`${TASK_SCREEN_SELECTOR}, ${PANE_SELECTOR}`).at(-1);
   listVisibleElements(`${CARD_SELECTOR} [aria-expanded="true"]`)[0]?.focus();
-  closeButton?.click();
-  return closeButton !== null;
+  detail?.querySelector('button')?.click();
+  return detail !== undefined;
 }

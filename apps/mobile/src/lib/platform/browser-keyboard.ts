@@ -1,5 +1,5 @@
 import {
-  closePane,
+  closeTask,
   focusAdjacentCard,
   focusPaneTitle,
   focusSearchField,
@@ -28,7 +28,7 @@ function handleKey(event: KeyboardEvent, handlers: Record<Shortcut, () => void>)
   }
   if (event.key === 'Escape') {
     // Releasing Escape closes a dialog, so one that opened on the press would not stay.
-    document.addEventListener('keyup', closePane, { capture: true, once: true });
+    document.addEventListener('keyup', closeTask, { capture: true, once: true });
     return false;
   }
   if (target.matches('input, textarea')) {

@@ -3,8 +3,10 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect, useLayoutEffect, useMemo } from 'react';
 
 import { runPendingRouterAction, useMountedRouter } from '@/lib/navigation/mounted-router';
+import { STACK_PRESENTATION } from '@/lib/platform/covered-screens';
 import { useTheme } from '@/theme/ThemeProvider';
 
+import { RouteEffects } from './RouteEffects';
 import { renderScreenLayout } from './ScreenMountLimit';
 import { Sidebar } from './Sidebar';
 import { WideLayout } from './WideLayout';
@@ -35,8 +37,12 @@ export function RootNavigator({ pane }: { pane: ReactNode }): ReactNode {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <WideLayout sidebar={<Sidebar />} pane={pane}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout} />
+        <Stack
+          screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+          screenLayout={renderScreenLayout}
+        />
       </WideLayout>
+      <RouteEffects />
     </NavigationThemeProvider>
   );
 }

@@ -6,20 +6,24 @@ import { FadeIn } from '@/components/ui/FadeIn';
 import { LiveQueryScope } from '@/lib/db/LiveQueryScope';
 import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 import { useMountedRouter } from '@/lib/navigation/mounted-router';
+import { useScreenFocus } from '@/lib/navigation/useScreenFocus';
 import { coveredScreenStyle } from '@/lib/platform/covered-screens';
 
 type Props = { children: ReactNode };
 
-/** Fades a screen in, and pauses its queries while another screen covers it. */
+/** Fades a screen in, focuses it, and pauses its queries while another screen covers it. */
 export function ScreenBoundary({ children }: Props): ReactNode {
   const isVisible = useIsFocused();
   // The first screen replaces the splash or launch screen, where a fade would look like a blink.
   const [isFirstScreen] = useState(() => useMountedRouter.getState().router === null);
+  const containerRef = useScreenFocus(isVisible);
   const Container = isFirstScreen ? View : FadeIn;
   return (
     <ScreenVisibilityContext value={isVisible}>
       <LiveQueryScope isActive={isVisible}>
-        <Container style={[styles.screen, !isVisible && coveredScreenStyle]}>{children}</Container>
+        <Container ref={containerRef} style={[styles.screen, !isVisible && coveredScreenStyle]}>
+          {children}
+        </Container>
       </LiveQueryScope>
     </ScreenVisibilityContext>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/theme/create-styles';
+import { SIDEBAR_WIDTH } from '@/theme/tokens';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 type Props = { sidebar?: ReactNode; pane?: ReactNode; children: ReactNode };
@@ -28,7 +29,7 @@ export function WideLayout({ sidebar, pane, children }: Props): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: 'row' },
   sidebar: {
-    width: 240,
+    width: SIDEBAR_WIDTH,
     borderRightWidth: 1,
     borderRightColor: colors.line,
     backgroundColor: colors.panel,

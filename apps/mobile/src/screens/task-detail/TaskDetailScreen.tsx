@@ -9,7 +9,7 @@ import { TaskDetail } from './TaskDetail';
 export function TaskDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen>
+    <Screen testID="task-screen">
       <TaskDetail taskId={id} onClose={goBack} />
     </Screen>
   );

@@ -1,18 +1,16 @@
-import { router, useGlobalSearchParams } from 'expo-router';
+import { useGlobalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { openTask } from '@/lib/navigation/open-task';
-import { usePaneTaskId } from '@/lib/navigation/usePaneTaskId';
+import { closePane } from '@/lib/navigation/pane-history';
+import { setPaneTask, usePaneTaskId } from '@/lib/navigation/usePaneTaskId';
 import { createStyles } from '@/theme/create-styles';
+import { PANE_SIZE } from '@/theme/tokens';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
 import { TaskDetail } from './TaskDetail';
-
-function closePane(): void {
-  router.setParams({ task: undefined });
-}
 
 /** Task detail beside a list. Its task is a search parameter, so reload and history restore it. */
 export function TaskPane(): ReactNode {
@@ -29,7 +27,7 @@ export function TaskPane(): ReactNode {
     () =>
       useIsWideLayout.subscribe((isWide) => {
         if (isWide || !taskId) return;
-        closePane();
+        setPaneTask(undefined);
         openTask(taskId);
       }),
     [taskId],
@@ -46,5 +44,5 @@ export function TaskPane(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  pane: { width: '37%', maxWidth: 440, borderLeftWidth: 1, borderLeftColor: colors.line },
+  pane: { ...PANE_SIZE, borderLeftWidth: 1, borderLeftColor: colors.line },
 }));
