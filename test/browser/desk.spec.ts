@@ -34,6 +34,45 @@ test('a reload keeps the task in the pane', async ({ page }) => {
   await expect(getPane(page).getByLabel('Task title')).toHaveValue('Post letter');
 });
 
+test('Back closes the pane without remounting the list, and Forward opens it', async ({ page }) => {
+  await openApp(page, { url: '/list/inbox', tasks });
+  await getTaskCard(page, 'Buy milk').click();
+  await getPane(page).waitFor();
+  await getTaskCard(page, 'Post letter').click();
+  await getPane(page).getByLabel('Notes').focus();
+
+  await page.goBack();
+  await expect(getPane(page)).toBeHidden();
+  await expect(page.getByRole('button', { name: /^Post letter/ })).toBeFocused();
+  await page.goForward();
+
+  await expect(getPane(page).getByLabel('Task title')).toHaveValue('Post letter');
+});
+
+test('a closed pane leaves no history entry', async ({ page }) => {
+  await openApp(page, { url: '/settings', tasks });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await getTaskCard(page, 'Buy milk').click();
+  await getPane(page).getByLabel('Close').click();
+  await expect(getPane(page)).toBeHidden();
+
+  await page.goBack();
+
+  await expect(getPageHeading(page, 'Settings')).toBeVisible();
+});
+
+test('opening another task asks before it drops an invalid edit in the pane', async ({ page }) => {
+  await openApp(page, { tasks });
+  await getTaskCard(page, 'Buy milk').click();
+  await getPane(page).getByLabel('New sub-task').fill('x'.repeat(201));
+
+  await getTaskCard(page, 'Post letter').click();
+  await page.getByLabel('Keep editing').click();
+
+  await expect(getPane(page).getByLabel('Task title')).toHaveValue('Buy milk');
+  await expect(getPane(page).getByLabel('New sub-task')).toHaveValue('x'.repeat(201));
+});
+
 test('back and forward move between the visited screens', async ({ page }) => {
   await openApp(page);
   await page.getByRole('tab', { name: 'Calendar' }).click();

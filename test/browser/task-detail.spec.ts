@@ -126,6 +126,56 @@ test('the browser’s Back button keeps a title that is being typed', async ({ p
   await expect(getTaskCard(page, 'Report for the board')).toBeVisible();
 });
 
+test('the browser’s Back button asks before it drops a title that is too long', async ({
+  page,
+}) => {
+  await openTaskDetail(page);
+  await getTextField(page, 'Task title').fill('x'.repeat(201));
+
+  await page.goBack();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(getTextField(page, 'Task title')).toHaveValue('x'.repeat(201));
+});
+
+test('the browser’s Back button dismisses a sheet and stays on its screen', async ({ page }) => {
+  await openTaskDetail(page);
+  await getButton(page, /^Repeat/).click();
+  await getRadio(page, 'Weekly').click();
+
+  // `goBack` waits for a navigation, which the app cancels.
+  page.goBack().catch(() => undefined);
+  await getButton(page, 'Discard changes').click();
+
+  await expect(getButton(page, 'Repeat, Never')).toBeFocused();
+});
+
+test('closing the page asks before it drops an edit', async ({ page }) => {
+  await openTaskDetail(page);
+  await getTextField(page, 'Task title').fill('x'.repeat(201));
+  await page.getByText('Use 200 characters or fewer.').waitFor();
+
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialog).type()).toBe('beforeunload');
+});
+
+test('the screen takes the keyboard focus, and returns it on Escape', async ({ page }) => {
+  await openTaskDetail(page);
+  await expect(page.locator(':focus').getByLabel('Task title')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, /^Report/)).toBeFocused();
+});
+
+test('the window title names the screen and not the task', async ({ page }) => {
+  await openTaskDetail(page);
+
+  await expect(page).toHaveTitle('Task · Fernday');
+});
+
 test('Close asks once before it drops a title that is too long', async ({ page }) => {
   await openTaskDetail(page);
   await getTextField(page, 'Task title').fill('x'.repeat(201));

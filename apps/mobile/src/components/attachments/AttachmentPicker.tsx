@@ -32,7 +32,7 @@ export function AttachmentPicker({ actions }: Props): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, fontScale }) => ({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   choice: {
     flexGrow: 1,
     flexBasis: 46 * fontScale,

@@ -89,11 +89,13 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   main: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     padding: spacing.sm,
   },
-  texts: { flex: 1 },
+  // Large text wraps below the tile.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80 * fontScale },
   failure: {
     flexDirection: 'row',
     flexWrap: 'wrap',

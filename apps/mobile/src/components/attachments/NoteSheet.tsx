@@ -1,6 +1,6 @@
 import { LIMITS } from '@fernday/core/constants';
 import type { Attachment } from '@fernday/core/records';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { addNote, updateNote } from '@/lib/attachments/notes';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { formatCount } from '@/lib/format/quantities';
+import { useUnloadWarning } from '@/lib/platform/useUnloadWarning';
 
 type Props = { taskId: string; note?: Attachment; onClose: () => void };
 
@@ -21,16 +22,25 @@ export function NoteSheet({ taskId, note, onClose }: Props): ReactNode {
   const [isSaving, setIsSaving] = useState(false);
   const [failureCount, setFailureCount] = useState(0);
   const isBlank = text.trim() === '';
+  const hasUnsavedText = !isBlank && text !== note?.text;
+  useUnloadWarning(hasUnsavedText);
+
+  function saveNote(): Promise<unknown> {
+    return runCommand((transaction) =>
+      note ? updateNote(transaction, note.id, text) : addNote(transaction, taskId, text),
+    );
+  }
+
+  // Task detail can be removed under the open sheet, as it is when a tablet is rotated.
+  const saveOnUnmount = useEffectEvent(() => hasUnsavedText && !isSaving && saveNote());
+  useEffect(() => () => void saveOnUnmount(), []);
 
   async function saveAndClose(): Promise<void> {
     if (isSaving) return;
-    if (isBlank || text === note?.text) return onClose();
+    if (!hasUnsavedText) return onClose();
 
     setIsSaving(true);
-    const result = await runCommand((transaction) =>
-      note ? updateNote(transaction, note.id, text) : addNote(transaction, taskId, text),
-    );
-    if (result) return onClose();
+    if (await saveNote()) return onClose();
     setIsSaving(false);
     setFailureCount(failureCount + 1);
   }

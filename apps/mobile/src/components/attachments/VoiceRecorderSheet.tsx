@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { FileSource } from '@/lib/attachments/local-files';
 import { useVoiceRecorder } from '@/lib/attachments/useVoiceRecorder';
+import { useUnloadWarning } from '@/lib/platform/useUnloadWarning';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
 
@@ -22,6 +23,7 @@ export function VoiceRecorderSheet({ onCapture, onClose }: Props): ReactNode {
   const styles = useStyles();
   const { phase, elapsedSec, startRecording, stopRecording } = useVoiceRecorder(onCapture);
   const isRecording = phase === 'recording';
+  useUnloadWarning(isRecording);
 
   return (
     <Sheet

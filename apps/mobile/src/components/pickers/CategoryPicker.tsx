@@ -9,10 +9,16 @@ import { useCategories } from '@/lib/categories/useCategories';
 
 import { NewLabelField } from './NewLabelField';
 import type { PickerProps } from './picker-props';
+import { useNewLabel } from './useNewLabel';
 
 export function CategoryPicker({ value, onChange }: PickerProps<string | null>): ReactNode {
   const categories = useCategories();
   const hasCategory = categories.some(({ id }) => id === value);
+  const newCategory = useNewLabel({
+    nameSchema: categoryFieldsSchema.shape.name,
+    findOrCreate: findOrCreateCategories,
+    onCreate: onChange,
+  });
   return (
     <>
       <RowGroup role="radiogroup" aria-label="Category">
@@ -33,12 +39,7 @@ export function CategoryPicker({ value, onChange }: PickerProps<string | null>):
           />
         ))}
       </RowGroup>
-      <NewLabelField
-        noun="category"
-        nameSchema={categoryFieldsSchema.shape.name}
-        findOrCreate={findOrCreateCategories}
-        onCreate={onChange}
-      />
+      <NewLabelField noun="category" form={newCategory} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { formatTime } from '@/lib/format/dates';
@@ -26,6 +27,9 @@ export function DuePicker({ value, onChange }: PickerProps<Due>): ReactNode {
 
   return (
     <>
+      <DiscardGuard
+        hasUnsavedEdits={dueDate !== (value.dueDate ?? today) || dueTime !== value.dueTime}
+      />
       <DatePresets value={dueDate} onChange={setDueDate} />
       <RowGroup>
         <DateTimeRow

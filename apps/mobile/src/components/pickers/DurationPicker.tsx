@@ -3,6 +3,7 @@ import { taskFieldsSchema } from '@fernday/core/records';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { RadioChips } from '@/components/ui/RadioChips';
 import { TextField } from '@/components/ui/TextField';
 import { formatDuration } from '@/lib/format/quantities';
@@ -17,7 +18,8 @@ const PRESETS = [15, 30, 45, 60, 90, 120, 180, 240].map((durationMin) => ({
 
 /** The value is in minutes. */
 export function DurationPicker({ value, onChange }: PickerProps<number | null>): ReactNode {
-  const [minutesText, setMinutesText] = useState(value?.toString() ?? '');
+  const initialText = value?.toString() ?? '';
+  const [minutesText, setMinutesText] = useState(initialText);
   const [error, setError] = useState<string>();
 
   function submitMinutes(): void {
@@ -28,6 +30,7 @@ export function DurationPicker({ value, onChange }: PickerProps<number | null>):
 
   return (
     <>
+      <DiscardGuard hasUnsavedEdits={minutesText !== initialText} />
       <RadioChips label="Suggested lengths" options={PRESETS} value={value} onChange={onChange} />
       <TextField
         label="Minutes"

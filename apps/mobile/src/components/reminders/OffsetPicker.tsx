@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { formatReminderOffset } from '@/lib/format/reminder';
@@ -62,9 +63,9 @@ function CustomOffsetForm({ value, onChange }: Props): ReactNode {
   const [unitMin, setUnitMin] = useState(value ? getLargestUnitMin(value) : 1);
   const [amountText, setAmountText] = useState(value ? String(value / unitMin) : '');
   const [error, setError] = useState<string>();
+  const offsetMin = Number(amountText) * unitMin;
 
   function submitOffset(): void {
-    const offsetMin = Number(amountText) * unitMin;
     if (!/^\d+$/.test(amountText.trim())) setError('Enter a whole number.');
     else if (reminderFieldsSchema.shape.offsetMin.safeParse(offsetMin).success) onChange(offsetMin);
     else setError('Choose 7 days or less.');
@@ -72,6 +73,7 @@ function CustomOffsetForm({ value, onChange }: Props): ReactNode {
 
   return (
     <>
+      <DiscardGuard hasUnsavedEdits={offsetMin !== (value ?? 0)} />
       <TextField
         label="How long before"
         inputMode="numeric"

@@ -2,6 +2,7 @@ import type { Fields, Reminder } from '@fernday/core/records';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { FieldGroup } from '@/components/ui/FieldGroup';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -60,10 +61,12 @@ export function ReminderOptions({ reminder, hasDueDate, onDone }: Props): ReactN
           onChange={(ringAgain) => updateReminder({ ringAgain })}
         />
       </RowGroup>
-      <ToneChoices
-        value={getReminderSound(reminder).tone}
-        onChange={(tone) => updateReminder({ tone })}
-      />
+      <FieldGroup title="Tone">
+        <ToneChoices
+          value={getReminderSound(reminder).tone}
+          onChange={(tone) => updateReminder({ tone })}
+        />
+      </FieldGroup>
       <Button label="Done" onPress={onDone} />
     </>
   );

@@ -10,6 +10,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldError } from '@/components/ui/FieldError';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -67,11 +68,12 @@ type FixedTimeFormProps = {
 
 function FixedTimeForm({ value, onChange }: FixedTimeFormProps): ReactNode {
   const { clock } = useServices();
-  const [wallClock, setWallClock] = useState(() =>
+  const [initialWallClock] = useState(() =>
     value === null
       ? toWallClock(clock.getNow() + SUGGESTED_DELAY_MS, clock.getTimeZone())
       : parseLocalDateTime(value),
   );
+  const [wallClock, setWallClock] = useState(initialWallClock);
   const [error, setError] = useState<string>();
 
   function submitTime(): void {
@@ -82,6 +84,7 @@ function FixedTimeForm({ value, onChange }: FixedTimeFormProps): ReactNode {
 
   return (
     <>
+      <DiscardGuard hasUnsavedEdits={wallClock !== initialWallClock} />
       <RowGroup>
         <DateTimeRow
           mode="date"

@@ -9,13 +9,16 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { TextField } from './TextField';
 
-type Props = {
-  /** Names the field "New <noun>" and its button "Add <noun>". */
-  noun: string;
+export type AddItemField = {
   value: string;
   error?: string;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
+};
+
+type Props = AddItemField & {
+  /** Names the field "New <noun>" and its button "Add <noun>". */
+  noun: string;
 };
 
 /** The last row of a list. It keeps the focus after Enter, for the next item. */
@@ -61,15 +64,18 @@ export function AddItemRow({ noun, onSubmit, ...fieldProps }: Props): ReactNode 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     padding: spacing.xs,
     paddingLeft: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  field: { flex: 1 },
+  // With large text, the button wraps below the field.
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 70 * fontScale },
 }));

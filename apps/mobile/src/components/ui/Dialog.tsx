@@ -8,10 +8,11 @@ import { radius, shadows, spacing } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { FadeIn } from './FadeIn';
+import { OverlayHeading } from './OverlayHeading';
 import { Text } from './Text';
 
-/** Keeps the message smaller than the title, whose variant is capped too. */
-const MAX_MESSAGE_SCALE = 2.5;
+/** Keeps the title's words whole, and the message smaller than the title. */
+const MAX_TEXT_SCALE = 2;
 
 export function Dialog({ request }: { request: DialogRequest }): ReactNode {
   const styles = useStyles();
@@ -22,11 +23,9 @@ export function Dialog({ request }: { request: DialogRequest }): ReactNode {
       <View tabIndex={-1} onAccessibilityEscape={() => close(null)} style={styles.backdrop}>
         <FadeIn style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" aria-level={2} variant="title">
-              {title}
-            </Text>
+            <OverlayHeading title={title} variant="title" maxScale={MAX_TEXT_SCALE} />
             {message !== undefined && (
-              <Text color="quiet" maxScale={MAX_MESSAGE_SCALE}>
+              <Text color="quiet" maxScale={MAX_TEXT_SCALE}>
                 {message}
               </Text>
             )}
@@ -57,6 +56,8 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: 400,
     maxHeight: '100%',
     borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.line,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },

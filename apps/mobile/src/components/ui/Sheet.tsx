@@ -1,17 +1,19 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { confirmDiscard } from '@/lib/forms/discard-confirmation';
 import { OVERLAY_MODAL_PROPS } from '@/lib/platform/overlay-modal-props';
 import { createStyles } from '@/theme/create-styles';
 import { useTheme } from '@/theme/ThemeProvider';
 import { ENTER_DURATION_MS, radius, spacing } from '@/theme/tokens';
 import { useReducedMotion } from '@/theme/useReducedMotion';
 
+import { ActiveGuardsContext } from './DiscardGuard';
 import { FeedbackHost } from './FeedbackHost';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { OverlayHeading } from './OverlayHeading';
 
 type Props = {
   title: string;
@@ -32,7 +34,22 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH);
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<ActionSheetRef>(null);
-  const hideSheet = (): void => sheetRef.current?.hide();
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight > bodyHeight + 1;
+  // A mutable set, because the library's swipe gesture keeps the callbacks of an earlier render.
+  const [activeGuardIds] = useState(() => new Set<string>());
+
+  /** Returns true if the sheet can close at once. Otherwise it asks, and hides the sheet itself. */
+  function checkDismissal(): boolean {
+    if (activeGuardIds.size === 0) return true;
+    void confirmDiscard().then((isConfirmed) => isConfirmed && sheetRef.current?.hide());
+    return false;
+  }
+
+  function hideSheet(): void {
+    if (checkDismissal()) sheetRef.current?.hide();
+  }
 
   useEffect(() => sheetRef.current?.show(), []);
 
@@ -62,29 +79,33 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             borderTopLeftRadius: radius.xl,
             borderTopRightRadius: radius.xl,
           }}
+          onRequestClose={checkDismissal}
           onClose={onClose}
         >
           <View style={styles.header}>
-            <Text
-              role="heading"
-              aria-level={2}
+            <OverlayHeading
+              title={title}
               variant="heading"
               maxScale={2}
               numberOfLines={2}
               style={styles.title}
-            >
-              {title}
-            </Text>
+            />
             <IconButton icon="close" color="quiet" label="Close" onPress={hideSheet} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.body}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
+          <ActiveGuardsContext value={activeGuardIds}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              style={styles.body}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer && (
+              <View style={[styles.content, isScrollable && styles.dividedFooter]}>{footer}</View>
+            )}
+          </ActiveGuardsContext>
         </ActionSheet>
         <FeedbackHost toastPlacement="top" />
       </GestureHandlerRootView>
@@ -107,7 +128,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   body: { flexGrow: 0, flexShrink: 1 },
   content: {
     gap: spacing.md,
@@ -115,4 +136,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  dividedFooter: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.line },
 }));

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useCallback, useDeferredValue } from 'react';
 import { type ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -15,7 +15,7 @@ import type { MenuItem } from './Menu';
 /** From `useAnimatedRef`. The scroll view follows a row that is dragged to its edge. */
 export type ScrollViewRef = AnimatedRef<ScrollView>;
 
-type Props<Item> = {
+export type SortableRowsProps<Item> = {
   items: Item[];
   /** Returns the content of a row, which is laid out horizontally before the drag handle. */
   renderItem: (item: Item, index: number) => ReactNode;
@@ -31,27 +31,32 @@ export function SortableRows<Item extends { id: string }>({
   renderItem,
   onMove,
   scrollViewRef,
-}: Props<Item>): ReactNode {
+}: SortableRowsProps<Item>): ReactNode {
   const styles = useStyles();
   // Sortable rows are slow to mount, so the first paint draws one screenful of plain rows.
   const isSortable = useDeferredValue(true, false);
 
-  function renderRow(item: Item, index: number): ReactNode {
-    const handle = (
-      <View testID="drag-handle" style={styles.handle}>
-        <Icon name="reorder-two-outline" color="outline" />
-      </View>
-    );
-    return (
-      <View key={item.id} style={styles.row}>
-        {renderItem(item, index)}
-        {isSortable ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
-      </View>
-    );
-  }
+  // The library renders every row again when this function changes.
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }): ReactNode => {
+      const handle = (
+        <View testID="drag-handle" style={styles.handle}>
+          <Icon name="reorder-two-outline" color="outline" />
+        </View>
+      );
+      return (
+        <View key={item.id} style={styles.row}>
+          {renderItem(item, index)}
+          {isSortable ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
+        </View>
+      );
+    },
+    [isSortable, renderItem, styles],
+  );
 
   if (items.length === 0) return null;
-  if (!isSortable) return items.slice(0, FIRST_PAINT_ROW_COUNT).map(renderRow);
+  if (!isSortable)
+    return items.slice(0, FIRST_PAINT_ROW_COUNT).map((item, index) => renderRow({ item, index }));
   return (
     <Sortable.Grid
       data={items}
@@ -68,7 +73,7 @@ export function SortableRows<Item extends { id: string }>({
         const item = items.find(({ id }) => id === key);
         if (item) onMove(item, toIndex);
       }}
-      renderItem={({ item, index }) => renderRow(item, index)}
+      renderItem={renderRow}
     />
   );
 }

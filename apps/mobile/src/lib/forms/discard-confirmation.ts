@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { showDialog } from '@/lib/feedback/dialog';
+import { useUnloadWarning } from '@/lib/platform/useUnloadWarning';
 
 export async function confirmDiscard(): Promise<boolean> {
   const choice = await showDialog({
@@ -14,24 +15,54 @@ export async function confirmDiscard(): Promise<boolean> {
   return choice !== null;
 }
 
+type Options<Input> = {
+  /** Identifies the edited record among all editors. */
+  editorKey: string;
+  /** Null while everything is saved. */
+  unsavedInput: Input | null;
+  reopenEditor: () => void;
+  /** Called in the reopened editor with the `unsavedInput` of the removed one. */
+  restoreInput: (input: Input) => void;
+};
+
+const inputToRestore = new Map<string, unknown>();
+
 /**
- * Asks before Back, by button or gesture, removes a screen that has unsaved edits.
+ * Asks before Back, a reload or any other exit removes an editor that has unsaved input.
  *
- * A browser's Back button resets the navigator, which cannot be prevented. With `reopenScreen`, the
- * question is then asked after the removal, and "Keep editing" calls it.
+ * A browser's Back button and a change of the task in the pane cannot be prevented. The question is
+ * then asked after the removal, and "Keep editing" reopens the editor with its input.
  */
-export function useDiscardConfirmation(hasUnsavedEdits: boolean, reopenScreen?: () => void): void {
+export function useDiscardConfirmation<Input>(options: Options<Input>): {
+  skipConfirmation: () => void;
+} {
+  const { editorKey, unsavedInput, reopenEditor, restoreInput } = options;
   const navigation = useNavigation();
   const isDiscardConfirmed = useRef(false);
 
-  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    isDiscardConfirmed.current = await confirmDiscard();
+  useUnloadWarning(unsavedInput !== null);
+  usePreventRemove(unsavedInput !== null, async ({ data }) => {
+    isDiscardConfirmed.current ||= await confirmDiscard();
     if (isDiscardConfirmed.current) navigation.dispatch(data.action);
   });
 
-  const confirmAfterRemoval = useEffectEvent(async () => {
-    if (!reopenScreen || !hasUnsavedEdits || isDiscardConfirmed.current) return;
-    if (!(await confirmDiscard())) reopenScreen();
+  const restoreAfterReopening = useEffectEvent(() => {
+    if (inputToRestore.has(editorKey)) restoreInput(inputToRestore.get(editorKey) as Input);
+    inputToRestore.delete(editorKey);
   });
-  useEffect(() => () => void confirmAfterRemoval(), []);
+  const confirmAfterRemoval = useEffectEvent(async () => {
+    if (unsavedInput === null || isDiscardConfirmed.current || (await confirmDiscard())) return;
+    inputToRestore.set(editorKey, unsavedInput);
+    reopenEditor();
+  });
+  useEffect(() => {
+    restoreAfterReopening();
+    return () => void confirmAfterRemoval();
+  }, []);
+
+  return {
+    skipConfirmation() {
+      isDiscardConfirmed.current = true;
+    },
+  };
 }

@@ -22,12 +22,15 @@ export type AutosaveForm<Values> = {
   errors: FormikErrors<Values>;
   /** True while an edit is invalid or its write has failed. */
   hasUnsavedEdits: boolean;
+  /** The values of the fields that have such an edit. */
+  unsavedValues: Partial<Values>;
   /** Shows `value` in the field, and writes `valueToSave` if it is valid. */
   editField<Field extends keyof Values & string>(
     field: Field,
     value: Values[Field],
     valueToSave?: Values[Field],
   ): void;
+  editFields(values: Partial<Values>): void;
   discardUnsavedEdits(): void;
   submitForm(): Promise<void>;
 };
@@ -109,9 +112,14 @@ export function useAutosaveForm<Values extends Record<string, unknown>>(
     values: formik.values,
     errors: formik.errors,
     hasUnsavedEdits: unsavedFields.length > 0,
+    unsavedValues: pick(formik.values, unsavedFields) as Partial<Values>,
     editField(field, value, valueToSave = value) {
       void formik.setFieldValue(field, value);
       void saveField(field, valueToSave);
+    },
+    editFields(values) {
+      void formik.setValues({ ...formik.values, ...values });
+      for (const [field, value] of Object.entries(values)) void saveField(field, value);
     },
     discardUnsavedEdits() {
       latestEdits.current.clear();

@@ -6,9 +6,8 @@ import { type Due, DuePicker } from '@/components/pickers/DuePicker';
 import { DurationPicker } from '@/components/pickers/DurationPicker';
 import { PriorityPicker } from '@/components/pickers/PriorityPicker';
 import { RepeatSheet } from '@/components/pickers/repeat/RepeatSheet';
-import { TagPicker } from '@/components/pickers/TagPicker';
+import { TagSheet } from '@/components/pickers/TagSheet';
 import { ReminderPicker } from '@/components/reminders/ReminderPicker';
-import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -23,6 +22,7 @@ type Props = { name: PickerName; resolved: ResolvedDraft; onClose: () => void };
 
 export function ChipPicker(props: Props): ReactNode {
   if (props.name === 'Repeat') return <DraftRepeatSheet {...props} />;
+  if (props.name === 'Tags') return <DraftTagSheet {...props} />;
   return (
     <Sheet title={props.name} onClose={props.onClose}>
       <PickerContent {...props} />
@@ -47,7 +47,18 @@ function DraftRepeatSheet({ resolved: { task, spans, statedDate }, onClose }: Pr
   );
 }
 
-function PickerContent({ name, resolved: { task, spans, typedTags }, onClose }: Props): ReactNode {
+function DraftTagSheet({ resolved: { task, typedTags }, onClose }: Props): ReactNode {
+  const existingTags = typedTags.filter((tag) => tag.id !== null);
+  return (
+    <TagSheet
+      tagIds={task.tagIds}
+      onChange={(tagIds) => updateDraft((draft) => applyChoices(draft, { tagIds }, existingTags))}
+      onClose={onClose}
+    />
+  );
+}
+
+function PickerContent({ name, resolved: { task, spans }, onClose }: Props): ReactNode {
   function setValues(choices: Choices, replacedFields: QuickAddField[]): void {
     updateDraft((draft) => applyChoices(draft, choices, filterSpans(spans, replacedFields)));
   }
@@ -91,26 +102,12 @@ function PickerContent({ name, resolved: { task, spans, typedTags }, onClose }: 
           onChange={(categoryId) => confirmValues({ categoryId }, ['category'])}
         />
       );
-    case 'Tags': {
-      const existingTags = typedTags.filter((tag) => tag.id !== null);
-      return (
-        <>
-          <TagPicker
-            tagIds={task.tagIds}
-            onChange={(tagIds) =>
-              updateDraft((draft) => applyChoices(draft, { tagIds }, existingTags))
-            }
-          />
-          <Button label="Done" onPress={onClose} />
-        </>
-      );
-    }
     case 'Reminder':
       return (
         <ReminderPicker
           value={task.reminder}
           hasDueDate={task.dueDate !== null}
-          onChange={(reminder) => confirmValues({ reminder })}
+          onChange={(reminder) => confirmValues({ reminder }, ['reminder'])}
         />
       );
     case 'Duration':

@@ -1,13 +1,14 @@
 import { type ReactNode, useRef } from 'react';
 
-import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import type { TextFieldProps } from '@/components/ui/TextField';
+import { WrappingTextField } from '@/components/ui/WrappingTextField';
 
 type Props = Omit<TextFieldProps, 'onChangeText'> & {
   value: string;
   onEdit: (text: string, titleToSave: string) => void;
 };
 
-/** A title that wraps, holds no line break, and is saved on each keystroke. */
+/** A title that is saved on each keystroke. */
 export function AutosaveTitleField({ onEdit, ...props }: Props): ReactNode {
   const titleBeforeEditing = useRef(props.value);
   const lastTypedText = useRef(props.value);
@@ -16,26 +17,13 @@ export function AutosaveTitleField({ onEdit, ...props }: Props): ReactNode {
     if (props.error === undefined) titleBeforeEditing.current = props.value;
   }
 
-  function editTitle(input: string): void {
+  function editTitle(text: string): void {
     // A value that was not typed here came from sync, and is the title to fall back to.
     if (props.value !== lastTypedText.current) storeInitialTitle();
-    const text = input.replace(/[\r\n]+/g, ' ');
     lastTypedText.current = text;
     // Erasing a title key by key would otherwise leave its first letter stored.
     onEdit(text, text.trim() === '' ? titleBeforeEditing.current : text);
   }
 
-  return (
-    <TextField
-      multiline
-      scrollEnabled={false}
-      returnKeyType="done"
-      // Phones read `submitBehavior`, and browsers read `blurOnSubmit`.
-      submitBehavior="blurAndSubmit"
-      blurOnSubmit
-      onFocus={storeInitialTitle}
-      onChangeText={editTitle}
-      {...props}
-    />
-  );
+  return <WrappingTextField onFocus={storeInitialTitle} onChangeText={editTitle} {...props} />;
 }

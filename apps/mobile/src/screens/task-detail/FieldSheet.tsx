@@ -7,10 +7,8 @@ import { type Due, DuePicker } from '@/components/pickers/DuePicker';
 import { DurationPicker } from '@/components/pickers/DurationPicker';
 import { PriorityPicker } from '@/components/pickers/PriorityPicker';
 import { RepeatSheet } from '@/components/pickers/repeat/RepeatSheet';
-import { TagPicker } from '@/components/pickers/TagPicker';
+import { TagSheet } from '@/components/pickers/TagSheet';
 import { SUGGESTED_TIME } from '@/components/pickers/TimeRows';
-import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { setRepeat } from '@/lib/tasks/set-repeat';
@@ -95,18 +93,12 @@ export function FieldSheet({ name, task, rule, form, onClose }: Props): ReactNod
       );
     case 'tags':
       return (
-        <Sheet
-          title="Tags"
+        <TagSheet
+          tagIds={values.tagIds}
+          error={errors.tagIds?.toString()}
+          onChange={(tagIds) => editField('tagIds', tagIds)}
           onClose={onClose}
-          footer={
-            <>
-              <FieldError message={errors.tagIds?.toString()} />
-              <Button label="Done" onPress={onClose} />
-            </>
-          }
-        >
-          <TagPicker tagIds={values.tagIds} onChange={(tagIds) => editField('tagIds', tagIds)} />
-        </Sheet>
+        />
       );
   }
 }

@@ -21,6 +21,9 @@ type Props = {
   onPress: () => void;
 };
 
+/** Up to this text size, four toggles fit on one line of the narrowest phone. */
+const MAX_ONE_LINE_SCALE = 1.3;
+
 const TINT_COLORS: Partial<Record<ColorName, ColorName>> = {
   danger: 'dangerTint',
   warning: 'warningTint',
@@ -58,8 +61,7 @@ export function IconToggle({
 
 const useStyles = createStyles(({ fontScale }) => ({
   toggle: {
-    flexGrow: 1,
-    flexBasis: 60 * fontScale,
+    width: fontScale > MAX_ONE_LINE_SCALE ? '50%' : '25%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,

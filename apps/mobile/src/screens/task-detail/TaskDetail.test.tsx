@@ -1,11 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
+import { listAttachments } from '@/lib/attachments/queries';
+import { useDialogQueue } from '@/lib/feedback/dialog';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
 import { getRepeatRule, getTask, listSubTasks } from '@/lib/tasks/queries';
 import { openTestDatabase } from '@test/device/test-database';
 import { pressControl, typeText } from '@test/phone/interactions';
 import { renderApp } from '@test/phone/render-app';
+
+beforeEach(() => useDialogQueue.setState({ requests: [] }));
 
 const WEEKLY_ON_THURSDAY = {
   dueDate: '2027-01-07',
@@ -13,6 +19,14 @@ const WEEKLY_ON_THURSDAY = {
   repeat: { freq: 'weekly', interval: 1, weekdays: [4] },
 };
 const CHECKLIST = { subTasks: [{ title: 'Figures', done: true }, { title: 'Summary' }] };
+const LONG_CHECKLIST = { subTasks: range(500).map((index) => ({ title: `Step ${index}` })) };
+
+const listMountedNumbers = () =>
+  screen.getAllByText(/^Step \d+$/).map(({ props }) => Number(props.children.split(' ')[1]));
+
+async function dismissSheet() {
+  await act(async () => fireEvent.press(screen.getAllByLabelText('Close').at(-1)));
+}
 
 async function renderTaskDetail(draft = {}) {
   const database = await openTestDatabase();
@@ -134,6 +148,70 @@ describe('saving', () => {
   });
 });
 
+describe('a sheet', () => {
+  test.each([
+    ['Repeat', () => pressControl('Weekly', 'radio')],
+    ['Date', () => pressControl('Tomorrow', 'radio')],
+    ['Duration', () => typeText('Minutes', '25')],
+    ['Category', () => typeText('New category', 'Work')],
+    ['Tags', () => typeText('New tag', 'focus')],
+    ['Edit Summary', () => typeText('Sub-task title', 'x'.repeat(201))],
+  ])('opened by %s asks before it drops an edit', async (name, editSheet) => {
+    await renderTaskDetail(CHECKLIST);
+    await pressControl(new RegExp(`^${name}`));
+    await editSheet();
+
+    await dismissSheet();
+
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+  });
+
+  test('still holds its edit after "Keep editing"', async () => {
+    const { readRule } = await renderTaskDetail();
+    await pressControl(/^Repeat/);
+    await pressControl('Weekly', 'radio');
+    await dismissSheet();
+
+    await pressControl('Keep editing');
+    await pressControl('Done');
+
+    expect((await readRule()).freq).toBe('weekly');
+  });
+
+  test('without edits closes without a question', async () => {
+    await renderTaskDetail();
+    await pressControl(/^Repeat/);
+
+    await dismissSheet();
+
+    await waitFor(() => expect(screen.queryByText('Weekly')).toBeNull());
+  });
+
+  test('of tags adds a typed name on Done', async () => {
+    await renderTaskDetail();
+    await pressControl(/^Tags/);
+    await typeText('New tag', 'focus');
+
+    await pressControl('Done');
+
+    expect(await screen.findByLabelText('Tags, focus')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['Priority, None', 'Priority'],
+  ['Delete task', 'Delete this task?'],
+])('pressing "%s" moves the screen reader to the heading "%s"', async (name, expected) => {
+  await renderTaskDetail();
+  const sendEvent = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  await pressControl(name);
+
+  await waitFor(() => expect(sendEvent).toHaveBeenCalled());
+  const [heading, eventType] = sendEvent.mock.lastCall;
+  expect([heading.props.children.props.children, eventType]).toEqual([expected, 'focus']);
+});
+
 describe('a repeating task', () => {
   test.each([
     ['This one', [4]],
@@ -199,6 +277,40 @@ describe('sub-tasks', () => {
     expect(screen.getByDisplayValue('Proofread')).toBeOnTheScreen();
   });
 
+  test('Close asks before it drops a title that is too long to add', async () => {
+    await renderTaskDetail();
+    await typeText('New sub-task', 'x'.repeat(201));
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('New sub-task')).toHaveDisplayValue('x'.repeat(201));
+  });
+
+  test('a list of 500 mounts only its first page and its last rows', async () => {
+    await renderTaskDetail(LONG_CHECKLIST);
+
+    expect(listMountedNumbers()).toEqual([...range(50), 497, 498, 499]);
+  });
+
+  test('Show more mounts the next page', async () => {
+    await renderTaskDetail(LONG_CHECKLIST);
+
+    await act(async () => fireEvent.press(screen.getByLabelText('Show more, 447 hidden')));
+
+    expect(listMountedNumbers()).toEqual([...range(100), 497, 498, 499]);
+  });
+
+  test('a row below the hidden ones moves by one position', async () => {
+    const { readSubTasks } = await renderTaskDetail(LONG_CHECKLIST);
+
+    fireEvent(screen.getByLabelText('Edit Step 499'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'Move up' },
+    });
+
+    expect((await readSubTasks())[498].title).toBe('Step 499');
+  });
+
   test('closing the screen adds a title that was typed but not submitted', async () => {
     const { readSubTasks } = await renderTaskDetail();
     await typeText('New sub-task', 'Proofread');
@@ -217,6 +329,18 @@ test('a task that is deleted while open can be restored', async () => {
   await pressControl('Restore task');
 
   expect(await screen.findByDisplayValue('Report')).toBeOnTheScreen();
+});
+
+test('a note that is being typed is kept when the screen is removed', async () => {
+  const { database, id } = await renderTaskDetail();
+  await pressControl('Add note');
+  await typeText('Note text', 'Ask Sam');
+
+  await act(async () => router.back());
+
+  expect(await database.read((orm) => listAttachments(orm, id))).toMatchObject([
+    { text: 'Ask Sam' },
+  ]);
 });
 
 test('an unknown id shows the missing state', async () => {

@@ -10,11 +10,13 @@ import { NavigationBar } from '@/components/ui/NavigationBar';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { confirmDiscard, useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { useAutosaveForm } from '@/lib/forms/useAutosaveForm';
+import { openTask } from '@/lib/navigation/open-task';
 
 import { FieldRows } from './FieldRows';
 import { FieldSheet } from './FieldSheet';
 import { MissedOccurrencesBanner } from './MissedOccurrencesBanner';
 import { SubTasksSection } from './sub-tasks/SubTasksSection';
+import { useNewSubTask } from './sub-tasks/useNewSubTask';
 import { SummaryCard } from './SummaryCard';
 import { type FieldSheetName, taskFormSchema } from './task-form';
 import { TaskFooter } from './TaskFooter';
@@ -23,7 +25,6 @@ import type { LiveTaskDetail } from './useTaskDetail';
 type Props = LiveTaskDetail & { onClose: () => void };
 
 // The editor renders on each keystroke, which changes none of these sections.
-const MemoizedSubTasks = memo(SubTasksSection);
 const MemoizedReminders = memo(RemindersSection);
 const MemoizedAttachments = memo(AttachmentsSection);
 
@@ -34,19 +35,31 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
     schema: taskFormSchema,
     onSubmit: onClose,
   });
+  const newSubTask = useNewSubTask(task.id);
   const [sheetName, setSheetName] = useState<FieldSheetName | null>(null);
   const scrollViewRef = useAnimatedRef<ScrollView>();
   // The sections below the first screenful mount after the first paint.
   const hasPainted = useDeferredValue(true, false);
-  useDiscardConfirmation(form.hasUnsavedEdits);
+  const invalidSubTaskText = newSubTask.error === undefined ? '' : newSubTask.value;
+  const hasUnsavedInput = form.hasUnsavedEdits || invalidSubTaskText !== '';
+  const { skipConfirmation } = useDiscardConfirmation({
+    editorKey: task.id,
+    unsavedInput: hasUnsavedInput ? { values: form.unsavedValues, invalidSubTaskText } : null,
+    reopenEditor: () => openTask(task.id),
+    restoreInput(input) {
+      form.editFields(input.values);
+      newSubTask.onChangeText(input.invalidSubTaskText);
+    },
+  });
 
   function discardAndClose(): void {
     if (form.hasUnsavedEdits) form.discardUnsavedEdits();
+    skipConfirmation();
     onClose();
   }
 
   async function requestClose(): Promise<void> {
-    if (!form.hasUnsavedEdits || (await confirmDiscard())) discardAndClose();
+    if (!hasUnsavedInput || (await confirmDiscard())) discardAndClose();
   }
 
   function submitForm(): void {
@@ -68,7 +81,11 @@ export function TaskEditor({ task, rule, subTasks, onClose }: Props): ReactNode 
         <ReplacedEdits taskId={task.id} />
         {rule && <MissedOccurrencesBanner task={task} rule={rule} />}
         <SummaryCard task={task} rule={rule} form={form} onOpenSheet={openSheet} />
-        <MemoizedSubTasks taskId={task.id} subTasks={subTasks} scrollViewRef={scrollViewRef} />
+        <SubTasksSection
+          subTasks={subTasks}
+          newSubTask={newSubTask}
+          scrollViewRef={scrollViewRef}
+        />
         <FieldRows task={task} rule={rule} form={form} onOpenSheet={openSheet} />
         {hasPainted && (
           <>

@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { MetadataLine } from '@/components/tasks/MetadataLine';
 import { getAccessibilityActionProps } from '@/components/ui/accessibility-actions';
 import type { MenuItem } from '@/components/ui/Menu';
-import { getMoveMenuItems, type ScrollViewRef, SortableRows } from '@/components/ui/SortableRows';
+import { PagedSortableRows } from '@/components/ui/PagedSortableRows';
+import { getMoveMenuItems, type ScrollViewRef } from '@/components/ui/SortableRows';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatTime } from '@/lib/format/dates';
@@ -60,7 +61,7 @@ export function ItemRows({ items, scrollViewRef, onChange }: Props): ReactNode {
 
   return (
     <>
-      <SortableRows
+      <PagedSortableRows
         items={items}
         renderItem={renderItem}
         onMove={putItem}

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 
 import { TimeRows } from '@/components/pickers/TimeRows';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { NumberField } from '@/components/ui/NumberField';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { WrappingTextField } from '@/components/ui/WrappingTextField';
 
 import { applyValidEdits, toItemFormValues, validateItemForm } from './item-form';
 import type { TemplateFormItem } from './template-form';
@@ -28,7 +29,7 @@ const OFFSET_SIGN_OPTIONS = [
 ];
 
 export function ItemSheet({ item, getMenuItems, onClose }: Props): ReactNode {
-  const { values, errors, setFieldValue, submitForm } = useFormik({
+  const { values, errors, isValid, setFieldValue, submitForm } = useFormik({
     initialValues: toItemFormValues(item),
     validate: validateItemForm,
     onSubmit: async (formValues) => onClose(applyValidEdits(item, formValues)),
@@ -39,9 +40,9 @@ export function ItemSheet({ item, getMenuItems, onClose }: Props): ReactNode {
 
   return (
     <Sheet title="Item" onClose={closeSheet} footer={<Button label="Done" onPress={submitForm} />}>
-      <TextField
+      <DiscardGuard hasUnsavedEdits={!isValid} />
+      <WrappingTextField
         label="Item title"
-        returnKeyType="done"
         value={title}
         error={errors.title}
         onChangeText={(text) => setFieldValue('title', text)}

@@ -29,12 +29,13 @@ export function SubTaskPreview({ items, startDate }: Props): ReactNode {
     >
       {subTasks.map(({ title, dueDate, dueTime = null }, index) => (
         <View key={index} style={styles.line}>
-          <Text variant="detail" style={styles.title}>
+          <Text variant="detail" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           {dueDate && (
             <Text variant="detail" color={dueDate < today ? 'danger' : 'quiet'} style={styles.date}>
               {formatDue(dueDate, dueTime, today)}
+              {dueDate < today && ' · Overdue'}
             </Text>
           )}
         </View>

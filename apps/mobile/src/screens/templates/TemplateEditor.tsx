@@ -14,6 +14,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { WrappingTextField } from '@/components/ui/WrappingTextField';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { useDiscardConfirmation } from '@/lib/forms/discard-confirmation';
 import { goBack } from '@/lib/navigation/go-back';
@@ -34,9 +35,6 @@ import { TemplateFieldRows } from './TemplateFieldRows';
 
 // The editor renders on each keystroke, and a template can have hundreds of items.
 const MemoizedItemRows = memo(ItemRows);
-
-/** The unsaved values of an editor that is being reopened, by the id in its route. */
-const valuesToRestore = new Map<string, TemplateFormValues>();
 
 /** Creates a template when `template` is undefined. */
 export function TemplateEditor({ template }: { template: Template | undefined }): ReactNode {
@@ -74,20 +72,14 @@ export function TemplateEditor({ template }: { template: Template | undefined })
     void formik.submitForm();
   }
 
-  const routeId = template?.id ?? 'new';
-  function reopenEditor(): void {
-    valuesToRestore.set(routeId, values);
-    router.navigate(`/template/${routeId}`);
-  }
-
-  useEffect(() => {
-    const restoredValues = valuesToRestore.get(routeId);
-    valuesToRestore.delete(routeId);
-    if (restoredValues) void setValues(restoredValues);
-  }, [routeId, setValues]);
-
+  const path = `/template/${template?.id ?? 'new'}`;
   // The screen is left from an effect, so that the confirmation is switched off first.
-  useDiscardConfirmation(formik.dirty && !isFinished, reopenEditor);
+  useDiscardConfirmation({
+    editorKey: path,
+    unsavedInput: formik.dirty && !isFinished ? values : null,
+    reopenEditor: () => router.navigate(path),
+    restoreInput: (restoredValues) => void setValues(restoredValues),
+  });
   useEffect(() => {
     if (isFinished) router.dismissTo('/templates');
   }, [isFinished]);
@@ -105,10 +97,9 @@ export function TemplateEditor({ template }: { template: Template | undefined })
       </NavigationBar>
       <ScreenScrollView ref={scrollViewRef}>
         <Card surface="panel" style={styles.fields}>
-          <TextField
+          <WrappingTextField
             label="Template name"
             autoFocus={!template}
-            returnKeyType="done"
             value={values.name}
             error={isNameErrorVisible ? errors.name : undefined}
             onChangeText={(name) => changeValues({ name })}

@@ -15,7 +15,7 @@ type Props = { values: TemplateFormValues; onChange: (patch: Partial<TemplateFor
 export function TemplateFieldRows({ values, onChange }: Props): ReactNode {
   const [sheetName, setSheetName] = useState<'category' | 'priority' | null>(null);
   const closeSheet = (): void => setSheetName(null);
-  const { icon, label } = PRIORITY_DISPLAY[values.priority];
+  const { icon, label, color } = PRIORITY_DISPLAY[values.priority];
 
   function pickValue(patch: Partial<TemplateFormValues>): void {
     onChange(patch);
@@ -26,7 +26,13 @@ export function TemplateFieldRows({ values, onChange }: Props): ReactNode {
     <>
       <RowGroup>
         <CategoryRow categoryId={values.categoryId} onPress={() => setSheetName('category')} />
-        <Row icon={icon} label="Priority" value={label} onPress={() => setSheetName('priority')} />
+        <Row
+          icon={icon}
+          iconColor={values.priority === 'none' ? undefined : color}
+          label="Priority"
+          value={label}
+          onPress={() => setSheetName('priority')}
+        />
       </RowGroup>
       {sheetName === 'category' && (
         <Sheet title="Category" onClose={closeSheet}>

@@ -7,10 +7,11 @@ import { z } from 'zod';
 import { DatePresets } from '@/components/pickers/DatePresets';
 import { Button } from '@/components/ui/Button';
 import { DateTimeRow } from '@/components/ui/DateTimeRow';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FieldGroup } from '@/components/ui/FieldGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
+import { WrappingTextField } from '@/components/ui/WrappingTextField';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { formatRelativeDate } from '@/lib/format/dates';
 import { getFormErrors } from '@/lib/forms/form-errors';
@@ -29,7 +30,7 @@ type FormValues = z.output<typeof formSchema>;
 export function UseTemplateSheet({ template, onClose }: Props): ReactNode {
   const today = useToday();
   const { runCommand } = useCommandRunner();
-  const { values, errors, isSubmitting, setFieldValue, submitForm } = useFormik({
+  const { values, errors, dirty, isSubmitting, setFieldValue, submitForm } = useFormik({
     initialValues: { title: template.name, startDate: getEarliestStartDate(template.items, today) },
     validate: (formValues) => validateForm(formValues, template),
     async onSubmit(formValues) {
@@ -51,9 +52,9 @@ export function UseTemplateSheet({ template, onClose }: Props): ReactNode {
       onClose={onClose}
       footer={<Button label="Create task" isBusy={isSubmitting} onPress={submitForm} />}
     >
-      <TextField
+      <DiscardGuard hasUnsavedEdits={dirty} />
+      <WrappingTextField
         label="Task title"
-        returnKeyType="done"
         value={values.title}
         error={errors.title}
         onChangeText={(text) => setFieldValue('title', text)}

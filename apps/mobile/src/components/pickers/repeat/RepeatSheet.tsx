@@ -3,6 +3,7 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSettings } from '@/lib/settings/settings';
 import { useToday } from '@/lib/time/current-time';
@@ -41,7 +42,8 @@ export function RepeatSheet({ occurrence, rule, onSave, onClose }: Props): React
 
   // Formik validates asynchronously, but the preview must never be computed from invalid values.
   const errors = validateRepeatForm(values, dueDate);
-  const isValid = Object.keys(errors).length === 0;
+  const [firstError] = Object.values(errors).flat();
+  const isValid = firstError === undefined;
   const pattern = isValid ? toRepeatPattern(values) : null;
   const preview = pattern && previewSeries(occurrence, rule, pattern, today);
   const startDate = preview?.rule.startDate ?? dueDate;
@@ -57,11 +59,12 @@ export function RepeatSheet({ occurrence, rule, onSave, onClose }: Props): React
       onClose={onClose}
       footer={
         <>
-          <RepeatSummary preview={preview} isValid={isValid} />
+          <RepeatSummary preview={preview} error={firstError} />
           <Button label="Done" disabled={!isValid} onPress={dirty ? submitForm : onClose} />
         </>
       }
     >
+      <DiscardGuard hasUnsavedEdits={dirty} />
       <RepeatPresets {...fieldsProps} startDate={startDate} />
       <IntervalFields {...fieldsProps} />
       {values.unit === 'week' && <WeeklyFields {...fieldsProps} startDate={startDate} />}

@@ -12,16 +12,17 @@ import { radius, spacing } from '@/theme/tokens';
 
 import type { SeriesPreview } from './series-preview';
 
-type Props = { preview: SeriesPreview | null; isValid: boolean };
+type Props = { preview: SeriesPreview | null; error: string | undefined };
 
 /** The summary does not scroll, so larger text would leave no room for the controls. */
 const MAX_TEXT_SCALE = 1.4;
 const NO_BREAK_SPACE = '\u00A0';
 
-export function RepeatSummary({ preview, isValid }: Props): ReactNode {
+export function RepeatSummary({ preview, error }: Props): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const fallbackTitle = isValid ? 'Happens once' : 'Correct the field above to go on';
+  const isValid = error === undefined;
+  const fallbackTitle = error ?? 'Happens once';
   return (
     <View aria-live="polite" style={[styles.summary, !isValid && styles.invalid]}>
       <Icon
@@ -56,7 +57,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginTop: spacing.xs,
     padding: spacing.md,
     borderRadius: radius.md,
     backgroundColor: colors.tint,

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { type Due, DuePicker } from '@/components/pickers/DuePicker';
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -40,6 +41,7 @@ export function SubTaskSheet({ subTask, menuItems, onClose }: Props): ReactNode 
   if (isPickingDue) {
     return (
       <Sheet title="Sub-task date" onClose={onClose}>
+        <DiscardGuard hasUnsavedEdits={form.hasUnsavedEdits} />
         <DuePicker value={subTask} onChange={saveDue} />
       </Sheet>
     );
@@ -51,6 +53,7 @@ export function SubTaskSheet({ subTask, menuItems, onClose }: Props): ReactNode 
       onClose={onClose}
       footer={<Button label="Done" onPress={form.submitForm} />}
     >
+      <DiscardGuard hasUnsavedEdits={form.hasUnsavedEdits} />
       <AutosaveTitleField
         label="Sub-task title"
         value={form.values.title}

@@ -1,11 +1,13 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { AddItemRow } from '@/components/ui/AddItemRow';
+import type { AddItemField } from '@/components/ui/AddItemRow';
 import { useCommandRunner } from '@/lib/commands/useCommandRunner';
 import { splitTitles, titleListSchema } from '@/lib/forms/pasted-lines';
+import { useUnloadWarning } from '@/lib/platform/useUnloadWarning';
 import { appendSubTasks } from '@/lib/sub-tasks/commands';
 
-export function NewSubTaskRow({ taskId }: { taskId: string }): ReactNode {
+/** The state of the field that adds sub-tasks. */
+export function useNewSubTask(taskId: string): AddItemField {
   const { runCommand } = useCommandRunner();
   const [text, setText] = useState('');
   const titles = splitTitles(text);
@@ -22,14 +24,7 @@ export function NewSubTaskRow({ taskId }: { taskId: string }): ReactNode {
   // Leaving the screen keeps text that was typed but not submitted.
   const addPendingSubTasks = useEffectEvent(addSubTasks);
   useEffect(() => () => void addPendingSubTasks(), []);
+  useUnloadWarning(titles.length > 0);
 
-  return (
-    <AddItemRow
-      noun="sub-task"
-      value={text}
-      error={error}
-      onChangeText={setText}
-      onSubmit={addSubTasks}
-    />
-  );
+  return { value: text, error, onChangeText: setText, onSubmit: addSubTasks };
 }
