@@ -6,9 +6,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/Icon';
 import type { MenuItem } from '@/components/ui/Menu';
+import { Text } from '@/components/ui/Text';
 import { playHapticFeedback } from '@/lib/platform/haptics';
 import { createStyles } from '@/theme/create-styles';
-import { radius, spacing } from '@/theme/tokens';
+import { radius } from '@/theme/tokens';
 
 export type SwipeActionsProps = {
   /** Runs after a swipe to the right. */
@@ -23,6 +24,7 @@ type Side = 'leading' | 'trailing';
 
 const ACTIVATION_DISTANCE = 10;
 const TRIGGER_DISTANCE = 72;
+const HINT_WIDTH = 80;
 
 /** Gesture-handler's Swipeable costs several times as much per row, which a list of cards shows. */
 export function SwipeActions({
@@ -70,8 +72,13 @@ export function SwipeActions({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View>
         {revealedAction && (
-          <View style={[styles.action, styles[revealedSide]]}>
-            <Icon name={revealedAction.icon} color="card" />
+          <View aria-hidden style={[styles.action, styles[revealedSide]]}>
+            <View style={styles.hint}>
+              <Icon name={revealedAction.icon} size={20} color="card" />
+              <Text variant="caption" color="card" maxScale={1} style={styles.label}>
+                {revealedAction.label}
+              </Text>
+            </View>
           </View>
         )}
         <Animated.View style={cardStyle}>{children}</Animated.View>
@@ -85,9 +92,10 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
     borderRadius: radius.md,
   },
+  hint: { width: HINT_WIDTH, alignItems: 'center' },
+  label: { textAlign: 'center', lineHeight: 14 },
   leading: { alignItems: 'flex-start', backgroundColor: colors.accent },
   trailing: { alignItems: 'flex-end', backgroundColor: colors.danger },
 }));

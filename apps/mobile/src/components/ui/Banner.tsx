@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm,
   },
   stackedAction: { paddingHorizontal: 0 },
-  stackedDismiss: { alignSelf: 'flex-end' },
+  stackedDismiss: { alignSelf: 'flex-end', marginRight: -spacing.sm },
   accent: { backgroundColor: colors.panel },
   warning: { backgroundColor: colors.warningTint },
   danger: { backgroundColor: colors.dangerTint },
