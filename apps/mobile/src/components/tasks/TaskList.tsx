@@ -4,6 +4,7 @@ import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { QueryStatus } from '@/components/ui/QueryStatus';
+import { ListCell } from '@/lib/platform/ListCell';
 import type { TaskEntry } from '@/lib/tasks/task-pages';
 import type { TaskEntriesQuery } from '@/lib/tasks/useTaskEntries';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
@@ -58,6 +59,7 @@ export function TaskList({
       ref={ref}
       data={items}
       {...drawProps}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item, index }) => <View style={styles.item}>{renderItem(item, index)}</View>}

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NavigationBar } from '@/components/ui/NavigationBar';
 import { QueryStatus } from '@/components/ui/QueryStatus';
 import { Screen, useScrollEndPadding } from '@/components/ui/Screen';
+import { ListCell } from '@/lib/platform/ListCell';
 import { useTemplates } from '@/lib/templates/useTemplates';
 import { PAGE_GUTTER, spacing } from '@/theme/tokens';
 
@@ -34,6 +35,7 @@ export function TemplatesScreen(): ReactNode {
       {query.data ? (
         <FlashList
           data={query.data}
+          CellRendererComponent={ListCell}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <View style={styles.item}>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AddTaskButton } from '@/components/tasks/AddTaskButton';
 import { useListDrawProps } from '@/components/tasks/useListDrawProps';
 import type { AgendaRow } from '@/lib/calendar/agenda-rows';
+import { ListCell } from '@/lib/platform/ListCell';
 import { createStyles } from '@/theme/create-styles';
 import { PAGE_GUTTER, radius, shadows } from '@/theme/tokens';
 
@@ -66,6 +67,7 @@ export function AgendaList({
         testID="agenda"
         data={rows}
         {...drawProps}
+        CellRendererComponent={ListCell}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'item' ? row.item.kind : row.type)}
         renderItem={({ item }) => (
