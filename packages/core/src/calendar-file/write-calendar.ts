@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 import ICAL from 'ical.js';
 
 import { DEFAULT_DURATION_MIN } from '../constants';
@@ -42,14 +43,28 @@ function createTimeProperties({ dueDate, dueTime, durationMin }: CalendarEvent):
   ];
 }
 
-function formatEvent(event: CalendarEvent, stamp: string): string {
-  const properties: Property[] = [
-    ['uid', {}, 'text', event.id],
-    ['dtstamp', {}, 'date-time', stamp],
-    ['summary', {}, 'text', event.title.replace(CONTROL_CHARACTERS, ' ')],
-    ...createTimeProperties(event),
-  ];
-  return ICAL.stringify(['vevent', properties, []]);
+function formatProperties(properties: Property[]): string {
+  return properties
+    .map((property) => ICAL.stringify.property(property, ICAL.design.icalendar, false) + LINE_END)
+    .join('');
+}
+
+function createEventFormatter(now: number): (event: CalendarEvent) => string {
+  const stampLine = formatProperties([['dtstamp', {}, 'date-time', `${formatFloatingTime(now)}Z`]]);
+  // Many events have the same times, and formatting those is most of the work.
+  const formatTimeLines = memoize(
+    (event: CalendarEvent) => formatProperties(createTimeProperties(event)),
+    { getCacheKey: ({ dueDate, dueTime, durationMin }) => `${dueDate} ${dueTime} ${durationMin}` },
+  );
+
+  return function formatEvent(event) {
+    const uidLine = formatProperties([['uid', {}, 'text', event.id]]);
+    const summaryLines = formatProperties([
+      ['summary', {}, 'text', event.title.replace(CONTROL_CHARACTERS, ' ')],
+    ]);
+    const lines = uidLine + stampLine + summaryLines + formatTimeLines(event);
+    return `BEGIN:VEVENT${LINE_END}${lines}END:VEVENT${LINE_END}`;
+  };
 }
 
 function formatHeader(timeZone: string): string {
@@ -75,11 +90,11 @@ export async function writeCalendar(
   source: CalendarSource,
   options: EventOptions & { now: number; timeZone: string },
 ): Promise<string[]> {
-  const stamp = `${formatFloatingTime(options.now)}Z`;
+  const formatEvent = createEventFormatter(options.now);
   const parts = [formatHeader(options.timeZone)];
   for (const events of chunk(await listEvents(source, options), EVENTS_PER_PART)) {
     await options.pause();
-    parts.push(events.map((event) => formatEvent(event, stamp)).join(''));
+    parts.push(events.map(formatEvent).join(''));
   }
   return [...parts, `END:VCALENDAR${LINE_END}`];
 }
