@@ -10,6 +10,18 @@ type JsonSplitter = {
 };
 
 const ARRAY_DEPTH = 2;
+/**
+ * Text inside an item that changes no state: whole strings without escapes, and other characters
+ * except brackets. The repeat limit bounds the engine's backtracking stack.
+ */
+const PLAIN_RUN_PATTERN = /(?:[^"[\]{}]+|"[^"\\]*"){0,100}/y;
+
+/** Returns the index after the run at `index`. A regular expression is faster than a loop. */
+function skipPlainRun(text: string, index: number): number {
+  PLAIN_RUN_PATTERN.lastIndex = index;
+  PLAIN_RUN_PATTERN.test(text);
+  return PLAIN_RUN_PATTERN.lastIndex;
+}
 
 /**
  * Splits a streamed JSON object whose last member is an array into its header (the object with an
@@ -49,6 +61,7 @@ export function createJsonSplitter(): JsonSplitter {
     }
 
     for (let index = 0; index < text.length && section !== 'end'; index++) {
+      if (depth > ARRAY_DEPTH && !isInString) index = skipPlainRun(text, index);
       const character = text[index];
       if (!scanCharacter(character)) continue;
 

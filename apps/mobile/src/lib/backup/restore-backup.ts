@@ -12,6 +12,8 @@ import { createDirectReader, type ProgressListener } from './snapshot';
 
 /** The share of the progress that the safety snapshot takes. */
 const SNAPSHOT_FRACTION = 0.3;
+/** A write of several batches prepares each one while the previous one is being stored. */
+const RECORDS_PER_WRITE = 4000;
 
 /** An untouched occurrence comes back untouched, unless it has to replace a user's edit. */
 function staysGenerated({ record, current }: Difference): boolean {
@@ -20,6 +22,18 @@ function staysGenerated({ record, current }: Difference): boolean {
 
 function getRecordInputs(differences: Difference[]): RecordInput<BackupEntity>[] {
   return differences.map(({ record }) => record as unknown as RecordInput<BackupEntity>);
+}
+
+async function writeDifferences(
+  transaction: Transaction,
+  differences: Difference[],
+): Promise<void> {
+  for (const entity of BACKUP_ENTITIES) {
+    const entityDifferences = differences.filter(({ record }) => record.entity === entity);
+    const [generated, edited] = partition(entityDifferences, staysGenerated);
+    await transaction.putRecords(entity, getRecordInputs(generated), { generated: true });
+    await transaction.putRecords(entity, getRecordInputs(edited));
+  }
 }
 
 /**
@@ -33,14 +47,17 @@ export async function restoreBackup(
 ): Promise<void> {
   await saveSafetySnapshot(transaction, (fraction) => onProgress(fraction * SNAPSHOT_FRACTION));
 
+  const pendingDifferences: Difference[] = [];
   const { surplusRecords } = await compareBackup(createDirectReader(transaction.orm), source, {
     onProgress: (fraction) => onProgress(SNAPSHOT_FRACTION + fraction * (1 - SNAPSHOT_FRACTION)),
-    async onDifferences(entity, differences) {
-      const [generated, edited] = partition(differences, staysGenerated);
-      await transaction.putRecords(entity, getRecordInputs(generated), { generated: true });
-      await transaction.putRecords(entity, getRecordInputs(edited));
+    async onDifferences(_entity, differences) {
+      pendingDifferences.push(...differences);
+      if (pendingDifferences.length >= RECORDS_PER_WRITE) {
+        await writeDifferences(transaction, pendingDifferences.splice(0));
+      }
     },
   });
+  await writeDifferences(transaction, pendingDifferences);
 
   function listSurplusIds(entity: BackupEntity): string[] {
     return surplusRecords.filter((record) => record.entity === entity).map(({ id }) => id);

@@ -50,6 +50,23 @@ test('a failed command stores neither rows nor ops', async () => {
   expect([await listRows(tasks), await listRows(syncOps)]).toEqual([[], []]);
 });
 
+describe('a write of several batches', () => {
+  const drafts = Array.from({ length: 1200 }, (_, index) => ({ title: `Task ${index}` }));
+  const countRows = (table) => database.read((orm) => orm.$count(table));
+
+  test('stores every row with its op', async () => {
+    await database.write((transaction) => createTasks(transaction, drafts));
+    expect([await countRows(tasks), await countRows(syncOps)]).toEqual([1200, 1200]);
+  });
+
+  test('stores nothing when the last record is invalid', async () => {
+    await expect(
+      database.write((transaction) => createTasks(transaction, [...drafts, { title: ' ' }])),
+    ).rejects.toThrow('Enter a title.');
+    expect([await countRows(tasks), await countRows(syncOps)]).toEqual([0, 0]);
+  });
+});
+
 test('repeated edits leave one op, for the latest version', async () => {
   const id = await database.addTask();
   for (const title of ['One', 'Two']) await updateTask(id, { title });

@@ -13,6 +13,11 @@ export function createOrm(driver: SqliteDriver): Orm {
   });
 }
 
+/** Sends `statement` to SQLite before returning. `orm.run` alone waits until it is awaited. */
+export async function startStatement(orm: Orm, statement: SQL): Promise<void> {
+  await orm.run(statement).execute();
+}
+
 /** `column IN values`, bound as one parameter, so SQLite's variable limit does not apply. */
 export function isAnyOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;

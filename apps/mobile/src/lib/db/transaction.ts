@@ -2,13 +2,14 @@ import { type CalendarDate, type Clock, type TimeOfDay, toWallClock } from '@fer
 import { createTimeOrderedId } from '@fernday/core/ids';
 import type { Entity, Fields, FieldsInput, parseFields } from '@fernday/core/records';
 import { getNextUpdatedAt, isGeneratedVersion } from '@fernday/core/versions';
+import type { SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { clockOffsetMs } from './device-state';
-import type { Orm } from './orm';
+import { type Orm, startStatement } from './orm';
 import { enqueueOps, type QueuedOp } from './outbox';
-import { selectRecordsById, type StoredRecord, upsertRecords } from './rows';
+import { buildUpsert, selectRecordsById, type StoredRecord } from './rows';
 import type { TableName } from './schema';
 
 type RecordKey = { id: string; deletedAt?: number | null };
@@ -62,6 +63,8 @@ export type TransactionContext = {
   log: TransactionLog;
 };
 
+type PreparedBatch = { upsert: SQL; ops: QueuedOp[] };
+
 /** Bounds the synchronous work between two statements, so bulk writes keep the UI responsive. */
 const BATCH_SIZE = 500;
 
@@ -80,17 +83,13 @@ export function createTransaction(context: TransactionContext): Transaction {
   const wallClock = toWallClock(now, clock.getTimeZone());
   let serverNow: number | undefined;
 
-  async function writeBatch(
+  /** Returns null when no input differs from its `stored` record. */
+  function prepareBatch(
     entity: Entity,
     inputs: readonly RecordKey[],
-    { merge, generated, force }: WriteOptions & { merge: boolean },
-  ): Promise<void> {
-    serverNow ??= now + (await clockOffsetMs.read(orm));
-    const stored = await selectRecordsById(
-      orm,
-      entity,
-      inputs.map((input) => input.id),
-    );
+    stored: StoredRecord<Entity>[],
+    { merge, generated, force, editedAt }: WriteOptions & { merge: boolean; editedAt: number },
+  ): PreparedBatch | null {
     const storedById = new Map(stored.map((record) => [record.id, record]));
     const records: StoredRecord<Entity>[] = [];
     const ops: QueuedOp[] = [];
@@ -108,15 +107,18 @@ export function createTransaction(context: TransactionContext): Transaction {
       if (previous && Object.keys(previous).length === 0 && !force) continue;
 
       const opId = createId();
-      const updatedAt = getNextUpdatedAt(generated ? 0 : serverNow, current?.updatedAt);
+      const updatedAt = getNextUpdatedAt(generated ? 0 : editedAt, current?.updatedAt);
       records.push({ ...fields, id, updatedAt, deletedAt, opId, extra: current?.extra ?? null });
       ops.push({ id: opId, entityId: id, baseOpId: current?.opId ?? null });
       if (!generated) log.edits.push({ entity, id, previous });
     }
-    if (records.length === 0) return;
+    return records.length > 0 ? { upsert: buildUpsert(entity, records), ops } : null;
+  }
 
-    await upsertRecords(orm, entity, records);
-    await enqueueOps(orm, entity, ops, now);
+  async function storeBatch(entity: Entity, batch: PreparedBatch | null): Promise<void> {
+    if (!batch) return;
+    await startStatement(orm, batch.upsert);
+    await enqueueOps(orm, entity, batch.ops, now);
     log.tables.add(entity).add('syncOp');
     log.hasQueuedOps = true;
   }
@@ -126,7 +128,20 @@ export function createTransaction(context: TransactionContext): Transaction {
     inputs: readonly RecordKey[],
     options: WriteOptions & { merge: boolean },
   ): Promise<void> {
-    for (const batch of chunk(inputs, BATCH_SIZE)) await writeBatch(entity, batch, options);
+    let batch: PreparedBatch | null = null;
+    for (const batchInputs of chunk(inputs, BATCH_SIZE)) {
+      serverNow ??= now + (await clockOffsetMs.read(orm));
+      const ids = batchInputs.map(({ id }) => id);
+      const stored = await selectRecordsById(orm, entity, ids);
+      // SQLite stores the previous batch on its own thread while this thread prepares the next.
+      const pendingWrite = storeBatch(entity, batch);
+      try {
+        batch = prepareBatch(entity, batchInputs, stored, { ...options, editedAt: serverNow });
+      } finally {
+        await pendingWrite;
+      }
+    }
+    await storeBatch(entity, batch);
   }
 
   return {

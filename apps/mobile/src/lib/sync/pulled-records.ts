@@ -3,7 +3,7 @@ import { type Entity, entitySchemas, isEntity } from '@fernday/core/records';
 import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { chunk, groupBy, memoize, partition, pick } from 'es-toolkit';
 
-import type { Orm } from '@/lib/db/orm';
+import { type Orm, startStatement } from '@/lib/db/orm';
 import { buildUpsert, type StoredRecord } from '@/lib/db/rows';
 import { syncOps, unreadableRecords } from '@/lib/db/schema';
 
@@ -95,8 +95,7 @@ function parseChunk(entity: string, records: SyncRecord[]): ParsedChunk {
 }
 
 async function storeChunk(orm: Orm, { upsert, unreadable }: ParsedChunk): Promise<void> {
-  // `execute` starts the statement at once, where `await` alone would start it in a microtask.
-  if (upsert) await orm.run(upsert).execute();
+  if (upsert) await startStatement(orm, upsert);
   await storeUnreadableRecords(orm, unreadable);
 }
 
