@@ -86,8 +86,11 @@ export async function exchangePages(context: SyncContext): Promise<boolean> {
       request = startRequest();
     }
     isStoring = true;
-    await context.write((transaction) => applyPage(transaction, sentBatch, page));
-    isStoring = false;
+    try {
+      await context.write((transaction) => applyPage(transaction, sentBatch, page));
+    } finally {
+      isStoring = false;
+    }
     context.onRecordsStored(page.records);
     if (isLastPage) return page.reset === null;
   }
