@@ -132,6 +132,39 @@ test('an open screen notices a passing due time', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
 });
 
+test.describe('a long day', () => {
+  const tasks = Array.from({ length: 70 }, (_, index) => ({
+    title: `Task ${index}`,
+    dueDate: TODAY,
+  }));
+
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { tasks });
+    await getTaskCard(page, 'Task 3').hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 3000);
+      await expect(getTaskCard(page, 'Task 69')).toBeInViewport({ timeout: 500 });
+    }).toPass();
+  });
+
+  test('keeps its scroll position as the minutes pass', async ({ page }) => {
+    await page.clock.fastForward('32:00');
+    await getTaskCheckbox(page, 'Task 68').click();
+    await expect(page.getByRole('heading', { name: 'Done' })).toBeVisible();
+
+    await expect(getTaskCard(page, 'Task 69')).toBeInViewport();
+  });
+
+  test('keeps its scroll position while another screen covers it', async ({ page }) => {
+    await getTaskCard(page, 'Task 69').click();
+    await expect(page.getByRole('textbox', { name: 'Task title' })).toHaveValue('Task 69');
+    await page.goBack();
+
+    await expect(getTaskCard(page, 'Task 69')).toBeInViewport();
+    expect(await page.getByTestId('task-card').count()).toBeLessThan(30);
+  });
+});
+
 test('an open screen notices midnight', async ({ page }) => {
   await openApp(page, {
     now: `${TODAY}T23:50`,
