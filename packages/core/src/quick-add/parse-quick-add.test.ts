@@ -198,6 +198,14 @@ describe('a range with no am or pm', () => {
   });
 });
 
+test.each([
+  'Swim every week starting 5 April 3 times',
+  'Swim 5 April 20 min',
+  'Swim 5 April 2 hours',
+])('in "%s" the number with a unit is not the day', (text) => {
+  expect(parseQuickAdd(text, OPTIONS)).toMatchObject({ title: 'Swim', dueDate: '2027-04-05' });
+});
+
 describe('analyzeQuickAdd', () => {
   const text = 'Dentist on Friday at 3pm #Health';
 

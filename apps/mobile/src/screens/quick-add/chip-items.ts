@@ -5,6 +5,7 @@ import { compact, without } from 'es-toolkit';
 
 import { PRIORITY_DISPLAY } from '@/components/tasks/priority-display';
 import { type IconName, toIconName } from '@/components/ui/Icon';
+import { suggestCategoryIcon } from '@/lib/categories/icons';
 import { formatDue } from '@/lib/format/dates';
 import { formatDuration } from '@/lib/format/quantities';
 import { formatReminder } from '@/lib/format/reminder';
@@ -107,7 +108,7 @@ function getCategoryChip({ task, spans }: ResolvedDraft, categories: Category[])
     key: 'category',
     name: 'Category',
     value: category?.name ?? `${task.newCategoryName} (new)`,
-    icon: category ? toIconName(category.icon) : 'folder-outline',
+    icon: toIconName(category?.icon ?? suggestCategoryIcon(task.newCategoryName ?? '')),
     labelColor: category?.color,
     pickerName: 'Category',
     typedRanges: filterSpans(spans, ['category']),

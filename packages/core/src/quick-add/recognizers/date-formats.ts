@@ -10,8 +10,9 @@ const DAY_WORD =
   '|(?:ten|eleven|twelf|[a-z]{3,5}teen|twentie|thirtie)th)';
 const YEAR = '(?:19|2\\d)\\d\\d';
 const MONTH_FIRST_DATE = `${MONTH}\\.? ?(?:the )?(?:${DAY}(?! ?[ap]\\.?m\\b)|${DAY_WORD})`;
-// In "Room 4 May 12" the day is the number after the month.
-const DAY_FIRST_DATE = `(?:the )?(?:${DAY} ?(?:of )?|${DAY_WORD} of )${MONTH}(?! ${DAY}(?:\\s(?! ?[ap]m)|$))`;
+const NUMBER_UNIT = '(?:[ap]m|(?:times|min(?:ute)?s?|h(?:ou)?rs?)\\b)';
+// In "Room 4 May 12" the day is the number after the month, but not in "4 May 12 times".
+const DAY_FIRST_DATE = `(?:the )?(?:${DAY} ?(?:of )?|${DAY_WORD} of )${MONTH}(?! ${DAY}(?:\\s(?! ?${NUMBER_UNIT})|$))`;
 const WORDED_DATE = `(?:${MONTH_FIRST_DATE}|${DAY_FIRST_DATE})(?:,? ${YEAR})?`;
 const NUMERIC_DATE = `${YEAR}[-/]\\d\\d?[-/]\\d\\d?|\\d\\d?[-/.]\\d\\d?[-/.]${YEAR}|\\d\\d?/\\d\\d?(?:/\\d\\d)?`;
 
