@@ -40,8 +40,14 @@ export const TaskCard = memo(function TaskCard({
   const [isDone, setIsDone] = useOptimisticValue(task, task.status === 'done', (value) =>
     actions.setTasksDone([task.id], value),
   );
-  const { postpone, move, remove } = getTaskMenuItems(task, actions, useToday());
-  const menuItems = compact([postpone, move, ...(getExtraMenuItems?.(task) ?? []), remove]);
+  const { postpone, skipMissed, move, remove } = getTaskMenuItems(task, actions, useToday());
+  const menuItems = compact([
+    postpone,
+    skipMissed,
+    move,
+    ...(getExtraMenuItems?.(task) ?? []),
+    remove,
+  ]);
 
   // In a browser, a swipe with the mouse ends in a click on the control where it started.
   // Phones send no pointer events, so there the state stays `idle`.

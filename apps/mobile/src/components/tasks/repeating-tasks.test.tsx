@@ -35,3 +35,12 @@ test('a future repeat says that it opened the current occurrence', async () => {
 
   expect(await screen.findByText(/^This is the one due first/)).toBeOnTheScreen();
 });
+
+test('the menu of a missed occurrence skips to the current one', async () => {
+  await renderWeeklyLecture('2026-12-24');
+
+  await pressControl('Actions for Lecture');
+  await pressControl('Skip missed');
+
+  expect(await screen.findByText('Skipped to Today')).toBeOnTheScreen();
+});

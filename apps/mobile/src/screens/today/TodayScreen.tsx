@@ -17,14 +17,10 @@ import { Screen } from '@/components/ui/Screen';
 import { createDeferredComponent } from '@/deferred/load';
 import { useLiveQuery } from '@/lib/db/useLiveQuery';
 import { openQuickAdd } from '@/lib/quick-add/quick-add-request';
-import {
-  DATED_SUB_TASK_TABLES,
-  type DatedSubTask,
-  listDatedSubTasks,
-} from '@/lib/tasks/dated-sub-tasks';
+import { DATED_SUB_TASK_TABLES, type DatedSubTask } from '@/lib/tasks/dated-sub-tasks';
 import type { TaskEntry } from '@/lib/tasks/task-pages';
 import { useCurrentTime } from '@/lib/time/current-time';
-import { getTodaySections } from '@/lib/today/queries';
+import { getTodaySections, listTodaySubTasks } from '@/lib/today/queries';
 import { useTodayEntries } from '@/lib/today/useTodayEntries';
 
 import { TodayHeader } from './TodayHeader';
@@ -49,7 +45,7 @@ export function TodayScreen(): ReactNode {
   const { data: subTasks } = useLiveQuery({
     queryKey: ['datedSubTasks', today],
     tables: DATED_SUB_TASK_TABLES,
-    query: (orm) => listDatedSubTasks(orm, today, today),
+    query: (orm) => listTodaySubTasks(orm, today),
   });
   const items = useMemo(() => createItems(query.data, subTasks), [query.data, subTasks]);
   const refreshControl = useSyncRefreshControl();
