@@ -61,6 +61,23 @@ test('a closed pane leaves no history entry', async ({ page }) => {
   await expect(getPageHeading(page, 'Settings')).toBeVisible();
 });
 
+test('pressing the pane’s Close button twice stays on the screen', async ({ page }) => {
+  await openApp(page, { url: '/settings', tasks });
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await getTaskCard(page, 'Buy milk').click();
+  await getPane(page).getByLabel('Task title').waitFor();
+
+  await getPane(page)
+    .getByLabel('Close')
+    .evaluate((button) => {
+      button.click();
+      button.click();
+    });
+
+  await expect(getPane(page)).toBeHidden();
+  await expect(page).toHaveURL('/');
+});
+
 test('opening another task asks before it drops an invalid edit in the pane', async ({ page }) => {
   await openApp(page, { tasks });
   await getTaskCard(page, 'Buy milk').click();

@@ -7,7 +7,7 @@ import Sortable from 'react-native-sortables';
 import { announceMessage } from '@/lib/platform/announce';
 import { playHapticFeedback } from '@/lib/platform/haptics';
 import { createStyles } from '@/theme/create-styles';
-import { MIN_TARGET_SIZE } from '@/theme/tokens';
+import { LARGE_TEXT_SCALE, MIN_TARGET_SIZE } from '@/theme/tokens';
 
 import { Icon } from './Icon';
 import type { MenuItem } from './Menu';
@@ -46,7 +46,7 @@ export function SortableRows<Item extends { id: string }>({
       );
       return (
         <View key={item.id} style={styles.row}>
-          {renderItem(item, index)}
+          <View style={styles.content}>{renderItem(item, index)}</View>
           {isSortable ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
         </View>
       );
@@ -98,13 +98,21 @@ export function getMoveMenuItems(
   ]);
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.card,
+  },
+  content: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    // Large text needs the whole width, so the handle wraps below it.
+    flexBasis: fontScale < LARGE_TEXT_SCALE ? 0 : '100%',
   },
   handle: {
     width: MIN_TARGET_SIZE,

@@ -6,6 +6,8 @@ import { setPaneTask, usePaneTaskId } from './usePaneTaskId';
 
 const copiedStates = new Set<string>();
 let screenPathname: string | undefined;
+/** `history.back` is asynchronous, and a second call would leave the screen. */
+let isClosing = false;
 
 const hasPaneEntry = (): boolean => copiedStates.has(JSON.stringify(history.state));
 
@@ -18,11 +20,13 @@ export function openPane(taskId: string): void {
 }
 
 export function closePane(): void {
-  if (hasPaneEntry()) history.back();
-  else setPaneTask(undefined);
+  if (!hasPaneEntry()) return setPaneTask(undefined);
+  if (!isClosing) history.back();
+  isClosing = true;
 }
 
 function handlePopState(event: PopStateEvent): void {
+  isClosing = false;
   if (location.pathname !== screenPathname || !hasPaneEntry()) return;
   event.stopImmediatePropagation();
   setPaneTask(new URLSearchParams(location.search).get('task') ?? undefined);

@@ -15,9 +15,10 @@ type Props = { children: ReactNode };
 export function ScreenBoundary({ children }: Props): ReactNode {
   const isVisible = useIsFocused();
   // The first screen replaces the splash or launch screen, where a fade would look like a blink.
-  const [isFirstScreen] = useState(() => useMountedRouter.getState().router === null);
+  // A screen that mounts while it is covered has no entrance either.
+  const [hasFade] = useState(() => isVisible && useMountedRouter.getState().router !== null);
   const containerRef = useScreenFocus(isVisible);
-  const Container = isFirstScreen ? View : FadeIn;
+  const Container = hasFade ? FadeIn : View;
   return (
     <ScreenVisibilityContext value={isVisible}>
       <LiveQueryScope isActive={isVisible}>
