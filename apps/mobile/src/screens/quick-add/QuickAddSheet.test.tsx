@@ -63,6 +63,21 @@ test('typed phrases are stored in their fields', async () => {
   ]);
 });
 
+test('a typed reminder says when it lacks a date', async () => {
+  await renderQuickAdd('Remind me to call Mum');
+  expect(await screen.findByText('Needs a date to ring')).toBeOnTheScreen();
+});
+
+test('a chosen reminder replaces a typed one', async () => {
+  await renderQuickAdd('Remind me to call Mum tomorrow 3pm');
+
+  await pressControl(/^Reminder.*At the due time/);
+  await pressControl(/^10 min/);
+  await submitAndWaitFor(/^Added/);
+
+  expect(await listRows(reminders)).toMatchObject([{ offsetMin: 10 }]);
+});
+
 test('the reminder chip stores a reminder', async () => {
   await renderQuickAdd('Dentist tomorrow 3pm');
 

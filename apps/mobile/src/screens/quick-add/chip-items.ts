@@ -69,7 +69,10 @@ function listScheduleChips({ task, spans }: ResolvedDraft, today: CalendarDate):
     reminder && {
       key: 'reminder',
       name: 'Reminder',
-      value: formatReminder(reminder, today),
+      value:
+        dueDate === null && reminder.fireAt === null
+          ? 'Needs a date to ring'
+          : formatReminder(reminder, today),
       icon: 'notifications-outline',
       pickerName: 'Reminder',
       typedRanges: filterSpans(spans, ['reminder']),
