@@ -42,7 +42,7 @@ export function Dialog({ request }: { request: DialogRequest }): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   backdrop: {
     flex: 1,
     alignItems: 'center',
@@ -61,6 +61,10 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  content: {
+    gap: spacing.sm,
+    padding: fontScale < MAX_TEXT_SCALE ? spacing.xl : spacing.md,
+    paddingBottom: spacing.md,
+  },
   buttons: { gap: spacing.sm, marginTop: spacing.md },
 }));
