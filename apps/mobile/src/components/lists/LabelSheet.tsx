@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import { confirmDiscard } from '@/lib/forms/discard-confirmation';
 
 import { ColorField, IconField } from './AppearanceFields';
 import type { LabelEntity, LabelTarget } from './label-target';
@@ -35,7 +35,6 @@ export function LabelSheet({
   onClose,
 }: Props): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
-  const [reopenCount, setReopenCount] = useState(0);
   const deleteLabel = useDeleteLabel();
   const form = useLabelForm(entity, label, onClose);
   const { values, errors, setFieldValue } = form;
@@ -47,11 +46,6 @@ export function LabelSheet({
 
   async function confirmDelete(target: LabelTarget): Promise<void> {
     if (await deleteLabel(target)) handleDeleted();
-  }
-
-  async function closeForm(): Promise<void> {
-    if (!form.dirty || (await confirmDiscard())) onClose();
-    else setReopenCount(reopenCount + 1);
   }
 
   function submitForm(): void {
@@ -86,12 +80,11 @@ export function LabelSheet({
 
   return (
     <Sheet
-      // Reopens a dismissed sheet whose edits the user chose to keep.
-      key={reopenCount}
       title={`${label ? 'Edit' : 'New'} ${entity}`}
       footer={<Button label="Save" onPress={submitForm} />}
-      onClose={closeForm}
+      onClose={onClose}
     >
+      <DiscardGuard hasUnsavedEdits={form.dirty} />
       <TextField
         label="Name"
         autoFocus={!label}
