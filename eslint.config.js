@@ -130,6 +130,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: `JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])`,
+          message: 'React Native renders a string only inside a Text.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         {
           selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']`,

@@ -40,7 +40,6 @@ export function ToastView({ toast, placement }: Props): ReactNode {
   return (
     <View testID="toast-position" style={[styles.container, position]}>
       <View style={[styles.column, isBesideSidebar && styles.besideSidebar]}>
-        {' '}
         <FadeIn testID="toast" style={[styles.toast, toast.isError && styles.error]}>
           <View style={styles.content}>
             <Text variant="detail" color="card" maxScale={MAX_TEXT_SCALE} style={styles.message}>
