@@ -6,6 +6,8 @@ import { createTasks } from '@/lib/tasks/create-tasks';
 import { deleteTasks } from '@/lib/tasks/delete-tasks';
 import { getTaskPage } from '@/lib/tasks/task-pages';
 import { undoEdits } from '@/lib/tasks/undo-edits';
+import { createTemplate } from '@/lib/templates/commands';
+import { listTemplates } from '@/lib/templates/queries';
 import { findTableScans } from '@test/device/query-plans';
 import { listSectionTitles } from '@test/device/section-titles';
 import { openTestDatabase } from '@test/device/test-database';
@@ -254,6 +256,17 @@ describe('mergeLabel', () => {
 
     const doneSection = getLabelDoneSection('category', targetId, TODAY);
     expect(await listTitles(getCategorySection(targetId), doneSection)).toEqual(['Open', 'Done']);
+  });
+
+  test('moves templates to the other category', async () => {
+    const [sourceId, targetId] = [await addCategory('Source'), await addCategory('Target')];
+    await database.write((transaction) =>
+      createTemplate(transaction, { name: 'Gym', categoryId: sourceId }),
+    );
+
+    await database.write((transaction) => mergeLabel(transaction, 'category', sourceId, targetId));
+
+    expect(await database.read(listTemplates)).toMatchObject([{ categoryId: targetId }]);
   });
 
   test('a task with both tags keeps one of them, and its other tags', async () => {

@@ -1,13 +1,28 @@
-import { and } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
-import { tasks } from '@/lib/db/schema';
+import { tasks, templates } from '@/lib/db/schema';
 import type { Transaction } from '@/lib/db/transaction';
 import { IS_LIVE } from '@/lib/tasks/conditions';
 
 import { hasLabel } from './sections';
 
-/** Moves the open and done tasks of the category or tag `sourceId` to `targetId`, and deletes it. */
+async function moveTemplates(
+  transaction: Transaction,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  const rows = await transaction.orm
+    .select({ id: templates.id })
+    .from(templates)
+    .where(and(isNull(templates.deletedAt), eq(templates.categoryId, sourceId)));
+  await transaction.updateRecords(
+    'template',
+    rows.map(({ id }) => ({ id, categoryId: targetId })),
+  );
+}
+
+/** Moves the tasks and templates of the category or tag `sourceId` to `targetId`, and deletes it. */
 export async function mergeLabel(
   transaction: Transaction,
   entity: 'category' | 'tag',
@@ -26,5 +41,6 @@ export async function mergeLabel(
         : { id, tagIds: uniq(tagIds.map((tagId) => (tagId === sourceId ? targetId : tagId))) },
     ),
   );
+  if (entity === 'category') await moveTemplates(transaction, sourceId, targetId);
   await transaction.deleteRecords(entity, [sourceId]);
 }
