@@ -12,15 +12,15 @@ export type SmtpCatcher = {
   messages: CaughtMail[];
   /** While false, every connection is refused. */
   setAvailable(isAvailable: boolean): void;
-  /** Answers `RCPT TO` for `address` with the SMTP reply `responseCode`. */
-  refuseRecipient(address: string, responseCode: number): void;
+  /** Answers `RCPT TO` for `address` with `responseCode` and `text`. */
+  refuseRecipient(address: string, responseCode: number, text: string): void;
   close(): Promise<void>;
 };
 
 /** Starts an SMTP server on a free loopback port that keeps messages and delivers none. */
 export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Promise<SmtpCatcher> {
   const messages: CaughtMail[] = [];
-  const refusalCodes = new Map<string, number>();
+  const refusalsByAddress = new Map<string, Error>();
   let acceptsConnections = true;
 
   const server = new SMTPServer({
@@ -30,10 +30,7 @@ export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Pro
       callback(acceptsConnections ? null : new Error('Service unavailable'));
     },
     onRcptTo({ address }, _session, callback) {
-      const responseCode = refusalCodes.get(address);
-      callback(
-        responseCode ? Object.assign(new Error(`<${address}> refused`), { responseCode }) : null,
-      );
+      callback(refusalsByAddress.get(address));
     },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', attachments }) => {
@@ -54,8 +51,8 @@ export async function startSmtpCatcher(onMail?: (mail: CaughtMail) => void): Pro
     setAvailable(isAvailable) {
       acceptsConnections = isAvailable;
     },
-    refuseRecipient(address, responseCode) {
-      refusalCodes.set(address, responseCode);
+    refuseRecipient(address, responseCode, text) {
+      refusalsByAddress.set(address, Object.assign(new Error(text), { responseCode }));
     },
     close: () => new Promise((resolve) => server.close(resolve)),
   };

@@ -18,10 +18,15 @@ export type Mailer = {
   sendMail(message: MailMessage): Promise<void>;
 };
 
-/** A 4xx reply is temporary, and 530 means that `SMTP_URL` lacks credentials. */
+/** SMTP servers also report a fault of `SMTP_URL` or `MAIL_FROM` in their reply to `RCPT TO`. */
+const CONFIGURATION_FAULT_PATTERN = /^530|\b5\.7\.\d|\brelay/i;
+
+/** A 5xx reply is permanent. */
 function isRecipientRefused(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500 && responseCode !== 530;
+  const { command, response = '' } = error as { command?: string; response?: string };
+  return (
+    command === 'RCPT TO' && response.startsWith('5') && !CONFIGURATION_FAULT_PATTERN.test(response)
+  );
 }
 
 export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {

@@ -172,11 +172,13 @@ describe('the page', () => {
   });
 
   test.each([
-    [550, 'The mail server refused your e-mail address.'],
-    [450, 'We could not send the e-mail.'],
-    [530, 'We could not send the e-mail.'],
-  ])('answers SMTP reply %i to the recipient with "%s"', async (responseCode, expectedMessage) => {
-    server.smtp.refuseRecipient(email, responseCode);
+    [550, '5.1.1 User unknown', 'The mail server refused your e-mail address.'],
+    [450, '4.2.0 Try again later', 'We could not send the e-mail.'],
+    [530, 'Authentication required', 'We could not send the e-mail.'],
+    [553, '5.7.1 Sender address rejected', 'We could not send the e-mail.'],
+    [550, 'Relay not permitted', 'We could not send the e-mail.'],
+  ])('answers the RCPT TO reply "%i %s" with "%s"', async (responseCode, text, expectedMessage) => {
+    server.smtp.refuseRecipient(email, responseCode, text);
     expect(await (await flow.requestCode(email)).text()).toContain(expectedMessage);
   });
 
