@@ -33,6 +33,17 @@ function completeTask({ database }, taskId) {
   return database.write((transaction) => completeTasks(transaction, [taskId]));
 }
 
+test('fields that are cleared on one device are cleared on the other', async () => {
+  const { deviceA, deviceB, addSharedTask } = await createSyncFixture();
+  const id = await addSharedTask({ dueDate: '2027-01-08', dueTime: '09:00', durationMin: 30 });
+  const clearedFields = { dueDate: null, dueTime: null, durationMin: null };
+  await editTask(deviceA, { id, ...clearedFields });
+
+  await syncDevices(deviceA, deviceB);
+
+  expect(await listRecords(deviceB, 'task')).toMatchObject([clearedFields]);
+});
+
 describe('conflicts', () => {
   test('a device whose edit loses receives the winner', async () => {
     const { deviceA, deviceB, addSharedTask, clock } = await createSyncFixture();
