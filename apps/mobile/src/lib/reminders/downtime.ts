@@ -9,7 +9,10 @@ export function saveUptimeReading(reading: UptimeReading): Promise<void> {
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(reading));
 }
 
-/** Returns the time of the saved reading if the phone has restarted since then, or else null. */
+/**
+ * Returns the time of the saved reading if the phone has restarted since then, or else null.
+ * `uptimeMs` excludes deep sleep, so `timestamp - uptimeMs` is not the boot time.
+ */
 export async function findDowntimeStart({ uptimeMs }: UptimeReading): Promise<number | null> {
   const json = await AsyncStorage.getItem(STORAGE_KEY);
   const saved = JSON.parse(json ?? 'null') as UptimeReading | null;

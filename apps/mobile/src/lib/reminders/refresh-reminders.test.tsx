@@ -213,6 +213,17 @@ describe('reconciliation', () => {
 });
 
 if (Platform.OS === 'android') {
+  test('deep sleep, which stops the uptime, does not fire a dismissed reminder again', async () => {
+    await scheduleTask();
+    system.pending.clear();
+    clock.setLocalTime('2027-01-08T07:00');
+
+    restartProcess();
+    await refreshReminders(services);
+
+    expect(listPendingTimes()).toEqual([]);
+  });
+
   describe('after a restart of the phone', () => {
     function startPhoneAt(localDateTime) {
       clock.setLocalTime(localDateTime);
