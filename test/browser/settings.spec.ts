@@ -40,6 +40,15 @@ test('the system theme follows a change of the system setting', async ({ page })
   );
 });
 
+test('no spinner keeps turning under a screen that was opened by its address', async ({ page }) => {
+  await openApp(page, { url: '/reminder-check' });
+  await page.getByText('No reminders ahead').waitFor();
+
+  await expect
+    .poll(() => page.evaluate(() => document.getAnimations().map(({ playState }) => playState)))
+    .not.toContain('running');
+});
+
 test('the preference sheets are accessible', async ({ page }) => {
   await openApp(page, { url: '/settings' });
 

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
@@ -23,7 +24,16 @@ export function QueryStatus({ query }: Props): ReactNode {
 
 export function Spinner(): ReactNode {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />;
+  // A covered screen's queries are paused, so its spinner would otherwise never stop.
+  const isVisible = use(ScreenVisibilityContext);
+  return (
+    <ActivityIndicator
+      animating={isVisible}
+      aria-label="Loading"
+      color={colors.accent}
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxl } });
