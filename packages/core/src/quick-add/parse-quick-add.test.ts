@@ -147,6 +147,14 @@ test('"once a week on Monday" starts on the coming Monday', () => {
   expect(parseQuickAdd('Swim once a week on Monday', OPTIONS).dueDate).toBe('2027-01-11');
 });
 
+test.each([
+  ['Shift Friday 6:00-14:00', '06:00', 480],
+  ['Swim Friday 6:30am-8:00', '06:30', 90],
+  ['Prepare dinner Friday 9:00-13:00', '09:00', 240],
+])('"%s" starts in the half of the day that its range states', (text, dueTime, durationMin) => {
+  expect(parseQuickAdd(text, OPTIONS)).toMatchObject({ dueTime, durationMin });
+});
+
 describe('a request for a reminder', () => {
   test.each([
     ['Remind me to call Mum tomorrow at 6pm', 'Call Mum', '18:00', 0],

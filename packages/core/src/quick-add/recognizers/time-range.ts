@@ -21,6 +21,13 @@ function hasTimeFormat({ start = '', end = '' }: PhraseMatch['groups']): boolean
   return hasMeridiem(end) || (start.includes(':') && end.includes(':'));
 }
 
+/** True for "2-3pm", "6:30am-8:00" and "6:00-14:00". */
+function isStartUnambiguous(groups: PhraseMatch['groups']): boolean {
+  const { start = '', end = '' } = groups;
+  const hasTwentyFourHourEnd = hasTimeFormat(groups) && parseInt(end, 10) > 12;
+  return hasMeridiem(start) || hasMeridiem(end) || hasTwentyFourHourEnd;
+}
+
 function isTimeRange({ lead, body, groups, textBefore }: PhraseMatch): boolean {
   const { start = '', joiner } = groups;
   if ((joiner === 'and') !== (lead === 'between')) return false;
@@ -51,7 +58,9 @@ export const timeRangeRecognizer: Recognizer = {
     if (!components || components.endMinute === null) return null;
 
     const { startMinute, endMinute } = components;
-    const minute = hasMeridiem(end) ? startMinute : inferMeridiem(startMinute, match);
+    const minute = isStartUnambiguous(match.groups)
+      ? startMinute
+      : inferMeridiem(startMinute, match);
     // "11:30-1:00" passes noon, and "22:00-01:00" passes midnight.
     const passesNoon = !hasMeridiem(end) && parseInt(start, 10) <= 12 && endMinute < startMinute;
     const impliedDurationMin =
