@@ -1,3 +1,4 @@
+import type { Priority } from '@fernday/core/constants';
 import type { CalendarDate } from '@fernday/core/dates';
 import type { Category, Tag } from '@fernday/core/records';
 import { compact } from 'es-toolkit/array';
@@ -48,9 +49,18 @@ function getDueItem(task: TaskSummary, context: MetadataContext): MetadataItem |
   };
 }
 
+export function getPriorityItem(priority: Priority): MetadataItem | null {
+  if (priority === 'none') return null;
+  const { icon, label, color } = PRIORITY_DISPLAY[priority];
+  return { icon, text: label, description: `${label} priority`, color };
+}
+
+export function getCategoryItem({ icon, name, color }: Category): MetadataItem {
+  return { icon: toIconName(icon), text: name, description: name, labelColor: color };
+}
+
 export function getTaskMetadata(task: TaskSummary, context: MetadataContext): MetadataItem[] {
   const { durationMin, subTaskCount, doneSubTaskCount, reminderCount, attachmentCount } = task;
-  const priority = PRIORITY_DISPLAY[task.priority];
   const { impliedLabelId } = context;
   const category = context.categories.find(
     ({ id }) => id === task.categoryId && id !== impliedLabelId,
@@ -59,12 +69,7 @@ export function getTaskMetadata(task: TaskSummary, context: MetadataContext): Me
 
   return compact<MetadataItem | false | null | undefined>([
     task.urgent && { icon: 'flash', text: 'Urgent', description: 'Urgent', color: 'danger' },
-    task.priority !== 'none' && {
-      icon: priority.icon,
-      text: priority.label,
-      description: `${priority.label} priority`,
-      color: priority.color,
-    },
+    getPriorityItem(task.priority),
     getDueItem(task, context),
     durationMin !== null && {
       icon: 'hourglass-outline',
@@ -85,12 +90,7 @@ export function getTaskMetadata(task: TaskSummary, context: MetadataContext): Me
       icon: 'attach',
       description: formatCount(attachmentCount, 'attachment'),
     },
-    category && {
-      icon: toIconName(category.icon),
-      text: category.name,
-      description: category.name,
-      labelColor: category.color,
-    },
+    category && getCategoryItem(category),
     ...tags.map(({ name, color }): MetadataItem => ({
       icon: 'pricetag',
       text: name,

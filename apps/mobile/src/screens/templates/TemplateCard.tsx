@@ -5,12 +5,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MetadataLine } from '@/components/tasks/MetadataLine';
-import { PRIORITY_DISPLAY } from '@/components/tasks/priority-display';
-import type { MetadataItem } from '@/components/tasks/task-metadata';
+import {
+  getCategoryItem,
+  getPriorityItem,
+  type MetadataItem,
+} from '@/components/tasks/task-metadata';
 import { openMenu } from '@/components/tasks/task-sheets';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { toIconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MenuItem } from '@/components/ui/Menu';
 import { Text } from '@/components/ui/Text';
@@ -74,17 +76,11 @@ export function TemplateCard({ template, onUse }: Props): ReactNode {
 
 function getTemplateMetadata(template: Template, categories: readonly Category[]): MetadataItem[] {
   const itemCountText = formatCount(template.items.length, 'item');
-  const { icon, label, color } = PRIORITY_DISPLAY[template.priority];
   const category = categories.find(({ id }) => id === template.categoryId);
-  return compact<MetadataItem | false | undefined>([
+  return compact<MetadataItem | null | undefined>([
     { icon: 'list-outline', text: itemCountText, description: itemCountText },
-    template.priority !== 'none' && { icon, color, text: label, description: `${label} priority` },
-    category && {
-      icon: toIconName(category.icon),
-      text: category.name,
-      description: category.name,
-      labelColor: category.color,
-    },
+    getPriorityItem(template.priority),
+    category && getCategoryItem(category),
   ]);
 }
 
