@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 
-import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
+import { ScreenVisibilityContext } from '@/lib/navigation/screen-visibility';
 import { useAccount } from '@/lib/sync/useSyncClient';
 
 import { ensureLocalFile } from './local-files';

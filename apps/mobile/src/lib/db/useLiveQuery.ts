@@ -4,7 +4,6 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { createContext } from 'react';
 
 import { useDatabase } from './DatabaseProvider';
 import { useScopeEnabledOption } from './LiveQueryScope';
@@ -20,9 +19,6 @@ type LiveQueryOptions<T> = {
   /** Shows the result of the previous `queryKey` until the new one has loaded. */
   keepsPreviousData?: boolean;
 };
-
-/** False inside a screen that is mounted but covered. */
-export const ScreenVisibilityContext = createContext(true);
 
 export function useLiveQuery<T>(options: LiveQueryOptions<T>): UseQueryResult<T> {
   const database = useDatabase();

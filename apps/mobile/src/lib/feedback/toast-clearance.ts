@@ -2,7 +2,7 @@ import { use, useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { create } from 'zustand';
 
-import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
+import { ScreenVisibilityContext } from '@/lib/navigation/screen-visibility';
 
 /** The total height of the visible controls that are stacked on the bottom safe-area inset. */
 export const useBottomControlsHeight = create<number>(() => 0);

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
 import { LiveQueryScope } from '@/lib/db/LiveQueryScope';
-import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
 import { useMountedRouter } from '@/lib/navigation/mounted-router';
+import { ScreenVisibilityContext } from '@/lib/navigation/screen-visibility';
 import { useScreenFocus } from '@/lib/navigation/useScreenFocus';
 import { coveredScreenStyle } from '@/lib/platform/covered-screens';
 
