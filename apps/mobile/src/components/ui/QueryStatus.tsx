@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { ScreenVisibilityContext } from '@/lib/db/useLiveQuery';
+import { ScreenVisibilityContext } from '@/lib/navigation/screen-visibility';
 import { useTheme } from '@/theme/ThemeProvider';
 import { spacing } from '@/theme/tokens';
 
