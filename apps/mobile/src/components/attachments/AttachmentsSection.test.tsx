@@ -204,3 +204,9 @@ test('Retry uploads a failed file from its URI', async () => {
   await screen.findByText('1 KB · Uploaded');
   expect(await new File(uploadFile.mock.lastCall[2].uri).text()).toBe('%PDF');
 });
+
+test('a decomposed file name is stored in NFC, which search expects', async () => {
+  await openTask();
+  await pickFile('Résumé.pdf'.normalize('NFD'), '%PDF');
+  expect(await screen.findByText('Résumé.pdf'.normalize('NFC'))).toBeVisible();
+});

@@ -68,7 +68,8 @@ export async function attachFile(
       id: transaction.createId(),
       taskId,
       kind: source.kind,
-      name: source.name && truncateText(source.name, LIMITS.fileNameLength),
+      // Apple's file systems report decomposed names, which search would not match.
+      name: source.name && truncateText(source.name.normalize('NFC'), LIMITS.fileNameLength),
       mimeType: source.mimeType ?? mimeType,
       durationSec: source.durationSec ?? null,
       sizeBytes,

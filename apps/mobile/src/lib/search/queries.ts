@@ -10,7 +10,7 @@ import { getTaskPage, type PageCursor, type TaskPage } from '@/lib/tasks/task-pa
 import type { TaskSection } from '@/lib/tasks/task-summaries';
 
 import { createExcerpt } from './excerpt';
-import { createGlobPattern } from './glob-pattern';
+import { matchesTermPattern } from './glob-pattern';
 
 /** A text of a task other than its title. `label` introduces an excerpt of it. */
 type TaskText = { taskId: string; label: string; text: string };
@@ -27,7 +27,7 @@ function containsTerm(term: string): SQL {
       and parent.id = child.task_id
     union all
     select parent.rowid from attachments cross join tasks parent
-    where ${ATTACHMENT_TEXT} glob ${createGlobPattern(term)} and attachments.deleted_at is null
+    where ${matchesTermPattern(ATTACHMENT_TEXT, term)} and attachments.deleted_at is null
       and parent.id = attachments.task_id))`;
 }
 

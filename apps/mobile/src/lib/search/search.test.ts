@@ -61,6 +61,14 @@ describe('attachments', () => {
     ]);
   });
 
+  test.each(['Straße', 'Œuvre', '회의록', 'かいぎ', 'ทำงาน'])(
+    'a note matches "%s", whose letters normalize to several code points',
+    async (text) => {
+      await addTaskWithAttachment('Essay', { text });
+      expect(await searchTitles(text)).toEqual(['Essay']);
+    },
+  );
+
   test('a file matches by its name', async () => {
     const file = { kind: 'file', name: 'Tickets.pdf', mimeType: 'application/pdf' };
     await addTaskWithAttachment('Trip', file);
