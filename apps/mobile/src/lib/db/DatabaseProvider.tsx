@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
 import type { Database, DatabaseChange } from './database';
@@ -7,6 +7,9 @@ import type { TableName } from './schema';
 type Props = { database: Database; onQueryError?: (error: unknown) => void; children: ReactNode };
 
 const DatabaseContext = createContext<Database | null>(null);
+
+// By default each result waits for a timer of its own, and a frame can be painted between two.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 function createQueryClient(onQueryError: Props['onQueryError']): QueryClient {
   return new QueryClient({

@@ -148,9 +148,15 @@ test('a database from a newer release is refused and left intact', async () => {
 });
 
 describe('the queue', () => {
-  test('a read does not wait for another read', async () => {
-    void database.read(() => new Promise(() => undefined));
-    expect(await listRows(tasks)).toEqual([]);
+  test('overlapping reads run at once and settle together', async () => {
+    const events = [];
+    const slowRead = database.read(async () => {
+      await new Promise((resolve) => setImmediate(resolve));
+      events.push('slow read ran');
+    });
+    await database.read(async () => events.push('fast read ran'));
+    expect(events).toEqual(['fast read ran', 'slow read ran']);
+    await slowRead;
   });
 
   test('a write waits for the reads before it', async () => {

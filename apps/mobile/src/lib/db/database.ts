@@ -58,10 +58,21 @@ export async function openDatabase(options: DatabaseOptions): Promise<Database> 
   // permit: there is one connection, so a read during a transaction would see uncommitted rows.
   const semaphore = new Semaphore(PERMIT_COUNT);
   const listeners = new Set<(change: DatabaseChange) => void>();
+  const runningReads = new Set<Promise<unknown>>();
+
+  // Overlapping reads settle together, so that a screen renders once for all its queries.
+  async function runRead<T>(query: (orm: Orm) => PromiseLike<T>): Promise<T> {
+    const result = Promise.resolve(query(orm));
+    runningReads.add(result);
+    return result.finally(() => {
+      runningReads.delete(result);
+      return Promise.allSettled(runningReads);
+    });
+  }
 
   return {
     clock,
-    read: (query) => semaphore.runExclusive(async () => query(orm)),
+    read: (query) => semaphore.runExclusive(() => runRead(query)),
     async write(command) {
       const log: TransactionLog = { tables: new Set(), edits: [], hasQueuedOps: false };
       const value = await semaphore.runExclusive(async () => {
