@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useDeferredValue, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -68,11 +68,13 @@ const AllDayCell = memo(function AllDayCell({ day, metrics, navigation }: CellPr
   const chipHeight = getChipHeight(density, useTheme().fontScale);
   // Every timed item is loaded, so the items that are missing are all-day ones.
   const hiddenCount = day.itemCount - day.items.length;
+  const drawnChipCount = useDeferredValue(Infinity, Math.ceil(VISIBLE_CHIP_COUNTS[density]));
   return (
     <View style={styles.cell}>
       <DropHighlight kind="allDay" date={day.date} />
       {day.items
         .filter((item) => item.dueTime === null)
+        .slice(0, drawnChipCount)
         .map((item) => (
           <ItemChip key={item.key} item={item} density={density} width={dayWidth} />
         ))}

@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode, useDeferredValue } from 'react';
+import { Dimensions, View } from 'react-native';
 
 import { type Block, layOutBlocks, MIN_BLOCK_MIN } from '@/lib/calendar/block-layout';
 import type { Rect } from '@/lib/calendar/geometry';
@@ -18,9 +18,18 @@ import { NowLine } from './NowLine';
 import { SlotHighlight } from './SlotHighlight';
 import { TimeBlock } from './TimeBlock';
 
-type Props = Omit<GridProps, 'days'> & { day: CalendarDay };
+type Props = Omit<GridProps, 'days'> & {
+  day: CalendarDay;
+  /** The scroll offset at which the grid opens. */
+  initialY: number;
+};
 
-export const DayColumn = memo(function DayColumn({ day, metrics, navigation }: Props): ReactNode {
+export const DayColumn = memo(function DayColumn({
+  day,
+  metrics,
+  navigation,
+  initialY,
+}: Props): ReactNode {
   const styles = useStyles();
   const { date } = day;
   const { density, minuteHeight, dayWidth, maxColumnCount, overflowColumnCount } = metrics;
@@ -31,6 +40,14 @@ export const DayColumn = memo(function DayColumn({ day, metrics, navigation }: P
     return span ? [{ ...span, item }] : [];
   });
   const { blocks, overflowMarkers } = layOutBlocks(entries, maxColumnCount, overflowColumnCount);
+
+  // The first render draws only the blocks in view.
+  const drawnBlocks = useDeferredValue(true, false) ? blocks : blocks.filter(isInitiallyInView);
+
+  function isInitiallyInView({ startMin, endMin }: Block<unknown>): boolean {
+    const endY = initialY + Dimensions.get('window').height;
+    return endMin * minuteHeight > initialY && startMin * minuteHeight < endY;
+  }
 
   function getBlockRect(block: Block<unknown>): Rect {
     const reservedWidth = block.hasOverflow ? moreButtonWidth + CHIP_GAP : 0;
@@ -46,7 +63,7 @@ export const DayColumn = memo(function DayColumn({ day, metrics, navigation }: P
   return (
     <View style={styles.column}>
       <EmptySlots date={date} minuteHeight={minuteHeight} />
-      {blocks.map((block) => (
+      {drawnBlocks.map((block) => (
         <TimeBlock
           key={block.entry.item.key}
           item={block.entry.item}

@@ -86,7 +86,13 @@ export function HourGrid({ days, metrics, navigation, location }: Props): ReactN
               style={[styles.columns, { height: columnsHeight, marginLeft: gutterWidth }]}
             >
               {days.map((day) => (
-                <DayColumn key={day.date} day={day} metrics={metrics} navigation={navigation} />
+                <DayColumn
+                  key={day.date}
+                  day={day}
+                  metrics={metrics}
+                  navigation={navigation}
+                  initialY={initialOffset.y}
+                />
               ))}
             </View>
           </View>
