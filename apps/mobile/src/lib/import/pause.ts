@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit';
 /** Awaited between batches of a long computation. It rejects to abandon the computation. */
 export type Pause = () => Promise<void>;
 
-const TIME_SLICE_MS = 30;
+const TIME_SLICE_MS = 16;
 
 /** Returns a `Pause` that lets input and drawing run once per time slice, until `signal` aborts. */
 export function createPause(signal: AbortSignal): Pause {
