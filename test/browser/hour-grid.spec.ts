@@ -1,4 +1,5 @@
 import {
+  createPointer,
   dragPointer,
   expect,
   expectNoAccessibilityViolations,
@@ -100,5 +101,18 @@ test.describe('on a wide window', () => {
     await dragPointer(page, 'touch', start, { x: saturday.x, y: start.y }, LONG_PRESS_MS);
 
     await expect(getChip(page, 'Review')).toHaveAccessibleName(/9 January, 10:30 – 11:30/);
+  });
+
+  test('a long press opens the menu of a block that has no menu button', async ({ page }) => {
+    await openApp(page, { url: '/calendar?view=week', tasks });
+    const pointer = await createPointer(page, 'touch');
+
+    await pointer.press(await getCenter(getChip(page, 'Review')));
+    await page.waitForTimeout(LONG_PRESS_MS);
+    await pointer.release();
+    await page.getByRole('button', { name: 'Start 15 min later' }).click();
+
+    await expect(getChip(page, 'Review')).toHaveAccessibleName(/10:45 – 11:45/);
+    await expect(page.getByLabel('Task title')).toBeHidden();
   });
 });

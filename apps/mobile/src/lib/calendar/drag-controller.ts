@@ -27,6 +27,8 @@ export type DragController = {
   moveDrag(sourceId: string, translation: Point): void;
   /** Call this once per frame during a drag. */
   runAutoScroll(elapsedMs: number): void;
+  /** Returns true while the drag of `sourceId` runs and has not left its origin. */
+  isStationary(sourceId: string): boolean;
   /** Returns the drop, or null if the pointer was over no target. */
   endDrag(sourceId: string): { drag: Drag; target: DropTarget } | null;
 };
@@ -93,6 +95,8 @@ export function createDragController(): DragController {
       zone.scrollBy(velocity * elapsedMs);
       updateTarget(pointer);
     },
+
+    isStationary: (sourceId) => store.getState().drag?.sourceId === sourceId && pointer === null,
 
     endDrag(sourceId) {
       const { drag, target } = store.getState();

@@ -171,6 +171,15 @@ describe('the hour grid', () => {
     await expectTask(taskId, expected);
   });
 
+  test('a long press without a movement opens the menu', async () => {
+    const taskId = await renderDay();
+
+    await dragBy(`move-${taskId}`, { x: 0, y: 0 });
+    fireEvent.press(await screen.findByRole('button', { name: 'Make all-day' }));
+
+    await expectTask(taskId, { dueTime: null });
+  });
+
   test('today has a line at the current time', async () => {
     await renderDay();
     expect(screen.getByTestId('now-line')).toHaveStyle({ top: expect.closeTo(10 * HOUR_HEIGHT) });

@@ -33,7 +33,7 @@ type Props = {
 const CHECKBOX_MIN_WIDTH = 200;
 const MENU_MIN_WIDTH: Record<Density, number> = { regular: 140, dense: 110 };
 
-/** An item in a month cell or on the hour grid. A task can be dragged. */
+/** An item in a month cell or on the hour grid. A long press opens its menu, or drags a task. */
 export const ItemChip = memo(function ItemChip({
   item,
   density,
@@ -50,6 +50,7 @@ export const ItemChip = memo(function ItemChip({
   const fitsCheckbox = density === 'regular' && width / textScale >= CHECKBOX_MIN_WIDTH;
   const fitsMenu = width / textScale >= MENU_MIN_WIDTH[density];
   const isProjection = item.kind === 'projection';
+  const openItemMenu = (): void => openMenu(item.title, menuItems);
 
   const chip = (
     <View style={[styles.chip, { height: chipHeight }]}>
@@ -69,6 +70,8 @@ export const ItemChip = memo(function ItemChip({
       <Touchable
         label={describeItem(item)}
         onPress={() => openItem(item)}
+        // A task's long press belongs to its drag gesture.
+        onLongPress={item.kind === 'subTask' ? openItemMenu : undefined}
         style={[styles.body, fitsCheckbox && !isProjection && styles.bodyAfterCheckbox]}
         {...getAccessibilityActionProps(menuItems)}
       >
@@ -80,7 +83,7 @@ export const ItemChip = memo(function ItemChip({
           iconSize={density === 'dense' ? 14 : 18}
           color="quiet"
           label={`Actions for ${item.title}`}
-          onPress={() => openMenu(item.title, menuItems)}
+          onPress={openItemMenu}
           style={density === 'dense' && styles.denseMenu}
         />
       )}
@@ -89,7 +92,7 @@ export const ItemChip = memo(function ItemChip({
 
   if (item.kind !== 'task') return chip;
   return (
-    <Draggable item={item} activation="longPressOrMouse">
+    <Draggable item={item} activation="longPressOrMouse" onLongPress={openItemMenu}>
       {chip}
     </Draggable>
   );

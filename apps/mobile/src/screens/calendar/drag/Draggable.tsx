@@ -16,17 +16,22 @@ type Props = {
   mode?: DragMode;
   /** An `immediate` drag starts on the first movement, so a touch on it cannot scroll. */
   activation: 'longPress' | 'longPressOrMouse' | 'immediate';
+  /** Called when a long press is released without a movement. */
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
-export function Draggable({ item, mode = 'move', activation, style, children }: Props): ReactNode {
+export function Draggable(props: Props): ReactNode {
+  const { item, mode = 'move', activation, onLongPress, style, children } = props;
   const { areaRef, controller } = useDragContext();
   const { moveTask, resizeTask } = useItemActions();
   const sourceId = useId();
   const viewRef = useRef<View>(null);
   const isDragged = useDragState(({ drag }) => drag?.item.key === item.key);
   const [isMouseOver, setIsMouseOver] = useState(false);
+  const requiresLongPress =
+    activation === 'longPress' || (activation === 'longPressOrMouse' && !isMouseOver);
 
   // A sync can remove the task during its drag, and an unmounted gesture sends no further event.
   useEffect(() => () => void controller.endDrag(sourceId), [controller, sourceId]);
@@ -46,6 +51,8 @@ export function Draggable({ item, mode = 'move', activation, style, children }: 
   }
 
   function endDrag(isCompleted: boolean): void {
+    if (isCompleted && requiresLongPress && controller.isStationary(sourceId)) onLongPress?.();
+
     const drop = controller.endDrag(sourceId);
     if (!drop || !isCompleted) return;
 
@@ -57,8 +64,7 @@ export function Draggable({ item, mode = 'move', activation, style, children }: 
 
   const gesture = useDragGesture({
     testId: `${mode}-${item.key}`,
-    requiresLongPress:
-      activation === 'longPress' || (activation === 'longPressOrMouse' && !isMouseOver),
+    requiresLongPress,
     onStart: startDrag,
     onMove: (translation) => controller.moveDrag(sourceId, translation),
     onEnd: endDrag,
