@@ -89,6 +89,25 @@ test('a replaced edit shows in Task detail and can be put back', async ({ page, 
   await expectNoAccessibilityViolations(page);
 });
 
+test('a refused protocol is flagged on Today and explained in Settings', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, { url: '/settings' });
+  await page.route('/sync', (route) => {
+    const request = JSON.parse(gunzipSync(route.request().postDataBuffer()!).toString());
+    return route.continue({
+      postData: gzipSync(JSON.stringify({ ...request, protocolVersion: 2 })),
+    });
+  });
+
+  await signInThroughPopup(page, server, createEmailAddress());
+
+  await expect(page.getByText('Sync is paused until the server is updated.')).toBeVisible();
+  await openTab(page, 'Today');
+  await expect(page.getByText('Not syncing · see Settings')).toBeVisible();
+});
+
 test('a refused change shows its reason and can be retried', async ({ page, server }) => {
   await openApp(page, { tasks: [TASK] });
   await page.route(

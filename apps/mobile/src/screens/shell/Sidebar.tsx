@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OfflinePill } from '@/components/sync/OfflinePill';
+import { SyncStatusPill } from '@/components/sync/SyncStatusPill';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/theme/tokens';
@@ -36,7 +36,7 @@ export function Sidebar(): ReactNode {
         <SidebarTabs />
         <SidebarLists />
       </ScrollView>
-      <OfflinePill />
+      <SyncStatusPill />
     </View>
   );
 }

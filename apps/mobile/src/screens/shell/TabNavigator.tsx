@@ -2,7 +2,7 @@ import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { OfflinePill } from '@/components/sync/OfflinePill';
+import { SyncStatusPill } from '@/components/sync/SyncStatusPill';
 import { useToastClearance } from '@/lib/feedback/toast-clearance';
 import { useIsWideLayout } from '@/theme/useIsWideLayout';
 
@@ -40,7 +40,7 @@ const BottomBar = memo(function BottomBar({ state, navigation }: BottomBarProps)
   return (
     <>
       <View onLayout={reportLayout}>
-        <OfflinePill />
+        <SyncStatusPill />
       </View>
       <TabBar selectedRouteName={state.routes[state.index]?.name} onSelect={selectTab} />
     </>

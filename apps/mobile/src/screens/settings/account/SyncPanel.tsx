@@ -72,13 +72,19 @@ function SignedInSyncPanel(): ReactNode {
 function describeStatus(
   { isSyncing, isOffline, errorMessage }: SyncStatus,
   unsentCount: number,
-): Pick<RowProps, 'icon' | 'value' | 'description'> {
+): Partial<RowProps> {
   const waitingText = unsentCount > 0 ? `${formatCount(unsentCount, 'change')} waiting` : undefined;
   if (isOffline)
     return { icon: 'cloud-offline-outline', value: 'Offline', description: waitingText };
   if (isSyncing) return { icon: 'cloud-outline', value: 'Syncing…' };
-  if (errorMessage)
-    return { icon: 'warning-outline', value: 'Will try again', description: errorMessage };
+  if (errorMessage) {
+    return {
+      icon: 'warning-outline',
+      iconColor: 'warning',
+      label: 'Not syncing',
+      description: errorMessage,
+    };
+  }
   if (waitingText) return { icon: 'cloud-upload-outline', value: waitingText };
   return { icon: 'cloud-done-outline', value: 'Up to date' };
 }

@@ -9,21 +9,28 @@ import { useAccount, useSyncStatus } from '@/lib/sync/useSyncClient';
 import { createStyles } from '@/theme/create-styles';
 import { radius, spacing } from '@/theme/tokens';
 
-/** Visible only while a signed-in device cannot reach the server. */
-export function OfflinePill(): ReactNode {
+/** Visible only while a signed-in device cannot sync: it is offline, or its last sync failed. */
+export function SyncStatusPill(): ReactNode {
   const account = useAccount();
   const isOffline = useSyncStatus((status) => status.isOffline);
-  return account && isOffline && <Pill />;
+  const hasFailed = useSyncStatus((status) => status.errorMessage !== null);
+  return account && (isOffline || hasFailed) && <Pill isOffline={isOffline} />;
 }
 
-function Pill(): ReactNode {
+function Pill({ isOffline }: { isOffline: boolean }): ReactNode {
   const styles = useStyles();
   const pendingCount = usePendingCount();
+  const offlineText =
+    pendingCount > 0 ? `Offline · ${formatCount(pendingCount, 'change')} waiting` : 'Offline';
   return (
     <View role="status" style={styles.pill}>
-      <Icon name="cloud-offline-outline" size={16} color="quiet" />
+      <Icon
+        name={isOffline ? 'cloud-offline-outline' : 'warning-outline'}
+        size={16}
+        color="quiet"
+      />
       <Text variant="label" color="quiet" maxScale={1.5} style={styles.text}>
-        {pendingCount > 0 ? `Offline · ${formatCount(pendingCount, 'change')} waiting` : 'Offline'}
+        {isOffline ? offlineText : 'Not syncing · see Settings'}
       </Text>
     </View>
   );
