@@ -24,6 +24,7 @@ export function BackupNowRow(): ReactNode {
           ? `Last backup: ${formatTimestamp(backedUpAt)}`
           : 'Fernday also backs up by itself once a day'
       }
+      busyText="Backing up…"
       fraction={fraction}
       onPress={startBackup}
     />

@@ -38,6 +38,7 @@ function MailDraftRow(): ReactNode {
       icon="mail-outline"
       label="Export by e-mail"
       description="A spreadsheet and a backup file, with no images or audio"
+      busyText="Preparing the files…"
       fraction={isPending ? fraction : null}
       onPress={startExport}
     />

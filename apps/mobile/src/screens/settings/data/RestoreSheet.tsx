@@ -14,7 +14,7 @@ import { RestoreConfirmation } from './RestoreConfirmation';
 
 type Props = { flow: RestoreFlow; onClose: () => void };
 
-const PROGRESS_LABELS = { checking: 'Checking the backup', restoring: 'Restoring' };
+const PROGRESS_LABELS = { checking: 'Checking the backup', restoring: 'Restoring your tasks' };
 
 export function RestoreSheet({ flow, onClose }: Props): ReactNode {
   const { state } = flow;
@@ -57,6 +57,9 @@ export function RestoreSheet({ flow, onClose }: Props): ReactNode {
         <>
           <Text>{PROGRESS_LABELS[state.step]}…</Text>
           <ProgressBar label={PROGRESS_LABELS[state.step]} fraction={flow.fraction} />
+          <Text variant="detail" color="quiet">
+            Keep Fernday open until this finishes.
+          </Text>
         </>
       )}
     </Sheet>
