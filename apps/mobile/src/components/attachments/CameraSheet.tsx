@@ -54,6 +54,7 @@ export function CameraSheet({ onCapture, onClose }: Props): ReactNode {
           icon="camera-outline"
           title="The camera could not be started"
           message="Close any other app that is using it, or attach a photo from your library."
+          action={{ label: 'Try again', onPress: () => setPhase('starting') }}
         />
       ) : (
         <View style={[styles.preview, { height }]}>
