@@ -33,7 +33,8 @@ export function MergeRow({ entity, label, onMerged }: Props): ReactNode {
     <RowGroup>
       <Row
         icon="git-merge-outline"
-        label={`Merge with the other “${duplicate.name}”`}
+        label="Merge duplicates"
+        description={`Another ${entity} has this name`}
         indicator={null}
         onPress={() => void mergeInto(duplicate.id)}
       />

@@ -15,6 +15,8 @@ type Props = Pick<TouchableProps, 'label' | 'onPress'> & {
   /** The stored color of a category or tag, for the icon. */
   labelColor?: string;
   isSelected?: boolean;
+  /** Truncates `label`, which otherwise wraps. */
+  maxLineCount?: number;
   /** Replaces `label` for screen readers. */
   accessibleName?: string;
   /** Adds a button named "Remove <label>". */
@@ -27,6 +29,7 @@ export function Chip({
   icon,
   labelColor,
   isSelected = false,
+  maxLineCount,
   accessibleName,
   onPress,
   onRemove,
@@ -44,7 +47,7 @@ export function Chip({
         style={[styles.main, onRemove && styles.mainBeforeRemove]}
       >
         {icon && <Icon name={icon} size={16} color={color} labelColor={labelColor} />}
-        <Text variant="label" color={color} style={styles.label}>
+        <Text variant="label" color={color} numberOfLines={maxLineCount} style={styles.label}>
           {label}
         </Text>
       </Touchable>

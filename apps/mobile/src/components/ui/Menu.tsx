@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { ColorName } from '@/theme/palettes';
+
 import type { IconName } from './Icon';
 import { Row } from './Row';
 import { RowGroup } from './RowGroup';
@@ -7,6 +9,7 @@ import { RowGroup } from './RowGroup';
 export type MenuItem = {
   label: string;
   icon: IconName;
+  iconColor?: ColorName;
   labelColor?: string;
   isDestructive?: boolean;
   onPress: () => void;

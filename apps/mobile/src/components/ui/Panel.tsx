@@ -39,7 +39,7 @@ const useStyles = createStyles(({ fontScale }) => ({
     gap: spacing.md,
   },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingLeft: fontScale < LARGE_TEXT_SCALE ? 0 : spacing.sm },
   // The action keeps its full touch target without making the header taller than the title.
   action: { marginVertical: -spacing.sm, maxWidth: '100%' },
 }));

@@ -47,7 +47,7 @@ describe('the Lists tab', () => {
     await renderApp(database, '/lists');
 
     await pressControl('Actions for work');
-    await pressControl('Merge with the other “Work”');
+    await pressControl('Merge duplicates, Another category has this name');
 
     expect(await findButton('Work, 2 open')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Actions for work' })).toBeNull();

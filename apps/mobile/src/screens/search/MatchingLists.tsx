@@ -26,6 +26,7 @@ export function MatchingLists({ terms }: { terms: readonly string[] }): ReactNod
         <Chip
           key={id}
           label={name}
+          maxLineCount={1}
           accessibleName={`Open the list ${name}`}
           icon={toIconName(icon)}
           labelColor={color}

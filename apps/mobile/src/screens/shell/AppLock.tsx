@@ -26,7 +26,7 @@ function LockScreen({ authenticator }: { authenticator: Authenticator }): ReactN
       <MessageScreen
         icon="lock-closed-outline"
         title="Fernday is locked"
-        message="Use your face, fingerprint or passcode to see your tasks."
+        message="Use your face, fingerprint or passcode."
         action={{ label: 'Unlock', onPress: () => void unlockApp(authenticator) }}
       />
     </PrivacyOverlay>

@@ -31,7 +31,7 @@ export class RootErrorBoundary extends Component<Props, State> {
         <MessageScreen
           icon="arrow-up-circle-outline"
           title="Update Fernday to continue"
-          message="Your tasks were saved by a newer version of Fernday. They are safe, and will open again once you update."
+          message="Your tasks were saved by a newer version. They are safe, and will open once you update."
         />
       );
     }

@@ -34,6 +34,7 @@ export function LinkChips({ text }: { text: string }): ReactNode {
           key={address}
           icon="open-outline"
           label={formatAddress(address)}
+          maxLineCount={1}
           accessibleName={`Open ${formatAddress(address)}`}
           onPress={() => openAddress(address)}
         />

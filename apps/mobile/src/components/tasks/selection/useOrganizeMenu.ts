@@ -51,6 +51,7 @@ export function useOrganizeMenu(taskIds: readonly string[], onSaved: () => void)
     const items = PRIORITIES.map((priority) => ({
       label: PRIORITY_DISPLAY[priority].label,
       icon: PRIORITY_DISPLAY[priority].icon,
+      iconColor: PRIORITY_DISPLAY[priority].color,
       onPress: () => saveFields({ priority }, `Priority changed for ${countText}`),
     }));
     openMenu('Set the priority', items.reverse());

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Panel } from '@/components/ui/Panel';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { setAppLockEnabled } from '@/lib/app-lock/app-lock';
 import { useServices } from '@/lib/services/services';
 import { useSettings } from '@/lib/settings/settings';
@@ -17,11 +18,14 @@ export function PrivacyPanel(): ReactNode {
         <SwitchRow
           icon="lock-closed-outline"
           label="App lock"
-          description="Ask for your face, fingerprint or passcode, and hide task titles in widgets and notifications"
           isOn={isEnabled}
           onChange={(isOn) => void setAppLockEnabled(authenticator, isOn)}
         />
       </RowGroup>
+      <Text variant="detail" color="quiet">
+        Asks for your face, fingerprint or passcode, and hides task titles in widgets and
+        notifications.
+      </Text>
     </Panel>
   );
 }
