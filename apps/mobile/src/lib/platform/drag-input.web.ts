@@ -12,10 +12,16 @@ export function attachDragInputGuard(element: HTMLElement, isDragging: () => boo
     if (didPointerEndDrag && event.detail > 0) event.stopPropagation();
   }
 
+  // The click that follows a touch would hit the backdrop of a menu that the release opened.
+  function preventClickAfterDrag(event: TouchEvent): void {
+    if (didPointerEndDrag && event.cancelable) event.preventDefault();
+  }
+
   // `touch-action` is fixed when a touch starts, so only this stops scrolling after a long press.
   element.addEventListener('touchmove', preventDuringDrag, options);
   element.addEventListener('contextmenu', preventDuringDrag, options);
   element.addEventListener('pointerup', () => (didPointerEndDrag = isDragging()), options);
+  element.addEventListener('touchend', preventClickAfterDrag, options);
   element.addEventListener('click', suppressClickAfterDrag, options);
   return () => listeners.abort();
 }

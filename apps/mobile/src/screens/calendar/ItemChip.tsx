@@ -33,7 +33,7 @@ type Props = {
 const CHECKBOX_MIN_WIDTH = 200;
 const MENU_MIN_WIDTH: Record<Density, number> = { regular: 140, dense: 110 };
 
-/** An item in a month cell or on the hour grid. A long press opens its menu, or drags a task. */
+/** An item in a month cell or on the hour grid. A long press drags a task or opens its menu. */
 export const ItemChip = memo(function ItemChip({
   item,
   density,
@@ -70,8 +70,6 @@ export const ItemChip = memo(function ItemChip({
       <Touchable
         label={describeItem(item)}
         onPress={() => openItem(item)}
-        // A task's long press belongs to its drag gesture.
-        onLongPress={item.kind === 'subTask' ? openItemMenu : undefined}
         style={[styles.body, fitsCheckbox && !isProjection && styles.bodyAfterCheckbox]}
         {...getAccessibilityActionProps(menuItems)}
       >
