@@ -70,6 +70,21 @@ test('an image is stored upright, within 2048 px and without its EXIF data', asy
   expect(Buffer.from(bytes).includes(EXIF_MARKER)).toBe(false);
 });
 
+test('a camera that fails to start shows the cause', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await openApp(page, { url: TASK_URL, tasks: [TASK] });
+  await getButton(page, 'Use camera').click();
+  await page.waitForFunction(() => document.querySelector('video')?.readyState);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('In use', 'NotReadableError'));
+  });
+
+  await getButton(page, 'Switch camera').click();
+
+  await expect(page.getByText('The camera could not be started')).toBeVisible();
+});
+
 test('a photo from the camera opens in a viewer that zooms', async ({ page, context }) => {
   await context.grantPermissions(['camera']);
   await openApp(page, { url: TASK_URL, tasks: [TASK] });

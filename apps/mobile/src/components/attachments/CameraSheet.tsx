@@ -62,7 +62,8 @@ export function CameraSheet({ onCapture, onClose }: Props): ReactNode {
             ref={cameraRef}
             facing={facing}
             responsiveOrientationWhenOrientationLocked
-            onCameraReady={() => setPhase('ready')}
+            // In a browser, expo-camera reports readiness after a mount error too.
+            onCameraReady={() => setPhase((current) => (current === 'failed' ? current : 'ready'))}
             onMountError={() => setPhase('failed')}
             style={styles.fill}
           />
