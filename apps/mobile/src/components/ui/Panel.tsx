@@ -38,8 +38,14 @@ const useStyles = createStyles(({ fontScale }) => ({
     paddingHorizontal: fontScale < LARGE_TEXT_SCALE ? spacing.md : spacing.xs,
     gap: spacing.md,
   },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, paddingLeft: fontScale < LARGE_TEXT_SCALE ? 0 : spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: fontScale < LARGE_TEXT_SCALE ? 0 : spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   // The action keeps its full touch target without making the header taller than the title.
   action: { marginVertical: -spacing.sm, maxWidth: '100%' },
 }));
