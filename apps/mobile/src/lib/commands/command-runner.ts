@@ -1,3 +1,5 @@
+import type { ZodError } from 'zod';
+
 import type { Command, Database, WriteResult } from '@/lib/db/database';
 import type { Edit } from '@/lib/db/transaction';
 import { showToast, type Toast } from '@/lib/feedback/toast';
@@ -19,6 +21,12 @@ type RunnerOptions = { database: Database; crashReporter?: CrashReporter };
 const UNDO_HISTORY_LENGTH = 20;
 const WRITE_FAILED_MESSAGE =
   'That could not be saved. Check that this device has free space, then try again.';
+
+// `instanceof ZodError` would add zod to the start-up bundle.
+function describeWriteError(error: unknown): string {
+  const [issue] = (error as Partial<ZodError>).issues ?? [];
+  return issue ? `That could not be saved. ${issue.message}` : WRITE_FAILED_MESSAGE;
+}
 
 export function createCommandRunner({ database, crashReporter }: RunnerOptions): CommandRunner {
   let undoHistory: Edit[][] = [];
@@ -42,11 +50,10 @@ export function createCommandRunner({ database, crashReporter }: RunnerOptions):
   ): Promise<WriteResult<T> | null> {
     const result = await database.write(command).catch((error: unknown) => {
       crashReporter?.reportError(error);
+      showToast({ message: describeWriteError(error), isError: true });
       return null;
     });
-    if (!result) {
-      showToast({ message: WRITE_FAILED_MESSAGE, isError: true });
-    } else if (undoToast && result.edits.length > 0) {
+    if (result && undoToast && result.edits.length > 0) {
       offerUndo(
         result.edits,
         typeof undoToast === 'string' ? { message: undoToast } : undoToast(result.value),
