@@ -127,6 +127,17 @@ test('a failed query reaches the crash reporter', async () => {
   await waitFor(() => expect(reportError).toHaveBeenCalledWith(expectedError));
 });
 
+test('a failed query shows an error even when a sub-task is due', async () => {
+  const database = await openTestDatabase();
+  await database.addTask({ subTasks: [{ title: 'Pack', dueDate: '2027-01-07' }] });
+  await database.read(() => database.driver.runScript('DROP TABLE attachments'));
+
+  await renderApp(database);
+  await act(() => database.write(async () => undefined));
+
+  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+});
+
 test('a task that is reopened before the list reloads shows as unticked', async () => {
   const { database, readTask } = await renderToday();
   const { id } = await readTask();

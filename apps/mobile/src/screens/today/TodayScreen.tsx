@@ -47,7 +47,11 @@ export function TodayScreen(): ReactNode {
     tables: DATED_SUB_TASK_TABLES,
     query: (orm) => listTodaySubTasks(orm, today),
   });
-  const items = useMemo(() => createItems(query.data, subTasks), [query.data, subTasks]);
+  // Only an empty list shows that its query is loading or has failed.
+  const items = useMemo(
+    () => (query.data ? createItems(query.data, subTasks) : []),
+    [query.data, subTasks],
+  );
   const refreshControl = useSyncRefreshControl();
   const isEmpty = query.isSuccess && items.length === 0;
 
@@ -74,7 +78,7 @@ export function TodayScreen(): ReactNode {
   );
 }
 
-function createItems(entries: TaskEntry[] = [], subTasks: DatedSubTask[] = []): TaskListItem[] {
+function createItems(entries: TaskEntry[], subTasks: DatedSubTask[] = []): TaskListItem[] {
   const [doneEntries, openEntries] = partition(entries, (entry) => entry.sectionKey === 'done');
   const getHeading = (entry: TaskEntry): string | undefined => SECTION_TITLES[entry.sectionKey];
   return [
