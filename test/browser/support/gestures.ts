@@ -18,7 +18,12 @@ export async function getCenter(locator: Locator): Promise<Point> {
 export async function createPointer(page: Page, pointerType: PointerType) {
   if (pointerType === 'mouse') {
     return {
-      press: ({ x, y }: Point) => page.mouse.move(x, y).then(() => page.mouse.down()),
+      async press({ x, y }: Point) {
+        await page.mouse.move(x, y);
+        // Hovering enables the mouse gestures, in a render that a person's press never precedes.
+        await page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
+        await page.mouse.down();
+      },
       move: ({ x, y }: Point) => page.mouse.move(x, y),
       release: () => page.mouse.up(),
     };

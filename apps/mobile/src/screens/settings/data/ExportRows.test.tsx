@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
@@ -22,7 +22,8 @@ async function exportTwoTasks() {
     ]),
   );
   await renderApp(database, '/settings');
-  fireEvent.press(await screen.findByLabelText(/^Export by e-mail/));
+  const row = await screen.findByLabelText(/^Export by e-mail/);
+  await act(async () => fireEvent.press(row));
 }
 
 async function getDraftFiles() {
