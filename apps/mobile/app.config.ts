@@ -87,7 +87,7 @@ const config: ExpoConfig = {
   name: 'Fernday',
   slug: 'fernday',
   scheme: 'fernday',
-  version: '1.0.0',
+  version: '1.1.0',
   userInterfaceStyle: 'automatic',
   icon: `${IMAGES}/icon.png`,
   ios: {
