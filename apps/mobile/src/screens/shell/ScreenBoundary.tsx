@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FadeIn } from '@/components/ui/FadeIn';
@@ -17,13 +17,15 @@ export function ScreenBoundary({ children }: Props): ReactNode {
   // The first screen replaces the splash or launch screen, where a fade would look like a blink.
   // A screen that mounts while it is covered has no entrance either.
   const [hasFade] = useState(() => isVisible && useMountedRouter.getState().router !== null);
+  // A preloaded screen renders in the background, where input can interrupt it.
+  const hasContent = useDeferredValue(true, isVisible) || isVisible;
   const containerRef = useScreenFocus(isVisible);
   const Container = hasFade ? FadeIn : View;
   return (
     <ScreenVisibilityContext value={isVisible}>
       <LiveQueryScope isActive={isVisible}>
         <Container ref={containerRef} style={[styles.screen, !isVisible && coveredScreenStyle]}>
-          {children}
+          {hasContent && children}
         </Container>
       </LiveQueryScope>
     </ScreenVisibilityContext>
