@@ -9,11 +9,12 @@ export function runSteps<Result>(steps: Steps<Result>): Result {
   return step.value;
 }
 
-/** Awaits `pause` after each batch of steps. A rejection of `pause` abandons the computation. */
+/** Awaits `pause` before each batch of steps. A rejection of `pause` abandons the computation. */
 export async function runStepsInBatches<Result>(
   steps: Steps<Result>,
   pause: () => Promise<void>,
 ): Promise<Result> {
+  await pause();
   let step = steps.next();
   for (let stepCount = 1; !step.done; stepCount++) {
     if (stepCount % STEPS_PER_BATCH === 0) await pause();

@@ -4,7 +4,7 @@ import { countLineBreaks } from '../values/lines';
 
 export type CsvRecord = { line: number; cells: string[]; hasQuoteError: boolean };
 
-const CHUNK_LENGTH = 64 * 1024;
+const CHUNK_LENGTH = 16 * 1024;
 
 function parseChunk(chunk: string, delimiter: string): Papa.ParseStepResult<string[]>[] {
   const results: Papa.ParseStepResult<string[]>[] = [];
