@@ -11,9 +11,9 @@ import { RootErrorBoundary } from '@/screens/shell/RootErrorBoundary';
 import { Startup } from '@/screens/shell/Startup';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
-type Props = { services: Services; children: ReactNode };
+type Props = { services: Services; placeholder?: ReactNode; children: ReactNode };
 
-export function AppProviders({ services, children }: Props): ReactNode {
+export function AppProviders({ services, placeholder, children }: Props): ReactNode {
   const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export function AppProviders({ services, children }: Props): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <ThemeProvider>
             <RootErrorBoundary onError={services.crashReporter?.reportError}>
-              <Startup>
+              <Startup placeholder={placeholder}>
                 {children}
                 <FeedbackHost toastPlacement="bottom" />
               </Startup>

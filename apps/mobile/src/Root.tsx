@@ -11,6 +11,8 @@ import { AppProviders } from './AppProviders';
 
 type Props = {
   services: Services;
+  /** Drawn until the database opens. */
+  placeholder?: ReactNode;
   /** Drawn from the time the database opens until the router has mounted. */
   launchScreen?: ReactNode;
 };
@@ -18,9 +20,9 @@ type Props = {
 // The router hides the splash screen when it mounts.
 void preventAutoHideAsync();
 
-export function Root({ services, launchScreen }: Props): ReactNode {
+export function Root({ services, placeholder, launchScreen }: Props): ReactNode {
   return (
-    <AppProviders services={services}>
+    <AppProviders services={services} placeholder={placeholder}>
       <RouterLoader launchScreen={launchScreen} />
     </AppProviders>
   );

@@ -10,8 +10,10 @@ import { useAreFontsReady } from '@/theme/useAreFontsReady';
 
 import { MessageScreen } from './MessageScreen';
 
-/** Renders `children` once the database is open. The splash screen stays until then. */
-export function Startup({ children }: { children: ReactNode }): ReactNode {
+type Props = { placeholder?: ReactNode; children: ReactNode };
+
+/** Renders `children` once the database is open. `placeholder` or the splash screen shows until then. */
+export function Startup({ placeholder, children }: Props): ReactNode {
   const { getDatabase, clock, crashReporter } = useServices();
   const { requestTakeover } = useDatabaseAccess();
   const database = useAsyncValue(getDatabase);
@@ -29,7 +31,8 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
       />
     );
   }
-  if (!database || !areFontsReady) return null;
+  if (!areFontsReady) return null;
+  if (!database) return placeholder;
   return (
     <DatabaseProvider database={database} onQueryError={crashReporter?.reportError}>
       <LabelsProvider>{children}</LabelsProvider>
